@@ -1,0 +1,32 @@
+import moment from 'moment';
+
+// Plan dates are calendar days, so all arithmetic is done in UTC, where no day is 23 or 25 hours.
+const FORMAT = 'YYYY-MM-DD';
+const day = (date) => moment.utc(date, FORMAT, true);
+
+/** The day on this device's own calendar. */
+export const today = (now = new Date()) => moment(now).format(FORMAT);
+
+export const isCalendarDate = (text) => typeof text === 'string' && day(text).isValid();
+
+export const addDays = (date, count) => day(date).add(count, 'days').format(FORMAT);
+
+export const weekStartOf = (date) => day(date).startOf('isoWeek').format(FORMAT);
+
+export const weekDays = (weekStart) => [0, 1, 2, 3, 4, 5, 6].map((n) => addDays(weekStart, n));
+
+/** The week to open on: on a Sunday people plan the coming one. */
+export const openingWeek = (date) => weekStartOf(addDays(date, 1));
+
+/** "Mon 4 Jan" */
+export const formatDay = (date) => day(date).format('ddd D MMM');
+
+/** "Monday" */
+export const weekdayName = (date) => day(date).format('dddd');
+
+/** "4 – 10 Jan", or "28 Dec – 3 Jan" across two months. */
+export function formatWeek(weekStart) {
+  const first = day(weekStart);
+  const last = day(weekStart).add(6, 'days');
+  return `${first.format(first.month() === last.month() ? 'D' : 'D MMM')} – ${last.format('D MMM')}`;
+}
