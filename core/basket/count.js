@@ -1,0 +1,25 @@
+import { packsFor, wholePacks } from '../packs.js';
+
+/**
+ * How much of a product some needs use up, in fractions of a pack. `honest` is false when an
+ * amount can't be converted to the pack's measure, and so is missing from `packs`.
+ */
+export function packsUsed(needs, product) {
+  let packs = 0;
+  let honest = true;
+  for (const { term, amounts, outstanding = 1 } of needs) {
+    for (const amount of amounts) {
+      const part = packsFor({ term, amounts: [amount] }, product);
+      if (part === null) honest = false;
+      else packs += part * outstanding;
+    }
+  }
+  return { packs, honest };
+}
+
+/** The packs to buy for needs that share a product, counted once for all of them. */
+export function countPacks(needs, product) {
+  const { packs, honest } = packsUsed(needs, product);
+  const qty = Math.max(1, wholePacks(packs));
+  return { qty, checkAmount: !honest, costPence: qty * product.unitPricePence, packs };
+}

@@ -1,0 +1,39 @@
+import { packsUsed } from '../basket/count.js';
+import { itemFinder, linesOf } from '../basket/lines.js';
+import { splitPence, sumOf } from '../money.js';
+import { boughtLines, costOf } from './total.js';
+
+/** Each meal's part of a line: by how much of it the meal uses, or evenly when that is unknown. */
+function sharesOf(line, items) {
+  const uses = items.flatMap(({ term, outstanding, product, uses: itemUses }) =>
+    itemUses.map(({ entryId, amounts }) => ({
+      entryId,
+      ...packsUsed([{ term, amounts, outstanding }], product),
+    })),
+  );
+  const measured = uses.every((use) => use.honest);
+  const weights = uses.map((use) => (measured ? use.packs : 1));
+  return splitPence(costOf(line), weights).map((pence, index) => [uses[index].entryId, pence]);
+}
+
+/** Where the total goes. Meals, extras and delivery add up to it exactly. */
+export function breakdownOf({ items, meals, slot }) {
+  const itemsOf = itemFinder(items);
+  const bought = boughtLines(linesOf(items).lines);
+  const byMeal = new Map();
+  for (const line of bought.filter(({ recipeId }) => recipeId)) {
+    for (const [entryId, pence] of sharesOf(line, itemsOf(line))) {
+      byMeal.set(entryId, (byMeal.get(entryId) ?? 0) + pence);
+    }
+  }
+  const extras = bought.filter(({ recipeId }) => !recipeId);
+  return {
+    meals: meals.map((meal) => {
+      const pence = byMeal.get(meal.entryId) ?? 0;
+      return { ...meal, pence, perServingPence: Math.round(pence / meal.servings) };
+    }),
+    extras,
+    extrasPence: sumOf(extras, costOf),
+    deliveryPence: slot?.pricePence ?? null,
+  };
+}
