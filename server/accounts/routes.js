@@ -1,0 +1,48 @@
+import { newPasswordSchema, profileChangesSchema } from '../../core/validation/account.js';
+import { ApiError } from '../errors.js';
+import { limitGuesses } from './guessLimits.js';
+import { changePassword } from './passwords.js';
+import signInRoutes from './signInRoutes.js';
+import { issueTokens, signedOut } from './tokens.js';
+import { deleteUser, updateProfile } from './users.js';
+
+export default async function accountRoutes(app) {
+  const { db } = app;
+  const passwordAttempt = limitGuesses(app);
+
+  app.register(signInRoutes);
+
+  app.get('/me', { schema: { summary: 'The signed-in user' } }, async (request) => request.user);
+
+  app.patch(
+    '/me',
+    { schema: { summary: 'Change settings', body: profileChangesSchema } },
+    async (request) => {
+      const user = await updateProfile(db, request.user, request.body);
+      if (!user) throw signedOut();
+      return user;
+    },
+  );
+
+  app.put(
+    '/me/password',
+    { schema: { summary: 'Set a password and sign other devices out', body: newPasswordSchema } },
+    async (request) => {
+      const changed = await passwordAttempt(request, () =>
+        changePassword(db, request.sessionId, request.body),
+      );
+      // Not a 401, which would make the app refresh its tokens.
+      if (!changed) throw new ApiError(403, 'wrong_password', 'Your current password is wrong');
+      return issueTokens(app, changed.user, changed.session);
+    },
+  );
+
+  app.delete(
+    '/account',
+    { schema: { summary: 'Delete the account and everything it owns' } },
+    async (request, reply) => {
+      await deleteUser(db, request.user);
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,63 @@
+import rateLimit from '@fastify/rate-limit';
+import Fastify from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { sql } from 'kysely';
+import { guardRoutes } from './accounts/guard.js';
+import accountRoutes from './accounts/routes.js';
+import { registerTokens } from './accounts/tokens.js';
+import { notFound } from './errors.js';
+import { replyToUnreadableHttp, replyWithError } from './http/errorReplies.js';
+import { MAX_BODY_BYTES, limitInput } from './http/inputLimits.js';
+import { loggerOptions } from './http/logging.js';
+import { describeApi } from './http/openapi.js';
+import { secureResponses } from './http/security.js';
+import webAppRoutes from './http/webApp.js';
+
+/** The whole HTTP server, not yet listening. The caller opens and closes the database. */
+export async function buildApp({ db, config }) {
+  const app = Fastify({
+    logger: loggerOptions(config),
+    trustProxy: config.trustProxy,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 120_000,
+    routerOptions: { maxParamLength: 300 },
+    // Requests already on their way are answered during shutdown.
+    return503OnClosing: false,
+    frameworkErrors: replyWithError,
+    clientErrorHandler: replyToUnreadableHttp,
+  });
+  app.decorate('db', db);
+  app.decorate('config', config);
+  app.decorate('partners', new Map());
+
+  app.decorate('routeTable', []);
+  app.addHook('onRoute', (route) => app.routeTable.push(route));
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler(async () => {
+    throw notFound('page');
+  });
+
+  await secureResponses(app);
+  await app.register(rateLimit, { global: false });
+  await registerTokens(app);
+  guardRoutes(app);
+  limitInput(app);
+  await describeApi(app);
+
+  app.get(
+    '/health',
+    { config: { access: 'public' }, schema: { summary: 'Whether the server and database answer' } },
+    async () => {
+      await sql`select 1`.execute(db);
+      return { status: 'ok' };
+    },
+  );
+  app.register(accountRoutes);
+  app.register(webAppRoutes);
+
+  await app.ready();
+  return app;
+}

@@ -1,0 +1,12 @@
+import * as accounts from './001-accounts.js';
+import * as recipes from './002-recipes.js';
+import * as plans from './003-plans.js';
+import * as media from './004-media.js';
+
+/** Run in name order. A released migration never changes: add another. */
+export const migrations = {
+  '001-accounts': accounts,
+  '002-recipes': recipes,
+  '003-plans': plans,
+  '004-media': media,
+};

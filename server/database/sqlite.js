@@ -1,0 +1,41 @@
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+import Database from 'better-sqlite3';
+import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+import { LRUCache } from 'lru-cache';
+
+export const SQLITE_FILE = 'recipe-grocery.sqlite';
+
+/** Takes the write lock up front: a later upgrade fails at once if another process has written. */
+class ImmediateDriver extends SqliteDriver {
+  async beginTransaction(connection) {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+/** SQLite can roll back schema changes, so an interrupted migration need leave nothing behind. */
+class TransactionalAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+function openFile(dataDir) {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const file = new Database(path.join(dataDir, SQLITE_FILE));
+  file.pragma('journal_mode = WAL');
+  file.pragma('synchronous = FULL');
+  file.pragma('foreign_keys = ON');
+
+  // Kysely prepares each query afresh, which costs more than running most of them.
+  const statements = new LRUCache({ max: 500, memoMethod: (sql) => file.prepare(sql) });
+  return { prepare: (sql) => statements.memo(sql), close: () => file.close() };
+}
+
+export function sqliteDialect(dataDir) {
+  const options = { database: async () => openFile(dataDir) };
+  return Object.assign(new SqliteDialect(options), {
+    createDriver: () => new ImmediateDriver(options),
+    createAdapter: () => new TransactionalAdapter(),
+  });
+}
