@@ -12,6 +12,9 @@ import { loggerOptions } from './http/logging.js';
 import { describeApi } from './http/openapi.js';
 import { secureResponses } from './http/security.js';
 import webAppRoutes from './http/webApp.js';
+import mediaRoutes from './media/routes.js';
+import planRoutes from './plans/routes.js';
+import recipeRoutes from './recipes/routes.js';
 
 /** The whole HTTP server, not yet listening. The caller opens and closes the database. */
 export async function buildApp({ db, config }) {
@@ -56,6 +59,9 @@ export async function buildApp({ db, config }) {
     },
   );
   app.register(accountRoutes);
+  app.register(recipeRoutes);
+  app.register(planRoutes);
+  app.register(mediaRoutes);
   app.register(webAppRoutes);
 
   await app.ready();

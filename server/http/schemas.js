@@ -11,3 +11,6 @@ export const idempotencyHeaders = z.looseObject({
 
 /** A list that always fits on one page. */
 export const wholeList = (items) => ({ items, nextCursor: null });
+
+/** Options for a route that only editors may call. */
+export const forEditors = (schema) => ({ config: { access: 'editor' }, schema });

@@ -1,0 +1,39 @@
+import { createHash } from 'node:crypto';
+import { ApiError, notFound } from '../errors.js';
+import { preparePicture } from './pictures.js';
+
+/**
+ * Stores a picture file's bytes in the database, where every server can serve them, and returns its
+ * `imageKey`. The key is a hash of the picture, so a retried upload stores nothing twice.
+ */
+export async function savePicture(db, bytes) {
+  const { full, thumb } = await preparePicture(bytes);
+  const key = createHash('sha256').update(full).digest('hex').slice(0, 32);
+  await db
+    .insertInto('media')
+    .values({ key, full, thumb, createdAt: new Date().toISOString() })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  return key;
+}
+
+/** `size` is 'full' or 'thumb'. */
+export async function readPicture(db, key, size) {
+  const row = await db
+    .selectFrom('media')
+    .select(size)
+    .where('key', '=', key)
+    .executeTakeFirstOrThrow(() => notFound('picture'));
+  return row[size];
+}
+
+export async function assertPictureExists(db, key) {
+  if (!key) return;
+  await db
+    .selectFrom('media')
+    .select('key')
+    .where('key', '=', key)
+    .executeTakeFirstOrThrow(
+      () => new ApiError(422, 'unknown_picture', "That picture can't be found. Choose it again."),
+    );
+}
