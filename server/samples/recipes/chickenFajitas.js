@@ -10,7 +10,7 @@ export const chickenFajitas = {
   prepMin: 15,
   cookMin: 12,
   cover: {
-    background: '#2BB3A3',
+    background: '#8E6FD8',
     dish: 'burrito',
     garnishes: ['red-pepper', 'lime', 'red-onion', 'hot-pepper'],
   },

@@ -10,7 +10,7 @@ export const chickenLeekPie = {
   prepMin: 20,
   cookMin: 55,
   cover: {
-    background: '#1FA598',
+    background: '#3E9B5F',
     dish: 'pie',
     garnishes: ['poultry-leg', 'pea-pod', 'butter', 'egg'],
   },

@@ -10,7 +10,7 @@ export const halloumiPittas = {
   prepMin: 12,
   cookMin: 8,
   cover: {
-    background: '#8E6FD8',
+    background: '#FF7A6B',
     dish: 'stuffed-flatbread',
     garnishes: ['cucumber', 'tomato', 'honey-pot', 'lemon'],
   },

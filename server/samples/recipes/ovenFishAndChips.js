@@ -10,7 +10,7 @@ export const ovenFishAndChips = {
   prepMin: 15,
   cookMin: 40,
   cover: {
-    background: '#55C7C0',
+    background: '#4BA3E3',
     dish: 'french-fries',
     garnishes: ['fish', 'lemon', 'pea-pod', 'potato'],
   },

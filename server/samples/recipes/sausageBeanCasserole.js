@@ -10,7 +10,7 @@ export const sausageBeanCasserole = {
   prepMin: 10,
   cookMin: 45,
   cover: {
-    background: '#F2784B',
+    background: '#2BB3A3',
     dish: 'casserole',
     garnishes: ['butter-beans', 'leafy-green', 'onion', 'canned-food'],
   },

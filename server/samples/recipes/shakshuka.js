@@ -10,7 +10,7 @@ export const shakshuka = {
   prepMin: 5,
   cookMin: 25,
   cover: {
-    background: '#4DBFA0',
+    background: '#F7C04A',
     dish: 'shakshuka',
     garnishes: ['tomato', 'red-pepper', 'flatbread', 'onion'],
   },
