@@ -1,6 +1,6 @@
 import { sameAmounts } from '../amounts.js';
 import { chooseProduct } from './choose.js';
-import { isDormant, isExtra, newNeedItem, withoutProduct } from './items.js';
+import { isDormant, isExtra, isPinned, newNeedItem, withoutProduct } from './items.js';
 import { groupBy, itemFinder, linesOf, sharingKey } from './lines.js';
 import { isAvailable, mealsToShopFor, needsOf, planKeyOf } from './needs.js';
 import { afterOrders } from './shortfall.js';
@@ -17,10 +17,8 @@ function itemFor(need, earlier, shelf) {
   if (!earlier) return { ...newNeedItem(need), product: chooseProduct(need, shelf) };
   const sameNeed =
     sameAmounts(need.amounts, earlier.amounts) && need.outstanding === earlier.outstanding;
-  const handQty = sameNeed ? earlier.handQty : null;
-  // A quantity set by hand counts packs of that product, so it holds the product too.
-  const product = earlier.picked || handQty !== null ? earlier.product : chooseProduct(need, shelf);
-  return { ...earlier, ...need, handQty, product };
+  const item = { ...earlier, ...need, handQty: sameNeed ? earlier.handQty : null };
+  return isPinned(item) ? item : { ...item, product: chooseProduct(need, shelf) };
 }
 
 /** A new need that lands on a line the user put aside joins it there, and the line says so. */

@@ -88,3 +88,7 @@ export function undoFor(items, edits) {
     .filter((item) => item !== before.get(item.id))
     .map((item) => undoOne(before.get(item.id), item));
 }
+
+/** An edit as the server takes it: the product is named, and its price is left behind. */
+export const asSent = ({ product, ...edit }) =>
+  product === undefined ? edit : { ...edit, productId: product?.productId ?? null };

@@ -41,8 +41,11 @@ export const isExtra = (item) => item.term === null;
 /** A need that left the plan. It is kept, unseen, so that its decisions return with the meal. */
 export const isDormant = (item) => !isExtra(item) && item.uses.length === 0;
 
-export const productIdsOf = (items) => [
-  ...new Set(items.filter((item) => item.product).map((item) => item.product.productId)),
+/** Whether a rebuild keeps the item's product. A quantity set by hand counts packs of that one. */
+export const isPinned = (item) => item.picked || item.handQty !== null;
+
+export const pinnedProductIds = (items) => [
+  ...new Set(items.filter((i) => i.product && isPinned(i)).map((item) => item.product.productId)),
 ];
 
 export const withoutProduct = (item) => ({

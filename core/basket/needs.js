@@ -46,3 +46,5 @@ export function needsOf(meals) {
     amounts: sumAmounts(need.uses.flatMap((use) => use.amounts)),
   }));
 }
+
+export const weekTerms = (meals) => termsOf(meals.filter(isAvailable).map(({ recipe }) => recipe));

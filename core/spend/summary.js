@@ -1,6 +1,6 @@
 import { buildContents } from '../basket/build.js';
 import { linesOf } from '../basket/lines.js';
-import { mealsToShopFor, termsOf } from '../basket/needs.js';
+import { isAvailable, weekTerms } from '../basket/needs.js';
 import { carriedItems, openBasketOf, orderedPenceOf } from '../basket/week.js';
 import { boughtLines, totalOf, unpricedLines } from './total.js';
 
@@ -22,10 +22,9 @@ export function summarise(contents, slot, orderedPence) {
 /** What building the week now would give, or null until every price that it needs is known. */
 export function estimateWeek({ meals, baskets, prices }) {
   const draft = openBasketOf(baskets);
-  const recipes = mealsToShopFor(meals).map((meal) => meal.recipe);
   if (draft && draft.retailerId !== prices.retailerId) return null;
-  if (recipes.some((recipe) => !recipe.ingredients)) return null;
-  if (termsOf(recipes).some((term) => !Array.isArray(prices.shelves[term]))) return null;
+  if (meals.some((meal) => isAvailable(meal) && !meal.recipe.ingredients)) return null;
+  if (weekTerms(meals).some((term) => !Array.isArray(prices.shelves[term]))) return null;
   const carried = carriedItems(baskets, prices.retailerId);
   const contents = buildContents({ meals, carried, baskets, prices });
   return summarise(contents, draft?.slot ?? null, orderedPenceOf(baskets));

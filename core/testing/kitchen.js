@@ -1,6 +1,6 @@
 import { buildContents } from '../basket/build.js';
 import { applyEdits } from '../basket/edits.js';
-import { termsOf } from '../basket/needs.js';
+import { weekTerms } from '../basket/needs.js';
 import { carriedItems } from '../basket/week.js';
 import { summarise } from '../spend/summary.js';
 
@@ -51,7 +51,7 @@ const asDraft = (contents) => ({
 
 /** Builds a draft from `stock`, the right products by term, after the week's `baskets`. */
 export function build(meals, stock, baskets = [], products = {}) {
-  const terms = termsOf(meals.map(({ recipe }) => recipe));
+  const terms = weekTerms(meals);
   const shelves = Object.fromEntries(terms.map((term) => [term, stock[term] ?? []]));
   const carried = carriedItems(baskets, 'shop');
   return asDraft(buildContents({ meals, carried, baskets, prices: { shelves, products } }));

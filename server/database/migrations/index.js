@@ -2,6 +2,7 @@ import * as accounts from './001-accounts.js';
 import * as recipes from './002-recipes.js';
 import * as plans from './003-plans.js';
 import * as media from './004-media.js';
+import * as baskets from './006-baskets.js';
 
 /** Run in name order. A released migration never changes: add another. */
 export const migrations = {
@@ -9,4 +10,5 @@ export const migrations = {
   '002-recipes': recipes,
   '003-plans': plans,
   '004-media': media,
+  '006-baskets': baskets,
 };

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { MAX_HAND_QTY } from '../basket/edits.js';
+import { isCalendarDate, weekStartOf } from '../calendar.js';
+import { wholeNumber } from './fields.js';
+
+export const MAX_EDITS = 500;
+export const MAX_PRICE_LOOKUPS = 200;
+
+const WEEK_MESSAGE = 'A week starts on a Monday, written as YYYY-MM-DD';
+export const weekSchema = z.object({
+  weekStart: z
+    .string(WEEK_MESSAGE)
+    .refine((date) => isCalendarDate(date) && weekStartOf(date) === date, WEEK_MESSAGE),
+});
+
+const key = z.string().min(1).max(300);
+const qty = wholeNumber('The quantity', 1, MAX_HAND_QTY);
+
+export const newLineSchema = z.object({ productId: key, qty: qty.default(1) });
+
+export const lineChangesSchema = z
+  .object({ qty, productId: key, haveAlready: z.boolean() })
+  .partial();
+
+// Null takes a decision back, which is how Undo reaches a line's first state.
+const itemChanges = z
+  .object({
+    qty: qty.nullable(),
+    productId: key.nullable(),
+    picked: z.boolean(),
+    haveAlready: z.boolean().nullable(),
+    removed: z.boolean(),
+  })
+  .partial()
+  .extend({ itemIds: z.array(key).min(1).max(50) });
+
+export const editsSchema = z.object({
+  edits: z
+    .array(z.union([itemChanges, newLineSchema.extend({ extraId: z.uuid() })]))
+    .max(MAX_EDITS, `Send at most ${MAX_EDITS} changes at once`),
+});
+
+const lookups = z
+  .array(key)
+  .max(MAX_PRICE_LOOKUPS, `Ask for at most ${MAX_PRICE_LOOKUPS} prices at once`)
+  .default([]);
+export const priceLookupSchema = z.object({ terms: lookups, productIds: lookups });

@@ -1,0 +1,31 @@
+import { linesOf } from '../../core/basket/lines.js';
+import { planKeyOf } from '../../core/basket/needs.js';
+import { totalOf } from '../../core/spend/total.js';
+import { loadWeekMeals } from '../plans/weekMeals.js';
+
+export function presentSlot({ holdRef, ...slot }) {
+  return slot;
+}
+
+/** A basket as callers see it, given its week's meals. Lines and total are derived, never stored. */
+export function basketJson({ contents, slot, ...record }, meals) {
+  const { editKeys, slotNotice = null, ...shown } = contents;
+  const { lines, removedLines, coveredLines } = linesOf(contents.items);
+  return {
+    ...record,
+    totalPence: totalOf(lines, slot),
+    slotId: slot?.id ?? null,
+    slot: slot && presentSlot(slot),
+    slotNotice,
+    stale: record.open && contents.planKey !== planKeyOf(meals),
+    lines: lines.map((line) => ({ ...line, basketId: record.id })),
+    removedLines,
+    coveredLines,
+    ...shown,
+  };
+}
+
+export async function presentBasket(db, record) {
+  const meals = record.open ? await loadWeekMeals(db, record.userId, record.weekStart) : [];
+  return basketJson(record, meals);
+}

@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
+import {
+  editsSchema,
+  lineChangesSchema,
+  newLineSchema,
+  priceLookupSchema,
+  weekSchema,
+} from '../../core/validation/basket.js';
+import { idempotencyHeaders as headers, idParams, wholeList } from '../http/schemas.js';
+import { settleOrders } from '../orders/settle.js';
+import { loadWeekMeals } from '../plans/weekMeals.js';
+import { linkedPartner } from '../retailers/links.js';
+import { buildBasket } from './build.js';
+import { editBasket, editLine, keepBasket } from './edit.js';
+import { basketJson, presentBasket } from './present.js';
+import { pricesFrom } from './prices.js';
+import { findBasket, findWeekBaskets } from './store.js';
+
+const lineParams = idParams.extend({ lineId: z.string() });
+
+export default async function basketRoutes(app) {
+  /** A route that answers with the basket that `act` gives. */
+  const basketRoute = (method, url, schema, act) =>
+    app.route({
+      method,
+      url,
+      schema: { params: idParams, ...schema },
+      handler: async (request) => presentBasket(app.db, await act(request)),
+    });
+
+  app.post(
+    '/baskets/build',
+    { schema: { summary: "Build or rebuild a week's draft", body: weekSchema } },
+    async ({ user, body: { weekStart } }) => {
+      await settleOrders(app, user, weekStart);
+      const { partner } = await linkedPartner(app, user);
+      const { record, meals } = await buildBasket(app, user, partner, weekStart);
+      return basketJson(record, meals);
+    },
+  );
+
+  app.get(
+    '/baskets',
+    { schema: { summary: "A week's orders and draft, oldest first", querystring: weekSchema } },
+    async ({ user, query: { weekStart } }) => {
+      await settleOrders(app, user, weekStart);
+      const records = await findWeekBaskets(app.db, user.id, weekStart);
+      const meals = await loadWeekMeals(app.db, user.id, weekStart);
+      return wholeList(records.map((record) => basketJson(record, meals)));
+    },
+  );
+
+  app.post(
+    '/prices',
+    { schema: { summary: 'Right products by term, and products by id', body: priceLookupSchema } },
+    async ({ user, body }) => {
+      const { partner } = await linkedPartner(app, user);
+      return pricesFrom(partner, body.terms, body.productIds);
+    },
+  );
+
+  basketRoute('GET', '/baskets/:id', { summary: 'A basket' }, ({ user, params }) =>
+    findBasket(app.db, user.id, params.id),
+  );
+
+  basketRoute(
+    'POST',
+    '/baskets/:id/keep',
+    { summary: 'Keep a draft as it is after the plan has changed' },
+    ({ user, params }) => keepBasket(app, user, params.id),
+  );
+
+  const editOnce = (editsIn) => (request) => {
+    const key = request.headers['idempotency-key'];
+    return editBasket(app, request.user, request.params.id, () => editsIn(request.body), key);
+  };
+
+  basketRoute(
+    'POST',
+    '/baskets/:id/lines',
+    { summary: 'Add an extra', body: newLineSchema, headers },
+    editOnce((body) => [{ extraId: randomUUID(), ...body }]),
+  );
+
+  basketRoute(
+    'POST',
+    '/baskets/:id/edits',
+    { summary: 'Make several changes, all or none', body: editsSchema, headers },
+    editOnce((body) => body.edits),
+  );
+
+  basketRoute(
+    'PATCH',
+    '/baskets/:id/lines/:lineId',
+    { summary: 'Change a line', params: lineParams, body: lineChangesSchema },
+    ({ user, params, body }) => editLine(app, user, params, body),
+  );
+
+  basketRoute(
+    'DELETE',
+    '/baskets/:id/lines/:lineId',
+    { summary: 'Remove a line', params: lineParams },
+    ({ user, params }) => editLine(app, user, params, { removed: true }),
+  );
+}
