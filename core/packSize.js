@@ -165,3 +165,12 @@ export function parsePackSize(text) {
 export function sizeInName(name) {
   return read(name).printed.join(' ');
 }
+
+/** A product name with a comma wherever it stated a size. */
+export function withoutSize(name) {
+  if (!/\d/.test(name)) return name;
+  const rest = name.replace(MEASURE, ',');
+  return /\d/.test(rest)
+    ? COUNTS.reduce((left, { pattern }) => left.replace(pattern, ' '), rest)
+    : rest;
+}

@@ -1,0 +1,28 @@
+import { readName } from '../matching/readName.js';
+
+/** Which products have which words in their names, in standard spelling. */
+export function indexWords(products) {
+  const postings = new Map();
+  for (const product of products) {
+    const { words, facts } = readName(product.productName);
+    for (const word of [...words, ...facts]) {
+      const listed = postings.get(word);
+      if (!listed) postings.set(word, [product]);
+      else if (listed.at(-1) !== product) listed.push(product);
+    }
+  }
+
+  const withWord = (word) => postings.get(word) ?? [];
+  return {
+    words: () => [...postings.keys()],
+    withWord,
+    withAll(words) {
+      const [rarest, ...others] = words.toSorted((a, b) => withWord(a).length - withWord(b).length);
+      if (others.length === 0) return withWord(rarest);
+      return withWord(rarest).filter((product) => {
+        const name = readName(product.productName);
+        return others.every((word) => name.words.includes(word) || name.facts.includes(word));
+      });
+    },
+  };
+}

@@ -1,0 +1,71 @@
+/** Dairy, eggs and what stands in for them. See index.js for what the fields mean. */
+
+const EGGS = 'white brown golden blue yolk hen';
+
+// prettier-ignore
+export const DAIRY = {
+  second: '<cupboard>',
+  each: 'buttermilk, clotted cream, fromage frais, quark, kefir, skyr, quail egg, duck egg',
+  entries: {
+    milk: { allow: 'semiskimmed cow <drinks>', least: 500 },
+    'whole milk, fullfat milk': { allow: 'cow <drinks>', refuse: 'semiskimmed skimmed' },
+    'semiskimmed milk': { allow: '<drinks>' },
+    'skimmed milk': { allow: '<drinks>' },
+    butter: { allow: 'salted unsalted slightly lightly', second: 'spreadable', least: 150 },
+    'unsalted butter': { second: 'spreadable' },
+    'salted butter': { allow: 'slightly lightly sea', second: 'spreadable' },
+    cream: { only: 'double cream, single cream, whipping cream', instead: 'cream' },
+    'double cream': { instead: 'whipping cream' },
+    'single cream': { sold: 'pouring cream' },
+    'whipping cream': { instead: 'double cream' },
+    'soured cream': { allow: 'set' },
+    'creme fraiche': {},
+    'yoghurt, natural yoghurt, plain yoghurt': { only: 'natural yoghurt, plain yoghurt, greek yoghurt', instead: 'yoghurt', allow: 'set lowfat pot', second: 'milk' },
+    'greek yoghurt': { allow: 'strained pot recipe', second: 'milk' },
+    egg: { allow: EGGS, refuse: 'mini sliced <cupboard>' },
+    'egg yolk': { only: 'egg', allow: EGGS, refuse: 'mini sliced <cupboard> <liquid>' },
+    'egg white': { sold: 'egg', allow: `${EGGS} liquid`, refuse: 'mini sliced <cupboard>' },
+    custard: { allow: '<cupboard> vanilla tinned', refuse: 'slice' },
+    'margarine, baking spread': { sold: 'sunflower spread, baking block', allow: 'imitation vegan' },
+  },
+};
+
+// prettier-ignore
+export const CHEESE = {
+  allow: 'cheese',
+  second: 'smoked',
+  refuse: 'snack mini <liquid>',
+  anyOrder: true,
+  each: `ricotta, mascarpone, halloumi, paneer, burrata, brie, camembert, gruyere, emmental, comte, gouda,
+    edam, manchego, taleggio, wensleydale, red leicester, double gloucester, roquefort, cottage cheese,
+    grana padano`,
+  entries: {
+    'cheese, hard cheese': { only: 'cheddar', instead: 'cheese', allow: 'white', refuse: 'soft blue cottage' },
+    'cheddar, cheddar cheese': { allow: 'white coloured strong', least: 100 },
+    'parmesan, parmigiano reggiano, parmigiano': { instead: 'grana padano', allow: 'parmesan parmigiano reggiano grated' },
+    'pecorino, pecorino romano': { allow: 'romano' },
+    mozzarella: { allow: 'ball buffalo bufala', second: 'pearl' },
+    feta: { instead: 'greek salad cheese' },
+    'cream cheese, soft cheese': { sold: 'philadelphia', allow: 'soft cream white' },
+    'goat cheese': { allow: 'soft log' },
+    'blue cheese': { sold: 'stilton, gorgonzola, danish blue', allow: 'blue', refuse: 'white' },
+    stilton: { allow: 'blue', refuse: 'white' },
+    gorgonzola: { allow: 'dolce piccante blue' },
+  },
+};
+
+// prettier-ignore
+export const PLANT_DAIRY = {
+  allow: 'vegan alternative longlife unsweetened sweetened lowsugar <drinks> drink milk',
+  entries: {
+    'oat milk, oat drink': { second: 'barista' },
+    'soya milk, soy milk, soya drink': { second: 'barista' },
+    'almond milk, almond drink': { second: 'barista roasted' },
+    'vegan milk': { only: 'oat drink, soya drink, almond drink, oat milk, soya milk, almond milk' },
+    'vegan butter, vegan spread, vegan margarine': { sold: 'vegan block', allow: 'imitation salted unsalted spreadable buttery sunflower olive', refuse: 'drink milk' },
+    'vegan yoghurt, soya yoghurt': { allow: 'soya oat', second: 'coconut', refuse: 'drink' },
+    'coconut yoghurt': { only: 'vegan coconut yoghurt', instead: 'coconut yoghurt', refuse: 'drink greek' },
+    'vegan cream, soya cream, oat cream': { allow: 'imitation single double soya oat', refuse: 'drink' },
+    'vegan cheese': { sold: 'vegan cheddar', allow: 'cheddar cheese flavour style grated', refuse: 'drink' },
+  },
+};

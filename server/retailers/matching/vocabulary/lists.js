@@ -1,0 +1,14 @@
+import { termKey } from '../../../../core/terms.js';
+
+/** The words of a space-separated list, in the singular. */
+export const wordsOf = (list = '') => list.split(/\s+/).filter(Boolean).map(asWord);
+
+/** The phrases of a comma-separated list, each as its words. */
+export const phrasesOf = (list = '') =>
+  list
+    .split(',')
+    .map(wordsOf)
+    .filter((words) => words.length > 0);
+
+// A word in angle brackets is a fact about a product, such as <drinks>, and no part of its name.
+const asWord = (word) => (word.startsWith('<') ? word : termKey(word));

@@ -1,0 +1,43 @@
+import { withoutSize } from '../../../core/packSize.js';
+import { foldText, singular } from '../../../core/terms.js';
+import { INGREDIENTS } from './ingredients/index.js';
+import { DAIRY_OR_EGG, MEAT_OR_FISH } from './vocabulary/animals.js';
+import { CHANGED, CUTS, PLAIN, VARIANT } from './vocabulary/descriptions.js';
+import { wordsOf } from './vocabulary/lists.js';
+import { THINGS } from './vocabulary/things.js';
+
+const MAX_TEXT = 300;
+const AGE_OF_A_BABY =
+  /\d ?\+ ?m(?:onths?|ths?)?\b|\d ?m(?:onths?|ths?)? ?\+|\d-\d+ ?months|from \d+ months|\bstage \d/;
+const PERCENTAGE = /(?:less than |<)?(\d+(?:\.\d+)?) ?%( fat\b| vol\b| abv\b)?/g;
+const WORD_OR_BREAK = /[\p{L}\p{N}]+|[,()]/gu;
+
+/** The singular words of a name, term or search, without sizes. Breaks are kept as , ( and ). */
+export function tokenise(text) {
+  const folded = foldText(withoutSize(text.slice(0, MAX_TEXT)))
+    .replace(AGE_OF_A_BABY, ' infant ')
+    .replace(PERCENTAGE, (_, share, of) => {
+      if (of === ' fat' && share === '0') return ' lowfat ';
+      return share === '0.0' || share === '0.5' ? ' alcoholfree ' : ' ';
+    })
+    .replace(/[&+]/g, ' and ')
+    .replace(/\s[-–—|]\s|[:;]/g, ',');
+  return (folded.match(WORD_OR_BREAK) ?? []).map(singular);
+}
+
+export const isBreak = (word) => word === ',' || word === '(' || word === ')';
+
+// Later lists win: "sweet" heads no ingredient, whatever else lists it.
+const CLASSES = new Map(
+  [
+    ['thing', INGREDIENTS.flatMap(({ names }) => names.map((name) => name.at(-1)))],
+    ['thing', wordsOf(`${THINGS} ${MEAT_OR_FISH} ${DAIRY_OR_EGG}`)],
+    ['cut', wordsOf(CUTS)],
+    ['changed', wordsOf(CHANGED)],
+    ['variant', wordsOf(VARIANT)],
+    ['plain', wordsOf(PLAIN)],
+  ].flatMap(([wordClass, words]) => words.map((word) => [word, wordClass])),
+);
+
+/** What a word does in a name: thing, cut, changed, variant, plain, number or unknown. */
+export const classOf = (word) => CLASSES.get(word) ?? (/^\d+s?$/.test(word) ? 'number' : 'unknown');
