@@ -13,8 +13,12 @@ import { describeApi } from './http/openapi.js';
 import { secureResponses } from './http/security.js';
 import webAppRoutes from './http/webApp.js';
 import mediaRoutes from './media/routes.js';
+import orderRoutes from './orders/routes.js';
 import planRoutes from './plans/routes.js';
 import recipeRoutes from './recipes/routes.js';
+import { loadPartners } from './retailers/partners.js';
+import retailerRoutes from './retailers/routes.js';
+import slotRoutes from './slots/routes.js';
 
 /** The whole HTTP server, not yet listening. The caller opens and closes the database. */
 export async function buildApp({ db, config }) {
@@ -31,7 +35,7 @@ export async function buildApp({ db, config }) {
   });
   app.decorate('db', db);
   app.decorate('config', config);
-  app.decorate('partners', new Map());
+  app.decorate('partners', await loadPartners({ db, config }));
 
   app.decorate('routeTable', []);
   app.addHook('onRoute', (route) => app.routeTable.push(route));
@@ -58,6 +62,9 @@ export async function buildApp({ db, config }) {
       return { status: 'ok' };
     },
   );
+  app.register(retailerRoutes);
+  app.register(slotRoutes);
+  app.register(orderRoutes);
   app.register(accountRoutes);
   app.register(recipeRoutes);
   app.register(planRoutes);

@@ -1,0 +1,57 @@
+import { isOutage, refusalError } from '../retailers/gateway.js';
+import { now } from '../retailers/keys.js';
+import { asShopper, currentLink } from '../retailers/links.js';
+import { recordOutcome } from './outcome.js';
+import { findOrder, isUnsettled, unsettledOrders } from './store.js';
+
+// Undefined when the order's partner is no longer offered.
+const partnerOf = (app, order, timeouts) => app.partners.get(order.retailerId)?.within(timeouts);
+
+/**
+ * Brings a week's pending and unknown orders up to date, so that a lapsed checkout is noticed
+ * without the Order screen. The questions share one time-out, and silence is no error.
+ */
+export async function settleOrders(app, user, weekStart) {
+  const orders = await unsettledOrders(app.db, user.id, weekStart);
+  const partners = orders.map((order) => partnerOf(app, order, 1));
+  for (const [index, order] of orders.entries()) {
+    await refreshOrder(app, user, order, partners[index]);
+  }
+}
+
+/** The order as its partner now has it, or as it was when the partner can't say. */
+export async function refreshOrder(app, user, order, partner = partnerOf(app, order, 2)) {
+  if (!isUnsettled(order) || !partner) return order;
+  return learn(app, user, order, async () => {
+    const outcome = await partner.findOrder(order.id);
+    if (outcome) return outcome;
+    // "No such order" may only mean "not yet": the first sending could still be on its way. So the
+    // same attempt is sent again, until its hold has expired and no copy of it can be accepted.
+    if (order.slot.holdExpiresAt > now()) return send(app, user, order, partner);
+    return { status: 'lapsed', reason: `This order didn't reach ${partner.name} in time.` };
+  });
+}
+
+/** Sends an attempt that has just been recorded. */
+export const sendOrder = (app, user, order, partner) =>
+  learn(app, user, order, () => send(app, user, order, partner));
+
+async function send(app, user, { id, retailerId, lines, slot, totalPence }, partner) {
+  const link = await currentLink(app, user);
+  if (link?.retailerId !== retailerId) throw refusalError('link_expired');
+  return asShopper(app, link, (token) =>
+    partner.placeOrder({ token, attemptId: id, lines, holdRef: slot.holdRef, totalPence }),
+  );
+}
+
+async function learn(app, user, order, ask) {
+  let needsLink = false;
+  try {
+    await recordOutcome(app, user, order, await ask());
+  } catch (error) {
+    needsLink = error.code === 'link_expired';
+    if (!needsLink && !isOutage(error)) throw error;
+    app.log.warn({ err: error, orderId: order.id }, 'An order is still unsettled');
+  }
+  return { ...(await findOrder(app.db, user.id, order.id)), needsLink };
+}

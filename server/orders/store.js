@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+import { owned } from '../database/owned.js';
+import { notFound } from '../errors.js';
+import { now } from '../retailers/keys.js';
+
+const UNSETTLED = ['unknown', 'pending'];
+
+export const isUnsettled = (order) => UNSETTLED.includes(order.status);
+
+const fromRow = (row) => ({ ...row, lines: JSON.parse(row.lines), slot: JSON.parse(row.slot) });
+
+export async function findOrder(db, userId, id) {
+  const row = await owned(db, 'orders', userId)
+    .select()
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (!row) throw notFound('order');
+  return fromRow(row);
+}
+
+export async function unsettledOrders(db, userId, weekStart) {
+  const rows = await owned(db, 'orders', userId)
+    .select()
+    .selectAll()
+    .where('weekStart', '=', weekStart)
+    .where('status', 'in', UNSETTLED)
+    .orderBy('createdAt')
+    .execute();
+  return rows.map(fromRow);
+}
+
+/**
+ * An attempt to order a basket. Its id is the partner's idempotency key, and it keeps its own copy
+ * of what is sent, so that sending it again sends the same thing.
+ */
+export function newOrder(basket, lines, totalPence) {
+  const createdAt = now();
+  return {
+    id: randomUUID(),
+    userId: basket.userId,
+    basketId: basket.id,
+    retailerId: basket.retailerId,
+    weekStart: basket.weekStart,
+    status: 'unknown',
+    totalPence,
+    lines: lines.map(({ productId, productName, unitPricePence, qty }) => ({
+      productId,
+      productName,
+      unitPricePence,
+      qty,
+    })),
+    slot: basket.slot,
+    createdAt,
+    updatedAt: createdAt,
+  };
+}
+
+export async function insertOrder(db, order) {
+  await owned(db, 'orders', order.userId)
+    .insert({ ...order, lines: JSON.stringify(order.lines), slot: JSON.stringify(order.slot) })
+    .execute();
+}
+
+/** Changes nothing once the order is settled, so that a late answer can't undo a newer one. */
+export async function updateOrder(db, order, fields) {
+  await owned(db, 'orders', order.userId)
+    .update({ ...fields, updatedAt: now() })
+    .where('id', '=', order.id)
+    .where('status', 'in', UNSETTLED)
+    .execute();
+}
