@@ -1,4 +1,5 @@
 // Renders the app's PNG icons from icon.svg. Run `node assets/render.mjs` after editing it.
+import { Buffer } from 'node:buffer';
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';

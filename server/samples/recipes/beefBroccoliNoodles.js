@@ -21,7 +21,7 @@ export const beefBroccoliNoodles = {
     buy(3, 'piece', 'Garlic cloves', [4], 'garlic'),
     buy(25, 'g', 'Fresh ginger', [4], 'ginger'),
     buy(4, 'piece', 'Spring onions', [4]),
-    buy(5, 'tbsp', 'Soy sauce', [1, 5]),
+    buy(5, 'tbsp', 'Light soy sauce', [1, 5]),
     buy(1, 'tbsp', 'Honey', [5]),
     buy(1, 'tbsp', 'Cornflour', [1]),
     pantry(2, 'tbsp', 'Vegetable oil', [3, 4]),

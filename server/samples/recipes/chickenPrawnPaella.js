@@ -18,7 +18,7 @@ export const chickenPrawnPaella = {
     buy(300, 'g', 'Paella rice', [3]),
     buy(400, 'g', 'Chicken thigh fillets', [1]),
     buy(100, 'g', 'Chorizo', [1]),
-    buy(150, 'g', 'Raw king prawns', [5], 'king prawns'),
+    buy(150, 'g', 'Raw king prawns', [5]),
     buy(900, 'ml', 'Chicken stock', [4]),
     buy(1, 'piece', 'Onion', [2]),
     buy(1, 'piece', 'Red pepper', [2]),

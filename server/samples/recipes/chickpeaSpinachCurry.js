@@ -2,7 +2,7 @@ import { buy, pantry, step } from '../recipeLines.js';
 
 export const chickpeaSpinachCurry = {
   title: 'Chickpea and spinach curry',
-  summary: 'A mild, creamy coconut curry that comes mostly out of tins.',
+  summary: 'A creamy coconut curry that comes mostly out of tins.',
   kitchen: 'vegPatch',
   source: 'quick',
   tags: ['vegan'],
@@ -23,7 +23,7 @@ export const chickpeaSpinachCurry = {
     buy(1, 'piece', 'Onion', [1]),
     buy(3, 'piece', 'Garlic cloves', [2], 'garlic'),
     buy(20, 'g', 'Fresh ginger', [2], 'ginger'),
-    buy(2, 'tbsp', 'Curry powder', [2]),
+    buy(2, 'tbsp', 'Medium curry powder', [2]),
     pantry(2, 'tbsp', 'Vegetable oil', [1]),
     pantry(1, 'tsp', 'Salt', [3]),
   ],

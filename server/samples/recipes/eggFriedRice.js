@@ -22,7 +22,7 @@ export const eggFriedRice = {
     buy(6, 'piece', 'Spring onions', [2, 5]),
     buy(2, 'piece', 'Garlic cloves', [2], 'garlic'),
     buy(15, 'g', 'Fresh ginger', [2], 'ginger'),
-    buy(4, 'tbsp', 'Soy sauce', [5]),
+    buy(4, 'tbsp', 'Light soy sauce', [5]),
     pantry(3, 'tbsp', 'Vegetable oil', [2, 3]),
   ],
   steps: [

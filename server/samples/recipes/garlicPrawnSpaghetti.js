@@ -16,7 +16,7 @@ export const garlicPrawnSpaghetti = {
   },
   ingredients: [
     buy(350, 'g', 'Spaghetti', [1, 5]),
-    buy(300, 'g', 'Raw king prawns', [4], 'king prawns'),
+    buy(300, 'g', 'Raw king prawns', [4]),
     buy(300, 'g', 'Cherry tomatoes', [3]),
     buy(4, 'piece', 'Garlic cloves', [2], 'garlic'),
     buy(0.5, 'tsp', 'Chilli flakes', [2]),

@@ -18,7 +18,7 @@ export const honeySoySalmon = {
     buy(4, 'piece', 'Salmon fillets', [2, 5]),
     buy(250, 'g', 'Basmati rice', [3, 5]),
     buy(350, 'g', 'Broccoli', [4, 5]),
-    buy(3, 'tbsp', 'Soy sauce', [1]),
+    buy(3, 'tbsp', 'Light soy sauce', [1]),
     buy(2, 'tbsp', 'Honey', [1]),
     buy(15, 'g', 'Fresh ginger', [1], 'ginger'),
     buy(2, 'piece', 'Garlic cloves', [1], 'garlic'),

@@ -20,7 +20,7 @@ export const misoAubergine = {
     buy(200, 'g', 'Green beans', [3, 5]),
     buy(2, 'tbsp', 'Miso paste', [2]),
     buy(1, 'tbsp', 'Maple syrup', [2]),
-    buy(1, 'tbsp', 'Soy sauce', [2]),
+    buy(1, 'tbsp', 'Light soy sauce', [2]),
     buy(10, 'g', 'Fresh ginger', [2], 'ginger'),
     buy(2, 'piece', 'Spring onions', [5]),
     buy(2, 'tsp', 'Sesame seeds', [5]),

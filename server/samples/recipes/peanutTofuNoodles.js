@@ -21,7 +21,7 @@ export const peanutTofuNoodles = {
     buy(1, 'piece', 'Red pepper', [4]),
     buy(4, 'piece', 'Spring onions', [4]),
     buy(80, 'g', 'Peanut butter', [1]),
-    buy(4, 'tbsp', 'Soy sauce', [1]),
+    buy(4, 'tbsp', 'Light soy sauce', [1]),
     buy(1, 'piece', 'Lime', [1]),
     buy(2, 'piece', 'Garlic cloves', [1], 'garlic'),
     buy(0.5, 'tsp', 'Chilli flakes', [1]),

@@ -18,7 +18,7 @@ export const redLentilDhal = {
     buy(2, 'piece', 'Onions', [1]),
     buy(4, 'piece', 'Garlic cloves', [2, 5], 'garlic'),
     buy(25, 'g', 'Fresh ginger', [2], 'ginger'),
-    buy(2, 'tbsp', 'Curry powder', [2]),
+    buy(2, 'tbsp', 'Medium curry powder', [2]),
     buy(1, 'tsp', 'Ground cumin', [5]),
     buy(1, 'piece', 'Lemon', [6]),
     buy(15, 'g', 'Fresh coriander', [6]),

@@ -16,7 +16,7 @@ export const spaghettiCarbonara = {
   },
   ingredients: [
     buy(400, 'g', 'Spaghetti', [2, 4]),
-    buy(200, 'g', 'Smoked streaky bacon', [3], 'streaky bacon'),
+    buy(200, 'g', 'Smoked streaky bacon', [3]),
     buy(4, 'piece', 'Eggs', [1, 5]),
     buy(80, 'g', 'Parmesan', [1, 5]),
     buy(2, 'piece', 'Garlic cloves', [3], 'garlic'),
