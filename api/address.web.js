@@ -1,0 +1,2 @@
+// The API server also serves the web build.
+export const API_URL = window.location.origin;

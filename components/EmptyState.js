@@ -1,0 +1,46 @@
+import { ScrollView, StyleSheet, Text } from 'react-native';
+import { colors, space, type } from '../styles/theme';
+import Icon from './Icon';
+import PillButton from './PillButton';
+
+function describe(error) {
+  if (error.code === 'offline') return { icon: 'cloud-off-outline', title: error.message };
+  return { icon: 'alert-circle-outline', title: "That didn't load", hint: error.message };
+}
+
+/**
+ * Every empty, offline and error state. Give `icon`, `title`, `hint` and an `action`
+ * (`{label, onPress}`), or an `error` from the client with `onRetry`; own wording wins.
+ */
+export default function EmptyState({ error, onRetry, children, ...own }) {
+  const { icon, title, hint, action } = {
+    ...(error && describe(error)),
+    ...(onRetry && { action: { label: 'Retry', onPress: () => onRetry() } }),
+    ...own,
+  };
+
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
+      <Icon name={icon} size={88} color={colors.faint} />
+      <Text role={error ? 'alert' : 'heading'} style={styles.title}>
+        {title}
+      </Text>
+      {Boolean(hint) && <Text style={styles.hint}>{hint}</Text>}
+      {action && <PillButton style={styles.action} {...action} />}
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    padding: space.xxl,
+  },
+  title: { ...type.title, color: colors.softInk, textAlign: 'center' },
+  hint: { ...type.body, color: colors.muted, textAlign: 'center' },
+  action: { marginTop: space.md, minWidth: 160 },
+});

@@ -1,0 +1,54 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, space } from '../styles/theme';
+import KeyboardSafeView from './KeyboardSafeView';
+
+/**
+ * A screen's frame, clear of the notch, the home bar and the keyboard.
+ * `scroll` puts the children in a padded scroll view, `footer` is a row of buttons pinned below
+ * them, and `headerless` is for a route that has no header to cover the status bar.
+ */
+export default function Screen({ scroll, footer, headerless, contentStyle, children }) {
+  const insets = useSafeAreaInsets();
+  const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const clearance = {
+    paddingTop: headerless ? insets.top : 0,
+    paddingBottom: aboveTabs ? 0 : insets.bottom,
+  };
+
+  return (
+    <View style={[styles.screen, clearance]}>
+      <KeyboardSafeView>
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.scrolled, contentStyle]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fixed, contentStyle]}>{children}</View>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </KeyboardSafeView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.white },
+  fixed: { flex: 1 },
+  scrolled: { flexGrow: 1, padding: space.lg, gap: space.lg },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+    backgroundColor: colors.white,
+  },
+});

@@ -1,0 +1,22 @@
+// Packages published as ES modules or JSX, which Jest must compile.
+const UNCOMPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@?expo',
+  '@reduxjs',
+  '@shopify/flash-list',
+  'immer',
+  'react-redux',
+  'standard-navigation',
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['api', 'components', 'routes', 'screens', 'store'].map((folder) => `<rootDir>/${folder}`),
+  setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
+  transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 60000 };

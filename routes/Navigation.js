@@ -1,0 +1,54 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { onResume } from '../components/hooks/useRefresh';
+import { dismissNotice } from '../components/notices';
+import SignIn from '../screens/SignIn';
+import { syncAccount } from '../store/account';
+import { selectSession } from '../store/session';
+import { navigationTheme } from '../styles/theme';
+import RootStack from './RootStack';
+
+const SETUP_OVER_HOME = { index: 1, routes: [{ name: 'Tabs' }, { name: 'SupermarketSetup' }] };
+
+// Screens have no addresses of their own. Linking is on only for the browser's Back button.
+const LINKING = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  getPathFromState: () => '/',
+  getStateFromPath: () => undefined,
+};
+
+const DOCUMENT_TITLE = { formatter: () => 'Recipe Grocery' };
+
+function SignedIn({ offerSetup }) {
+  const dispatch = useDispatch();
+
+  useEffect(() => {
+    const sync = () => dispatch(syncAccount());
+    sync();
+    const stopSyncing = onResume(sync);
+    return () => {
+      stopSyncing();
+      dismissNotice();
+    };
+  }, [dispatch]);
+
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      linking={LINKING}
+      documentTitle={DOCUMENT_TITLE}
+      initialState={offerSetup ? SETUP_OVER_HOME : undefined}
+    >
+      <RootStack />
+    </NavigationContainer>
+  );
+}
+
+export default function Navigation() {
+  const { status, offerSetup } = useSelector(selectSession);
+  if (status === 'starting') return null;
+  return status === 'signedIn' ? <SignedIn offerSetup={offerSetup} /> : <SignIn />;
+}

@@ -1,0 +1,60 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Icon from '../components/Icon';
+import { colors } from '../styles/theme';
+import BasketStack from './BasketStack';
+import FavouritesStack from './FavouritesStack';
+import HomeStack from './HomeStack';
+import SettingsStack from './SettingsStack';
+import WeekStack from './WeekStack';
+
+const Tab = createBottomTabNavigator();
+
+const BAR_HEIGHT = 70;
+
+const TABS = [
+  { title: 'Home', icon: 'home', stack: HomeStack },
+  { title: 'Week', icon: 'calendar-month', stack: WeekStack },
+  { title: 'Basket', icon: 'basket', stack: BasketStack },
+  { title: 'Favourites', icon: 'heart', stack: FavouritesStack },
+  { title: 'Settings', icon: 'cog', stack: SettingsStack },
+];
+
+/** The routes are HomeTab, WeekTab, BasketTab, FavouritesTab and SettingsTab. */
+export default function Tabs() {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.deepGreen,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarActiveBackgroundColor: colors.greenTint,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: styles.label,
+        tabBarIconStyle: styles.icon,
+        tabBarStyle: { height: BAR_HEIGHT + bottom },
+      }}
+    >
+      {TABS.map(({ title, icon, stack }) => (
+        <Tab.Screen
+          key={title}
+          name={`${title}Tab`}
+          component={stack}
+          options={{
+            title,
+            tabBarIcon: ({ focused, color }) => (
+              <Icon name={focused ? icon : `${icon}-outline`} size={26} color={color} />
+            ),
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: { marginTop: 6 },
+  label: { marginHorizontal: -4, fontSize: 11, lineHeight: 16, fontWeight: '700' },
+});

@@ -1,0 +1,13 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import WeekPlan from '../screens/WeekPlan';
+import { stackOptions } from './stackOptions';
+
+const Stack = createNativeStackNavigator();
+
+export default function WeekStack() {
+  return (
+    <Stack.Navigator screenOptions={stackOptions}>
+      <Stack.Screen name="WeekPlan" component={WeekPlan} options={{ title: 'Week plan' }} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,28 @@
+import { Platform, StyleSheet, Text } from 'react-native';
+import IconButton from '../components/IconButton';
+import { colors, space, type } from '../styles/theme';
+
+const title = ({ children }) => (
+  <Text role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4} style={type.header}>
+    {children}
+  </Text>
+);
+
+// Phones draw their own back button. The browser's default is too small for a thumb.
+const webBackButton = (navigation, route) =>
+  navigation.getState().routes[0].key === route.key ? null : (
+    <IconButton icon="arrow-left" label="Back" onPress={navigation.goBack} style={styles.back} />
+  );
+
+/** The `screenOptions` of every stack. */
+export const stackOptions = ({ navigation, route }) => ({
+  animation: 'slide_from_right',
+  headerTitle: title,
+  headerTitleAlign: 'center',
+  headerTintColor: colors.softInk,
+  headerBackButtonDisplayMode: 'minimal',
+  headerShadowVisible: false,
+  ...(Platform.OS === 'web' && { headerLeft: () => webBackButton(navigation, route) }),
+});
+
+const styles = StyleSheet.create({ back: { marginLeft: space.xs } });

@@ -1,0 +1,5 @@
+import EmptyState from '../components/EmptyState';
+
+export default function RecipeDetail() {
+  return <EmptyState icon="chef-hat" title="Recipe" />;
+}

@@ -1,0 +1,31 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+const initialState = {
+  status: 'starting', // then 'signedIn' or 'signedOut'
+  userId: null,
+  role: null,
+  offerSetup: false, // a new sign-in with no supermarket opens on Supermarket Setup
+};
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    /** `stored` is the device cache, which the root reducer hands to the other slices. */
+    signedIn: (_state, { payload: { userId, role, offerSetup = false } }) => ({
+      status: 'signedIn',
+      userId,
+      role,
+      offerSetup,
+    }),
+    roleChanged(state, { payload }) {
+      state.role = payload;
+    },
+    signedOut: () => ({ ...initialState, status: 'signedOut' }),
+  },
+});
+
+export const { signedIn, roleChanged, signedOut } = sessionSlice.actions;
+
+export const selectSession = (state) => state.session;
+export const selectIsEditor = (state) => state.session.role === 'editor';

@@ -1,0 +1,26 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { favouritesSlice } from './favourites';
+import { meSlice } from './me';
+import { selectKeptRecipes } from './offlineRecipes';
+import { isWithin, keptDays, planSlice } from './plan';
+import { recipesSlice } from './recipes';
+
+const selectKeptPlan = createSelector(
+  [(state) => state.plan.entries, (state) => state.plan.loaded],
+  (entries, loaded) => {
+    const days = { ...keptDays(), to: '9999-12-31' };
+    return { entries: entries.filter((entry) => isWithin(days, entry)), loaded };
+  },
+);
+
+/**
+ * The slices that belong to the signed-in user. Each is stored on the device, restored at start
+ * and emptied at sign-out. `stored(state)` picks what to store, where that is less than the whole
+ * slice; it must return the same object while nothing has changed.
+ */
+export const USER_SLICES = [
+  { slice: meSlice },
+  { slice: recipesSlice, stored: selectKeptRecipes },
+  { slice: favouritesSlice },
+  { slice: planSlice, stored: selectKeptPlan },
+];
