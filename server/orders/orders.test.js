@@ -111,6 +111,16 @@ it('fails a cancelled checkout, which keeps its slot and is a draft once edited'
   assert.equal((await orderOf(user, handoff)).totalPence, basket.totalPence);
 });
 
+it("drops a failed basket's slot if the postcode changed while it was away", async () => {
+  const { user, handoff } = await atCheckout();
+  await user.patch('/me', { postcode: 'M1 1AE' });
+  await decide(handoff.checkoutUrl, 'cancel');
+  const { basket } = await orderOf(user, handoff);
+  assert.deepEqual([basket.status, basket.slot], ['failed', null]);
+  assert.match(basket.slotNotice, /postcode/);
+  assert.deepEqual(await rowsOf(shop, 'standInHolds', user), []);
+});
+
 it('notices a lapsed checkout without the order being polled', async () => {
   const { user, basket, handoff } = await atCheckout();
   await shop.switches.expireHolds(user.id);

@@ -1,9 +1,10 @@
 import { reopenFailed } from '../baskets/reopen.js';
-import { findBasket, retrying, saveBasket } from '../baskets/store.js';
+import { findBasket, retrying, saveBasket, withoutSlot } from '../baskets/store.js';
 import { forgetShelves } from '../retailers/shelves.js';
 import { releaseHold } from '../slots/holds.js';
 import { updateOrder } from './store.js';
 
+const MOVED = 'Your postcode changed after this was sent, so choose a new delivery slot.';
 const FAILURES = {
   refused: 'The supermarket refused this order.',
   cancelled: 'The checkout was cancelled.',
@@ -44,10 +45,13 @@ function fail(app, user, order, fields) {
   // A refusal often means that a price or the stock has moved.
   if (fields.failure === 'refused') forgetShelves(app.partners.get(order.retailerId));
   return withWaitingBasket(app, user, order, async (basket) => {
-    await reopenFailed(app, user, basket, (trx) => updateOrder(trx, order, fields));
+    // A basket that can be retried keeps its slot, unless that was booked for an old address.
+    const moved = order.postcode !== user.postcode;
+    const failing = moved ? withoutSlot(basket, MOVED) : basket;
+    await reopenFailed(app, user, failing, (trx) => updateOrder(trx, order, fields));
     const failed = await findBasket(app.db, user.id, basket.id);
-    // A basket that can be retried keeps its slot. One that a newer draft took over has no use for it.
-    if (failed.status === 'failed' && !failed.open) await releaseHold(app, basket);
+    const takenOver = failed.status === 'failed' && !failed.open;
+    if (moved || takenOver) await releaseHold(app, basket);
   });
 }
 

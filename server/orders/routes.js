@@ -14,9 +14,10 @@ export default async function orderRoutes(app) {
     { schema: { summary: 'Send a basket to its partner', params: idParams, body: submitBody } },
     async (request, reply) => {
       const { user, params, body } = request;
+      const origin = originOf(request);
       const order = await submitBasket(app, user, params.id, body.expectedTotalPence);
       reply.code(order.status === 'unknown' ? 202 : 200);
-      return presentHandoff(order, originOf(request));
+      return presentHandoff(order, origin);
     },
   );
 

@@ -51,7 +51,7 @@ async function learn(app, user, order, ask) {
   } catch (error) {
     needsLink = error.code === 'link_expired';
     if (!needsLink && !isOutage(error)) throw error;
-    app.log.warn({ err: error, orderId: order.id }, 'An order is still unsettled');
+    app.log.warn({ err: error.cause ?? error, orderId: order.id }, 'An order is still unsettled');
   }
   return { ...(await findOrder(app.db, user.id, order.id)), needsLink };
 }

@@ -34,14 +34,15 @@ export async function unsettledOrders(db, userId, weekStart) {
  * An attempt to order a basket. Its id is the partner's idempotency key, and it keeps its own copy
  * of what is sent, so that sending it again sends the same thing.
  */
-export function newOrder(basket, lines, totalPence) {
+export function newOrder(user, basket, lines, totalPence) {
   const createdAt = now();
   return {
     id: randomUUID(),
-    userId: basket.userId,
+    userId: user.id,
     basketId: basket.id,
     retailerId: basket.retailerId,
     weekStart: basket.weekStart,
+    postcode: user.postcode,
     status: 'unknown',
     totalPence,
     lines: lines.map(({ productId, productName, unitPricePence, qty }) => ({

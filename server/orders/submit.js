@@ -41,7 +41,7 @@ async function firstOrder(app, user, { id, weekStart }, expectedTotalPence) {
     const lines = await checkForHandoff(app, linked, basket, expectedTotalPence);
 
     // Of simultaneous submits, one passes the basket's version check. The rest find its order.
-    const order = newOrder(basket, lines, expectedTotalPence);
+    const order = newOrder(user, basket, lines, expectedTotalPence);
     await app.db.transaction().execute(async (trx) => {
       await saveBasket(trx, { ...basket, status: 'submitted', open: false, orderId: order.id });
       await insertOrder(trx, order);

@@ -77,5 +77,7 @@ function revokeToken(app, { retailerId, token }) {
     .get(retailerId)
     .within(0.25)
     .revoke(token)
-    .catch((error) => app.log.warn({ err: error }, 'Could not revoke a partner token'));
+    .catch((error) =>
+      app.log.warn({ err: error.cause ?? error }, 'Could not revoke a partner token'),
+    );
 }

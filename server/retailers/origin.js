@@ -1,2 +1,8 @@
+import { ApiError } from '../errors.js';
+
 /** The address that this client reaches the server by, which on a phone is not localhost. */
-export const originOf = (request) => new URL(`${request.protocol}://${request.host}`).origin;
+export function originOf(request) {
+  const url = URL.parse(`${request.protocol}://${request.host}`);
+  if (!url) throw new ApiError(400, 'bad_request', "That request's Host header can't be read");
+  return url.origin;
+}

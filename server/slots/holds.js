@@ -8,5 +8,5 @@ export async function releaseHold(app, { retailerId, slot }) {
   await partner
     .within(0.25)
     .releaseHold(slot.holdRef)
-    .catch((error) => app.log.warn({ err: error }, 'Could not release a slot'));
+    .catch((error) => app.log.warn({ err: error.cause ?? error }, 'Could not release a slot'));
 }

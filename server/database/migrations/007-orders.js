@@ -11,6 +11,7 @@ export async function up(db) {
     )
     .addColumn('retailerId', 'text', required)
     .addColumn('weekStart', 'text', required)
+    .addColumn('postcode', 'text')
     .addColumn('status', 'text', required)
     .addColumn('failure', 'text')
     .addColumn('reason', 'text')
