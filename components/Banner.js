@@ -1,11 +1,17 @@
+import { useEffect } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, radius, space, type } from '../styles/theme';
+import { announce } from './announce';
 import Icon from './Icon';
 import PillButton from './PillButton';
 
 /** A standing note within a screen, with an optional `action` (`{label, onPress}`). */
 export default function Banner({ icon, message, tone = 'info', action, style }) {
   const failed = tone === 'error';
+  useEffect(() => {
+    if (failed) announce(message);
+  }, [failed, message]);
+
   return (
     <View style={[styles.banner, failed && styles.failed, style]}>
       <Icon

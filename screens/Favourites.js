@@ -1,5 +1,57 @@
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import Banner from '../components/Banner';
 import EmptyState from '../components/EmptyState';
+import { useOnline } from '../components/hooks/useOnline';
+import { useRefresh } from '../components/hooks/useRefresh';
+import { useTask } from '../components/hooks/useTask';
+import Loading from '../components/Loading';
+import RecipeList from '../components/RecipeList';
+import Screen from '../components/Screen';
+import { selectFavourites, selectFavouritesLoaded, syncFavourites } from '../store/favourites';
+import { space } from '../styles/theme';
 
-export default function Favourites() {
-  return <EmptyState icon="heart-outline" title="No favourites yet" />;
+export default function Favourites({ navigation }) {
+  const dispatch = useDispatch();
+  const recipes = useSelector(selectFavourites);
+  const loaded = useSelector(selectFavouritesLoaded);
+  const online = useOnline();
+  const sync = useTask(() => dispatch(syncFavourites()));
+  useRefresh(sync.run);
+
+  if (recipes.length === 0 && !loaded) {
+    return sync.error ? (
+      <EmptyState error={sync.error} onRetry={sync.run} />
+    ) : (
+      <Loading label="Loading favourites" />
+    );
+  }
+  if (recipes.length === 0) {
+    return (
+      <EmptyState
+        icon="heart-outline"
+        title="No favourites yet"
+        hint="Tap the heart on a recipe to keep it here, even offline."
+        action={{ label: 'Browse recipes', onPress: () => navigation.navigate('HomeTab') }}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      {(!online || sync.error) && (
+        <Banner
+          icon="cloud-off-outline"
+          message="Showing the recipes kept on this device."
+          action={online ? { label: 'Retry', onPress: sync.run } : undefined}
+          style={styles.banner}
+        />
+      )}
+      <RecipeList recipes={recipes} onRefresh={sync.run} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: space.lg, marginBottom: space.xs },
+});

@@ -1,5 +1,117 @@
-import EmptyState from '../components/EmptyState';
+import { useState } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import Banner from '../components/Banner';
+import { useRecipe } from '../components/hooks/useRecipe';
+import PillButton from '../components/PillButton';
+import FactTable from '../components/recipe/FactTable';
+import IngredientList from '../components/recipe/IngredientList';
+import RecipeHeading from '../components/recipe/RecipeHeading';
+import RecipeUnavailable from '../components/recipe/RecipeUnavailable';
+import StepList from '../components/recipe/StepList';
+import { formatMinutes, NO_LONGER_AVAILABLE } from '../components/recipeText';
+import Screen from '../components/Screen';
+import SectionBar from '../components/SectionBar';
+import Stepper from '../components/Stepper';
+import { totalMinutes } from '../core/recipes.js';
+import { DEFAULT_SERVINGS } from '../core/validation/account.js';
+import { MAX_SERVINGS, MIN_SERVINGS } from '../core/validation/plan.js';
+import { selectUser } from '../store/me';
+import { colors, space, type } from '../styles/theme';
 
-export default function RecipeDetail() {
-  return <EmptyState icon="chef-hat" title="Recipe" />;
+const timesOf = (recipe) => [
+  ['Preparation', formatMinutes(recipe.prepMin)],
+  ['Cooking', formatMinutes(recipe.cookMin)],
+  ['Total', formatMinutes(totalMinutes(recipe))],
+];
+
+const nutritionOf = ({ kcal, proteinG, fatG, carbG }) => [
+  ['Energy', `${kcal} kcal`],
+  ['Protein', `${proteinG} g`],
+  ['Fat', `${fatG} g`],
+  ['Carbohydrate', `${carbG} g`],
+];
+
+export default function RecipeDetail({ navigation, route }) {
+  const { recipeId } = route.params;
+  const { recipe, error, retry } = useRecipe(recipeId);
+  const defaultServings = useSelector(selectUser)?.defaultServings ?? DEFAULT_SERVINGS;
+  const [chosenServings, setServings] = useState(route.params.servings);
+  const servings = chosenServings ?? defaultServings;
+
+  if (!recipe) return <RecipeUnavailable error={error} onRetry={retry} />;
+
+  const canPlan = recipe.status === 'published';
+  const open = (screen) => () => navigation.navigate(screen, { recipeId, servings });
+  const footer = (
+    <>
+      <PillButton
+        variant={canPlan ? 'outline' : 'primary'}
+        icon="chef-hat"
+        label="Cook"
+        onPress={open('CookMode')}
+        style={styles.action}
+      />
+      {canPlan && (
+        <PillButton
+          icon="calendar-plus"
+          label="Add to week"
+          onPress={open('AddToWeek')}
+          style={styles.action}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen scroll contentStyle={styles.page} footer={footer}>
+      <RecipeHeading recipe={recipe} />
+      <View style={styles.body}>
+        {recipe.status === 'withdrawn' && (
+          <Banner icon="book-off-outline" message={NO_LONGER_AVAILABLE} />
+        )}
+        {Boolean(recipe.summary) && <Text style={styles.summary}>{recipe.summary}</Text>}
+
+        <SectionBar title="Ingredients" style={styles.section} />
+        <View style={styles.servings}>
+          <Text style={styles.servingsLabel}>Servings</Text>
+          <Stepper
+            label="servings"
+            value={servings}
+            min={MIN_SERVINGS}
+            max={MAX_SERVINGS}
+            onChange={setServings}
+          />
+        </View>
+        <IngredientList
+          ingredients={recipe.ingredients}
+          servings={servings}
+          baseServings={recipe.baseServings}
+        />
+
+        <SectionBar title="Steps" style={styles.section} />
+        <StepList steps={recipe.steps} />
+
+        <SectionBar title="Time" style={styles.section} />
+        <FactTable rows={timesOf(recipe)} />
+
+        {recipe.nutritionPerServing && (
+          <>
+            <SectionBar title="Nutrition per serving" style={styles.section} />
+            <FactTable rows={nutritionOf(recipe.nutritionPerServing)} />
+          </>
+        )}
+      </View>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  page: { padding: 0, gap: 0 },
+  body: { gap: space.md, padding: space.lg, paddingBottom: space.xl },
+  summary: { ...type.body, color: colors.softInk, textAlign: 'center' },
+  section: { marginTop: space.md },
+  servings: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.md },
+  servingsLabel: { ...type.strong, flex: 1 },
+  action: { flexGrow: 1, flexShrink: 1 },
+});

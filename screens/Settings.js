@@ -1,5 +1,38 @@
-import EmptyState from '../components/EmptyState';
+import { useDispatch, useSelector } from 'react-redux';
+import Banner from '../components/Banner';
+import { useOnline } from '../components/hooks/useOnline';
+import { useRefresh } from '../components/hooks/useRefresh';
+import { useTask } from '../components/hooks/useTask';
+import Loading from '../components/Loading';
+import Screen from '../components/Screen';
+import AccountSection from '../components/settings/AccountSection';
+import CookingSection from '../components/settings/CookingSection';
+import ShoppingSection from '../components/settings/ShoppingSection';
+import { selectUser, syncMe } from '../store/me';
 
 export default function Settings() {
-  return <EmptyState icon="cog-outline" title="Settings" />;
+  const dispatch = useDispatch();
+  const user = useSelector(selectUser);
+  const online = useOnline();
+  const sync = useTask(() => dispatch(syncMe()));
+  useRefresh(sync.run);
+
+  return (
+    <Screen scroll>
+      {!online && (
+        <Banner icon="cloud-off-outline" message="You're offline. Changes need a connection." />
+      )}
+      {online && sync.error && (
+        <Banner
+          tone="error"
+          message={sync.error.message}
+          action={{ label: 'Retry', onPress: sync.run }}
+        />
+      )}
+      {!user && sync.busy && <Loading label="Loading your settings" />}
+      {user && <ShoppingSection user={user} />}
+      {user && <CookingSection user={user} />}
+      <AccountSection user={user} />
+    </Screen>
+  );
 }

@@ -1,5 +1,72 @@
-import EmptyState from '../components/EmptyState';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { Keyboard, StyleSheet, Text, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { POSTCODE_FIELD, postcodeResolver } from '../components/account/postcodeForm';
+import Banner from '../components/Banner';
+import { useRefresh } from '../components/hooks/useRefresh';
+import PillButton from '../components/PillButton';
+import Screen from '../components/Screen';
+import { linkProblem } from '../components/supermarket/linkProblem';
+import PartnerList from '../components/supermarket/PartnerList';
+import TextField from '../components/TextField';
+import { selectLink, selectUser, syncMe } from '../store/me';
+import { space, type } from '../styles/theme';
 
-export default function SupermarketSetup() {
-  return <EmptyState icon="store-outline" title="Supermarket" />;
+export default function SupermarketSetup({ navigation }) {
+  const dispatch = useDispatch();
+  const savedPostcode = useSelector(selectUser)?.postcode;
+  const problem = linkProblem(useSelector(selectLink));
+  const [searched, setSearched] = useState(null);
+  const postcode = searched ?? savedPostcode;
+  const { control, handleSubmit, setValue } = useForm({
+    resolver: postcodeResolver,
+    defaultValues: { postcode: savedPostcode ?? '' },
+  });
+
+  // The link may have expired since it was last read. The list below reports a lost connection.
+  useRefresh(() => dispatch(syncMe()).catch(() => {}));
+
+  const search = handleSubmit((values) => {
+    Keyboard.dismiss();
+    setValue('postcode', values.postcode);
+    setSearched(values.postcode);
+  });
+  const leave = () => navigation.isFocused() && navigation.goBack();
+
+  return (
+    <Screen
+      scroll
+      footer={<PillButton variant="text" label="Not now" onPress={leave} style={styles.later} />}
+    >
+      {problem ? (
+        <Banner message={problem} />
+      ) : (
+        <View style={styles.heading}>
+          <Text style={type.title}>Where do you shop?</Text>
+          <Text style={type.hint}>
+            Link a supermarket, and your week&apos;s recipes become one basket at its prices.
+          </Text>
+        </View>
+      )}
+      <TextField
+        {...POSTCODE_FIELD}
+        control={control}
+        enterKeyHint="search"
+        onSubmitEditing={search}
+      />
+      <PillButton
+        variant={postcode ? 'outline' : 'primary'}
+        icon="magnify"
+        label="Find supermarkets"
+        onPress={search}
+      />
+      {Boolean(postcode) && <PartnerList key={postcode} postcode={postcode} onLinked={leave} />}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  heading: { gap: space.xs },
+  later: { flex: 1 },
+});

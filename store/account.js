@@ -51,7 +51,11 @@ export const signUp = enterThrough('/auth/signup');
 export const signIn = enterThrough('/auth/login');
 export const signInWithCode = enterThrough('/auth/otp');
 
-export const requestCode = (email) => () => client.post('/auth/otp', { email }, ANONYMOUS);
+export const requestCode =
+  ({ email }) =>
+  async () => {
+    await client.post('/auth/otp', { email }, ANONYMOUS);
+  };
 
 export const setPassword = (passwords) => async (dispatch) => {
   const { data } = await client.put('/me/password', passwords);

@@ -45,8 +45,3 @@ export const updateMe = (fields) => (dispatch) =>
     dispatch(userChanged(data));
     return data;
   });
-
-export const unlinkRetailer = (retailerId) => async (dispatch) => {
-  await client.delete(`/retailer-links/${encodeURIComponent(retailerId)}`);
-  await dispatch(syncMe());
-};

@@ -7,16 +7,12 @@ import { addDays, today, weekStartOf } from '../core/calendar.js';
 import { summaryOf } from './recipes';
 
 const DAYS_KEPT_BEHIND = 28;
-const DAYS_KEPT_AHEAD = 335;
 
-/** The days whose meals the device keeps for offline use. */
-export function keptDays() {
-  const thisWeek = weekStartOf(today());
-  return { from: addDays(thisWeek, -DAYS_KEPT_BEHIND), to: addDays(thisWeek, DAYS_KEPT_AHEAD) };
-}
+/** The days whose meals the device keeps for offline use: four weeks back, and all to come. */
+export const keptDays = () => ({ from: addDays(weekStartOf(today()), -DAYS_KEPT_BEHIND) });
 
 const daysOfWeek = (weekStart) => ({ from: weekStart, to: addDays(weekStart, 6) });
-export const isWithin = ({ from, to }, { date }) => date >= from && date <= to;
+export const isWithin = ({ from, to }, { date }) => date >= from && (!to || date <= to);
 
 // An entry's `key` is its id until the server gives it one, and never changes afterwards.
 const isEntry = (entry, id) => entry.id === id || entry.key === id;

@@ -8,7 +8,7 @@ import { recipesSlice } from './recipes';
 const selectKeptPlan = createSelector(
   [(state) => state.plan.entries, (state) => state.plan.loaded],
   (entries, loaded) => {
-    const days = { ...keptDays(), to: '9999-12-31' };
+    const days = keptDays();
     return { entries: entries.filter((entry) => isWithin(days, entry)), loaded };
   },
 );

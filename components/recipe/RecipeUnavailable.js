@@ -1,0 +1,22 @@
+import EmptyState from '../EmptyState';
+import Loading from '../Loading';
+import { NO_LONGER_AVAILABLE } from '../recipeText';
+
+const WORDING = {
+  not_found: {
+    icon: 'book-off-outline',
+    title: NO_LONGER_AVAILABLE,
+    hint: 'This recipe was withdrawn before it reached this device.',
+    action: undefined,
+  },
+  offline: {
+    title: "You're offline",
+    hint: 'Recipes open offline once you have saved or planned them.',
+  },
+};
+
+/** Stands in for a recipe that the device doesn't hold: still loading, or why it can't. */
+export default function RecipeUnavailable({ error, onRetry }) {
+  if (!error) return <Loading label="Loading the recipe" />;
+  return <EmptyState error={error} onRetry={onRetry} {...WORDING[error.code]} />;
+}

@@ -1,0 +1,29 @@
+import ConfirmDialog from '../ConfirmDialog';
+import { useTask } from '../hooks/useTask';
+
+/**
+ * A dialog, shown while mounted, whose confirm button runs `task`. It closes once that has
+ * worked; a failure is shown inside, with what was typed still there. With a `form`, the task
+ * gets its checked values. `children` may be a function of the confirm action, for Enter keys.
+ */
+export default function TaskDialog({ task, form, onDismiss, children, ...props }) {
+  const { run, busy, error } = useTask(async (values) => {
+    await task(values);
+    onDismiss();
+  });
+  const confirm = form ? form.handleSubmit(run) : () => run();
+
+  return (
+    <ConfirmDialog
+      visible
+      confirmLabel="Save"
+      busy={busy}
+      error={error?.message}
+      onConfirm={confirm}
+      onDismiss={onDismiss}
+      {...props}
+    >
+      {typeof children === 'function' ? children(confirm) : children}
+    </ConfirmDialog>
+  );
+}
