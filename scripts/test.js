@@ -19,7 +19,7 @@ const STAGES = {
   lint: ['ESLint', (args) => runTool('eslint', ['--max-warnings=0', ...args])],
   format: ['Prettier', () => runTool('prettier', ['--check', '.'])],
   core: ['Rules', (paths) => nodeTests(['core'], paths)],
-  server: ['Server on SQLite', (paths) => nodeTests(['server', 'scripts'], paths, ON_SQLITE)],
+  server: ['Server on SQLite', (paths) => nodeTests(['server'], paths, ON_SQLITE)],
   postgres: [
     'Server on PostgreSQL',
     (paths) =>

@@ -16,6 +16,9 @@ function wholeNumber(min, max) {
 
 const address = (scheme, example) => z.string().regex(scheme, `must be an address like ${example}`);
 
+const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const isProxyAddress = (text) => proxySchema.safeParse(text.trim()).success;
+
 const settingsSchema = z.object({
   PORT: wholeNumber(0, 65535).default(3000),
   HOST: z.string().default('127.0.0.1'),
@@ -26,7 +29,13 @@ const settingsSchema = z.object({
   SMTP_URL: address(/^smtps?:\/\/./, 'smtp://user:password@host:587').optional(),
   MAIL_FROM: z.string().default('Recipe Grocery <no-reply@recipe-grocery.invalid>'),
   RATE_LIMIT_PER_MINUTE: wholeNumber(1, Number.MAX_SAFE_INTEGER).default(1200),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      (list) => list.split(',').every(isProxyAddress),
+      'must list addresses or ranges, like 127.0.0.1,10.0.0.0/8',
+    )
+    .optional(),
   WEB_DIR: z.string().default(DEFAULT_WEB_DIR),
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of: ${LOG_LEVELS.join(', ')}`).default('warn'),
 });

@@ -42,6 +42,7 @@ export function replyWithError(error, request, reply) {
   if (details.retryAfterSec) reply.header('retry-after', details.retryAfterSec);
   reply
     .code(status)
+    .header('cache-control', 'no-store')
     .type('application/json')
     .send({ code, message, ...details });
 }

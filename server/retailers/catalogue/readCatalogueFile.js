@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { parse } from 'csv-parse/sync';
 import { parsePackSize, sizeInName } from '../../../core/packSize.js';
+import { StartupError } from '../../errors.js';
 import { animalOf } from '../matching/animalOf.js';
 
 const REQUIRED_COLUMNS = ['name', 'pricePence', 'packSize', 'category'];
@@ -11,7 +12,7 @@ const MAX_NAME_LENGTH = 500;
 const MAX_PRICE_PENCE = 10_000_000;
 
 /** A fault in a catalogue file. Rows are numbered as a spreadsheet shows them. */
-export class CatalogueError extends Error {
+export class CatalogueError extends StartupError {
   constructor(file, row, cause) {
     super(`${file}${row ? `, row ${row}` : ''}: ${cause}`);
     this.name = 'CatalogueError';
