@@ -7,8 +7,8 @@ const straightQuotes = (text) => text.replace(/[“”]/g, '"').replace(/[‘’
 /** Text as typed, folded and in the singular, so that a search in any of those forms finds it. */
 function searchable(text) {
   const plain = straightQuotes(text);
-  const forms = new Set([plain.toLowerCase(), foldText(plain), termKey(plain)]);
-  return ` ${[...forms].join(' ')} `;
+  const forms = [plain.toLowerCase(), foldText(plain), termKey(plain)];
+  return ` ${[...new Set(forms.join(' ').split(' '))].join(' ')} `;
 }
 
 export const searchTextOf = ({ title, chefName }, ingredients) => ({
@@ -18,10 +18,12 @@ export const searchTextOf = ({ title, chefName }, ingredients) => ({
 
 function toWord(typed) {
   const text = foldText(typed) || typed;
-  // termKey's form has a space before every word, wherever the original had punctuation.
-  const isWord = /^[\p{L}\p{N}]+$/u.test(text);
-  const starts = isWord ? [...new Set([` ${text}`, ` ${singular(text)} `])] : [text];
-  return { text, startsWordIn: (haystack) => starts.some((start) => haystack.includes(start)) };
+  if (!/^[\p{L}\p{N}]+$/u.test(text)) {
+    return { text, startsWordIn: (haystack) => haystack.includes(text) };
+  }
+  // Letters and digits only, so safe in a pattern. termKey's form has a space before every word.
+  const start = new RegExp(` (?:${text}|${singular(text)} )`);
+  return { text, startsWordIn: (haystack) => start.test(haystack) };
 }
 
 /**
