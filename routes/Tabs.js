@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { guardedTabListeners } from '../components/editor/useLeaveGuard';
 import Icon from '../components/Icon';
 import { colors } from '../styles/theme';
 import BasketStack from './BasketStack';
@@ -26,6 +27,7 @@ export default function Tabs() {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      screenListeners={guardedTabListeners}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.deepGreen,
@@ -56,5 +58,5 @@ export default function Tabs() {
 
 const styles = StyleSheet.create({
   icon: { marginTop: 6 },
-  label: { marginHorizontal: -4, fontSize: 11, lineHeight: 16, fontWeight: '700' },
+  label: { marginHorizontal: -4, fontFamily: 'System', fontSize: 12, lineHeight: 16, fontWeight: '700' },
 });

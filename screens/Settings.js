@@ -1,5 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 import Banner from '../components/Banner';
+import EditorSection from '../components/editor/EditorSection';
 import { useOnline } from '../components/hooks/useOnline';
 import { useRefresh } from '../components/hooks/useRefresh';
 import { useTask } from '../components/hooks/useTask';
@@ -32,6 +33,7 @@ export default function Settings() {
       {!user && sync.busy && <Loading label="Loading your settings" />}
       {user && <ShoppingSection user={user} />}
       {user && <CookingSection user={user} />}
+      <EditorSection />
       <AccountSection user={user} />
     </Screen>
   );

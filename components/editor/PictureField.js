@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { isTemporary } from '../../api/errors';
+import { pickPicture } from '../../api/uploadPicture';
+import { radius, space } from '../../styles/theme';
+import Banner from '../Banner';
+import { notify } from '../notices';
+import PillButton from '../PillButton';
+import RecipeImage from '../RecipeImage';
+
+const UNREADABLE = "That file can't be opened as a picture. Choose another.";
+
+/** The form's `imageKey`. `upload` is the task from useRecordForm. */
+export default function PictureField({ control, upload, icon }) {
+  const { field } = useController({ control, name: 'imageKey' });
+  const [picked, setPicked] = useState(null);
+
+  async function choose() {
+    const picture = await pickPicture().catch(() => notify(UNREADABLE, { tone: 'error' }));
+    if (!picture) return;
+    setPicked(picture);
+    upload.run(picture);
+  }
+
+  const chooseLabel = field.value ? 'Change picture' : 'Add picture';
+  const retry = { label: 'Retry', onPress: () => upload.run(picked) };
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.row}>
+        <RecipeImage imageKey={field.value} size="thumb" icon={icon} style={styles.picture} />
+        <View style={styles.buttons}>
+          <PillButton
+            compact
+            variant="outline"
+            label={upload.busy ? 'Uploading…' : chooseLabel}
+            busy={upload.busy}
+            onPress={choose}
+          />
+          {Boolean(field.value) && !upload.busy && (
+            <PillButton
+              compact
+              variant="text"
+              label="Remove picture"
+              onPress={() => field.onChange(null)}
+            />
+          )}
+        </View>
+      </View>
+      {upload.error && (
+        <Banner
+          tone="error"
+          message={`The picture wasn't uploaded. ${upload.error.message}`}
+          action={isTemporary(upload.error) ? retry : undefined}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  picture: { width: 120, height: 96, borderRadius: radius.card },
+  buttons: { flex: 1, gap: space.xs },
+});

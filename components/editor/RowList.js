@@ -1,0 +1,94 @@
+import { useFieldArray } from 'react-hook-form';
+import { StyleSheet, Text, View } from 'react-native';
+import { colors, radius, shadows, space, type } from '../../styles/theme';
+import { announce } from '../announce';
+import IconButton from '../IconButton';
+import { notify } from '../notices';
+import PillButton from '../PillButton';
+import { capitalise } from '../recipeText';
+import SectionBar from '../SectionBar';
+
+/**
+ * The form's list `name` as numbered cards that can be added, moved and removed. `Fields` draws
+ * one row, given the form's `control`, the row's `path` and its `title`, such as "Step 2".
+ */
+export default function RowList({ form, name, noun, max, newRow, Fields }) {
+  const { control, getValues } = form;
+  const { fields: rows, append, insert, remove, swap } = useFieldArray({ control, name });
+
+  function move(from, to) {
+    swap(from, to);
+    announce(`Now ${noun} ${to + 1}`);
+  }
+
+  function removeWithUndo(index, title) {
+    const removed = getValues(`${name}.${index}`);
+    remove(index);
+    const undo = () =>
+      insert(Math.min(index, getValues(name).length), removed, { shouldFocus: false });
+    notify(`${title} removed`, { action: { label: 'Undo', onPress: undo } });
+  }
+
+  return (
+    <>
+      <SectionBar title={name} />
+      {rows.map(({ id }, index) => {
+        const place = `${noun} ${index + 1}`;
+        const title = capitalise(place);
+        return (
+          <View key={id} style={styles.card}>
+            <View style={styles.head}>
+              <Text role="heading" aria-level={3} style={styles.title}>
+                {title}
+              </Text>
+              <IconButton
+                icon="arrow-up"
+                label={`Move ${place} up`}
+                disabled={index === 0}
+                onPress={() => move(index, index - 1)}
+              />
+              <IconButton
+                icon="arrow-down"
+                label={`Move ${place} down`}
+                disabled={index === rows.length - 1}
+                onPress={() => move(index, index + 1)}
+              />
+              <IconButton
+                icon="delete-outline"
+                label={`Remove ${place}`}
+                color={colors.danger}
+                onPress={() => removeWithUndo(index, title)}
+              />
+            </View>
+            <Fields control={control} path={`${name}.${index}`} title={title} />
+          </View>
+        );
+      })}
+      {rows.length < max ? (
+        <PillButton
+          variant="outline"
+          icon="plus"
+          label={`Add ${noun}`}
+          onPress={() => append(newRow())}
+        />
+      ) : (
+        <Text style={type.hint}>
+          A recipe can have at most {max} {name}.
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    ...shadows.card,
+    gap: space.sm,
+    padding: space.md,
+    paddingTop: space.xs,
+    borderRadius: radius.card,
+    backgroundColor: colors.white,
+  },
+  head: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
+  title: { ...type.strong, flex: 1, color: colors.deepGreen },
+});

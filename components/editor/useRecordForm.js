@@ -1,0 +1,76 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import isEqual from 'fast-deep-equal';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { uploadPicture } from '../../api/uploadPicture';
+import { useTask } from '../hooks/useTask';
+import { dismissNotice, notify } from '../notices';
+import { useLeaveGuard } from './useLeaveGuard';
+
+export const isConflict = (error) => error?.code === 'edit_conflict';
+
+/**
+ * The editing of one chef or recipe. `toValues(record)` fills the form, `schema` turns the form
+ * into fields, and `send(fields)` stores them and resolves to the record.
+ */
+export function useRecordForm({ initial, toValues, schema, send }) {
+  const [record, setRecord] = useState(initial);
+  const [defaultValues] = useState(() => toValues(initial));
+  const form = useForm({ defaultValues, resolver: zodResolver(schema) });
+  const [lastOnSaved, setLastOnSaved] = useState(null);
+  const sameContent = (a, b) => isEqual(toValues(a), toValues(b));
+
+  async function store(fields, updatedAt) {
+    try {
+      return await send({ ...fields, id: record.id, updatedAt });
+    } catch (error) {
+      // After a lost reply, the retry collides with the very edit that it repeats.
+      if (isConflict(error) && sameContent(error.details.current, fields)) {
+        return error.details.current;
+      }
+      throw error;
+    }
+  }
+
+  const saving = useTask((onSaved, updatedAt = record.updatedAt) => {
+    setLastOnSaved(() => onSaved);
+    const values = structuredClone(form.getValues());
+    return form.handleSubmit(
+      async (fields) => {
+        const saved = await store(fields, updatedAt);
+        setRecord(saved);
+        // Whatever was typed during the save stays, and still counts as unsaved.
+        form.reset(values, { keepValues: true });
+        await onSaved(saved);
+      },
+      () => notify('Not saved. Check the fields marked in red.', { tone: 'error' }),
+    )();
+  });
+
+  const upload = useTask(async (picture) =>
+    form.setValue('imageKey', await uploadPicture(picture), { shouldDirty: true }),
+  );
+  const guard = useLeaveGuard(form.formState.isDirty || upload.busy);
+  const theirs = saving.error?.details?.current;
+
+  return {
+    form,
+    record,
+    saving,
+    upload,
+    guard,
+    /** Checks and stores the form, then awaits `onSaved(record)`. A retry repeats both. */
+    save: (onSaved) => saving.run(onSaved),
+    retry: () => saving.run(lastOnSaved),
+    overwriteTheirs: () => saving.run(lastOnSaved, theirs.updatedAt),
+    loadTheirs() {
+      dismissNotice();
+      setRecord(theirs);
+      form.reset(toValues(theirs));
+      saving.reset();
+    },
+    /** Takes a new status. If it comes with someone else's edit, the next save is still refused. */
+    takeStatus: (moved) =>
+      setRecord((held) => (sameContent(held, moved) ? moved : { ...held, status: moved.status })),
+  };
+}

@@ -1,0 +1,150 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useState } from 'react';
+import Banner from '../../components/Banner';
+import ConfirmDialog from '../../components/ConfirmDialog';
+import ConfirmedButton from '../../components/editor/ConfirmedButton';
+import FormDialogs from '../../components/editor/FormDialogs';
+import { formStyles } from '../../components/editor/formStyles';
+import IngredientFields from '../../components/editor/IngredientFields';
+import NutritionFields from '../../components/editor/NutritionFields';
+import PictureField from '../../components/editor/PictureField';
+import RecipeFields from '../../components/editor/RecipeFields';
+import {
+  missingFrom,
+  NEW_RECIPE,
+  newIngredient,
+  newStep,
+  recipeValuesSchema,
+  toRecipeValues,
+} from '../../components/editor/recipeValues';
+import RecordLoader from '../../components/editor/RecordLoader';
+import RowList from '../../components/editor/RowList';
+import StepFields from '../../components/editor/StepFields';
+import { useRecordForm } from '../../components/editor/useRecordForm';
+import ErrorText from '../../components/ErrorText';
+import { notify } from '../../components/notices';
+import PillButton from '../../components/PillButton';
+import Screen from '../../components/Screen';
+import { MAX_INGREDIENTS, MAX_STEPS } from '../../core/validation/recipe.js';
+import {
+  usePublishRecipeMutation,
+  useRecipeToEditQuery,
+  useSaveRecipeMutation,
+  useWithdrawRecipeMutation,
+} from '../../store/editorApi';
+
+const STATUS_NOTES = {
+  draft: { icon: 'pencil-outline', message: 'Draft. Only editors can see it.' },
+  published: { icon: 'eye-outline', message: 'Published. Cooks see what you save.' },
+  withdrawn: { icon: 'eye-off-outline', message: 'Withdrawn. Cooks can no longer find it.' },
+};
+
+const INGREDIENTS = {
+  name: 'ingredients',
+  noun: 'ingredient',
+  max: MAX_INGREDIENTS,
+  newRow: newIngredient,
+  Fields: IngredientFields,
+};
+const STEPS = { name: 'steps', noun: 'step', max: MAX_STEPS, newRow: newStep, Fields: StepFields };
+
+function Form({ initial }) {
+  const [saveRecipe] = useSaveRecipeMutation();
+  const [publishRecipe] = usePublishRecipeMutation();
+  const [withdrawRecipe] = useWithdrawRecipeMutation();
+  const editing = useRecordForm({
+    initial,
+    toValues: toRecipeValues,
+    schema: recipeValuesSchema,
+    send: (fields) => saveRecipe(fields).unwrap(),
+  });
+  const { form, record, saving, upload, guard } = editing;
+  const [missing, setMissing] = useState([]);
+  const [publishing, setPublishing] = useState(false);
+  const published = record.status === 'published';
+
+  function isComplete() {
+    const problems = missingFrom(form.getValues());
+    setMissing(problems);
+    return problems.length === 0;
+  }
+
+  function save() {
+    if (published && !isComplete()) return;
+    setPublishing(false);
+    editing.save(() => notify('Saved'));
+  }
+
+  // Saving first means that what goes out is what the editor sees.
+  function publish() {
+    if (!isComplete()) return;
+    setPublishing(true);
+    editing.save(async ({ id, title }) => {
+      editing.takeStatus(await publishRecipe(id).unwrap());
+      notify(`${title} is published`);
+      guard.close();
+    });
+  }
+
+  async function withdraw() {
+    editing.takeStatus(await withdrawRecipe(record.id).unwrap());
+    notify(`${record.title} is withdrawn`);
+  }
+
+  const button = (busy) => ({
+    busy,
+    disabled: upload.busy || (saving.busy && !busy),
+    style: formStyles.half,
+  });
+
+  const footer = (
+    <>
+      {published && (
+        <ConfirmedButton
+          label="Withdraw"
+          title="Withdraw this recipe?"
+          message="Cooks won't find it, and new baskets will leave it out. You can publish it again."
+          confirmLabel="Withdraw recipe"
+          task={withdraw}
+          {...button(false)}
+        />
+      )}
+      <PillButton
+        label="Save"
+        variant={published ? 'primary' : 'outline'}
+        onPress={save}
+        {...button(saving.busy && !publishing)}
+      />
+      {!published && (
+        <PillButton label="Publish" onPress={publish} {...button(saving.busy && publishing)} />
+      )}
+    </>
+  );
+
+  return (
+    <Screen scroll footer={footer}>
+      <Banner {...STATUS_NOTES[record.status]} />
+      <PictureField control={form.control} upload={upload} />
+      <RecipeFields control={form.control} recipe={record} />
+      <RowList form={form} {...INGREDIENTS} />
+      <RowList form={form} {...STEPS} />
+      <NutritionFields form={form} />
+      <FormDialogs editing={editing} />
+      <ConfirmDialog
+        visible={missing.length > 0}
+        title={published ? 'A published recipe needs more' : 'Not ready to publish'}
+        cancelLabel="Keep editing"
+        onDismiss={() => setMissing([])}
+      >
+        {missing.map((problem) => (
+          <ErrorText key={problem}>{problem}</ErrorText>
+        ))}
+      </ConfirmDialog>
+    </Screen>
+  );
+}
+
+export default function RecipeForm({ route }) {
+  const query = useRecipeToEditQuery(route.params?.recipeId ?? skipToken);
+  return <RecordLoader query={query} blank={NEW_RECIPE} Form={Form} />;
+}
