@@ -103,9 +103,10 @@ function asUsed(pack, key, name) {
 }
 
 /** "Pepper" alone is the seasoning by the spoon and the vegetable by the piece. */
-function isOtherPepper({ quantity, unit }, name) {
+function isOtherPepper({ quantity, unit }, pack, name) {
   const wantsSeasoning = unit !== 'piece' && (unit !== 'g' || quantity <= MOST_GRAMS_OF_SEASONING);
-  return wantsSeasoning !== /\b(?:black|white|ground|cracked|peppercorn)\b/.test(name);
+  const isSeasoning = /\b(?:black|white|ground|cracked|peppercorn)\b/.test(name) || pack.grams < 80;
+  return wantsSeasoning !== isSeasoning;
 }
 
 /**
@@ -129,7 +130,7 @@ export function packsFor({ term, amounts }, product) {
 
   let packs = 0;
   for (const amount of amounts) {
-    if (key === 'pepper' && name !== 'pepper' && isOtherPepper(amount, name)) return null;
+    if (key === 'pepper' && isOtherPepper(amount, pack, name)) return null;
     const held = heldBy(pack, amount, thing);
     if (!(held > 0)) return null;
     packs += amount.quantity / held;

@@ -19,7 +19,11 @@ export class CatalogueError extends StartupError {
   }
 }
 
-const tidy = (cell = '') => cell.replace(/\s+/g, ' ').trim();
+const tidy = (cell = '') =>
+  cell
+    .normalize()
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 const headingOf = (cell) => cell.toLowerCase().replace(/[\s_-]/g, '');
 const isBlank = (cells) => cells.every((cell) => cell.trim() === '');
 
@@ -79,6 +83,8 @@ function productOf(cells, columns, fail) {
     tidy(cells[columns[name]]),
   );
   if (!productName) fail('the name is empty');
+  if (/^(?:grand |sub)?total:?$/i.test(productName))
+    fail('is a total, not a product. Remove the row.');
   if (productName.length > MAX_NAME_LENGTH) fail(`the name is over ${MAX_NAME_LENGTH} characters`);
   const unitPricePence = priceOf(price, fail);
   const range = rangeText.toLowerCase() || 'standard';

@@ -1,11 +1,11 @@
 import { readName } from '../matching/readName.js';
 
-/** Which products have which words in their names, in standard spelling. */
+/** Which products have which words in their names, as printed or in standard spelling. */
 export function indexWords(products) {
   const postings = new Map();
   for (const product of products) {
-    const { words, facts } = readName(product.productName);
-    for (const word of [...words, ...facts]) {
+    const { words, facts, respelled } = readName(product.productName);
+    for (const word of [...words, ...facts, ...respelled]) {
       const listed = postings.get(word);
       if (!listed) postings.set(word, [product]);
       else if (listed.at(-1) !== product) listed.push(product);

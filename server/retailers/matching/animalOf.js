@@ -12,7 +12,7 @@ const DAIRY = new Set(wordsOf(DAIRY_OR_EGG));
 
 /** What a list of words says a food comes from: 'meat' (or fish), 'dairyOrEgg' (or honey), or null. */
 export function animalIn(words) {
-  if (words.includes('vegan')) return null;
+  if (words.includes('vegan') || words.includes('plant')) return null;
   const text = words.join(' ');
   const mayBeAnimal = words.some((word) => MEAT.has(word) || DAIRY.has(word));
   const evidence = mayBeAnimal ? text.replace(PLANTS_AFTER_ALL, '').split(' ') : [];

@@ -10,25 +10,21 @@ const aisles = new LRUCache({
   max: 2000,
   memoMethod(category) {
     const key = termKey(category.replaceAll('&', ' and '));
-    return AISLES.find(([, pattern]) => pattern.test(key))?.[0] ?? '';
+    return AISLES.find(([pattern]) => pattern.test(key))?.[1] ?? [];
   },
 });
 
-/** The aisle that a shop's category stands for, such as '<drinks>', or '' when it isn't clear. */
-export const aisleOf = (category) => (category ? aisles.memo(category) : '');
+/** What a shop's category says about a product, such as '<drinks>'. */
+export const aisleFacts = (category) => (category ? aisles.memo(category) : []);
 
-/** What a product's name, aisle and pack imply, as words, and the size of one container. */
+/** What a product's name, aisle and pack imply, as words, with the pack's size and count. */
 export function factsOf(product, name) {
-  const facts = [...name.facts];
-  const aisle = aisleOf(product.category);
-  if (aisle) facts.push(aisle);
-
+  const facts = new Set([...name.facts, ...aisleFacts(product.category)]);
   const pack = parsePackSize(product.packSize) ?? {};
-  if (pack.millilitres) facts.push('<liquid>');
-  if (pack.grams) facts.push('<solid>');
-  if (pack.drainedGrams) facts.push('tinned');
-  const isFresh = aisle === '<fresh>' || name.words.includes('fresh');
-  if (pack.grams <= MOST_GRAMS_OF_DRIED_HERB && !isFresh && aisle !== '<cupboard>')
-    facts.push('<cupboard>');
-  return { facts, size: pack.grams ?? pack.millilitres, count: pack.count ?? 1 };
+  if (pack.millilitres) facts.add('<liquid>');
+  if (pack.grams) facts.add('<solid>');
+  if (pack.drainedGrams) facts.add('tinned');
+  if (pack.grams <= MOST_GRAMS_OF_DRIED_HERB && !facts.has('<fresh>')) facts.add('<cupboard>');
+  if (name.words.includes('fresh')) facts.delete('<cupboard>');
+  return { facts: [...facts], size: pack.grams ?? pack.millilitres, count: pack.count ?? 1 };
 }

@@ -7,6 +7,7 @@ import { classOf } from './words.js';
 // Marks against a product. Only those with the fewest are offered.
 const LACKS_A_PREFERENCE = 1;
 const UNSURE = 2;
+const MORE_UNSURE = 0.25;
 const SECOND_BEST = 3;
 const FALLBACK = 4;
 const MOST_MARKS = 9;
@@ -30,7 +31,8 @@ const NAMES_THE_PRODUCT = new Set(['main', 'note', 'maker']);
 const IMPLIED_BY = new Map([
   ['dried', ['jar', '<cupboard>']],
   ['tinned', ['<cupboard>']],
-  ['vegetarian', ['vegan']],
+  ['vegan', ['plant']],
+  ['vegetarian', ['vegan', 'plant']],
 ]);
 
 const marksFor = (word, want) => MARKS[want.verdicts.get(word) ?? classOf(word)];
@@ -61,23 +63,26 @@ function hasSameHead(phrase, positions, name) {
   return inMain.length === 0 ? things.length === 0 : Math.max(...inMain) === things.at(-1);
 }
 
-/** An unknown word before the thing may be its variety. After it, it is likely the real thing. */
-function marksForUnknown(part, isAfterThing, want) {
-  if (part === 'aside' || want.openNames) return 0;
-  return part === 'main' && isAfterThing ? WRONG : UNSURE;
-}
-
 function marksForOtherWords(phrase, positions, name, want) {
   const end = Math.max(...positions);
   let marks = 0;
+  let doubt = UNSURE;
   for (let at = 0; at < name.words.length && marks <= MOST_MARKS; at += 1) {
     const word = name.words[at];
     const part = name.parts[at];
     if (part === 'brand' || (phrase.includes(word) && part !== 'with')) continue;
     if (part === 'maker' && at < end && want.verdicts.get(word) !== 'refuse') continue;
     if (part === 'packing' && PACKED_IN.has(word)) continue;
-    marks +=
-      marksFor(word, want) ?? marksForUnknown(part === 'maker' ? 'main' : part, at > end, want);
+    const known = marksFor(word, want);
+    const inMain = part === 'main' || part === 'maker';
+    if (known !== undefined) marks += known;
+    else if (part === 'aside' || (want.openNames && inMain && at < end)) continue;
+    // An unknown word before the thing may be its variety. After it, it is likely the real thing.
+    else if (inMain && at > end && !want.openNames) return WRONG;
+    else {
+      marks += doubt;
+      doubt = MORE_UNSURE;
+    }
   }
   return marks;
 }

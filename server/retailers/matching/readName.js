@@ -7,19 +7,19 @@ import {
   SHOP_LABELS,
   TELLING_BRANDS,
 } from './vocabulary/brands.js';
+import { MADE_IN_THE_PLURAL, PRAISE } from './vocabulary/descriptions.js';
 import { phrasesOf, wordsOf } from './vocabulary/lists.js';
-import { classOf, tokenise } from './words.js';
+import { classOf, isThing, tokenise } from './words.js';
 
-const brands = (list, tells) => phrasesOf(list).map((words) => [respell(words), tells]);
+const brands = (list, fact) => phrasesOf(list).map((words) => [respell(words), fact]);
 const brandAt = phraseTable([
-  ...brands(`${SHOP_LABELS}, ${MISLEADING_BRANDS}`, null),
-  ...Object.entries(TELLING_BRANDS).flatMap(([tells, list]) => brands(list, tells)),
+  ...brands(SHOP_LABELS, '<ownlabel>'),
+  ...brands(MISLEADING_BRANDS, null),
+  ...Object.entries(TELLING_BRANDS).flatMap(([fact, list]) => brands(list, fact)),
 ]);
 const ENDS_A_BRAND = new Set(wordsOf(BRAND_ENDINGS));
-const COLOURS = new Set(
-  wordsOf('red white black green blue yellow golden silver little wild sweet'),
-);
 const JOINS_A_BRAND = new Set(wordsOf('and the de la le di of st'));
+const PRAISING = new Set(wordsOf(PRAISE));
 const LONGEST_BRAND = 4;
 
 // The part of a name that each of these words opens.
@@ -32,59 +32,77 @@ const OPENERS = new Map([
   ['for', 'with'],
 ]);
 
-/** How many words open the name as a brand that isn't listed: "Orange Hill Farms", "Zorba". */
-function unlistedBrandLength(words) {
-  if (brandAt(words, 0)) return 0;
-  for (
-    let at = 0;
-    at < Math.min(LONGEST_BRAND, words.length - 1) && !OPENERS.has(words[at]);
-    at += 1
-  ) {
+const isUnknown = (word) => word !== undefined && !OPENERS.has(word) && classOf(word) === 'unknown';
+
+/** How many opening words are a brand by their ending: "Orange Hill Farms", "The Olive Tree Co". */
+function namedMakerLength(words) {
+  for (let at = 0; at < Math.min(LONGEST_BRAND, words.length - 1); at += 1) {
+    if (OPENERS.has(words[at])) break;
     const isDairyMilk = words[at] === 'dairy' && words[at + 1] === 'milk';
     if (at > 0 && ENDS_A_BRAND.has(words[at]) && !isDairyMilk) return at + 1;
   }
-  const isUnknown = (at) =>
-    at < words.length && classOf(words[at]) === 'unknown' && !OPENERS.has(words[at]);
+  return 0;
+}
+
+/** How many opening words are a brand only by being unknown: "Zorba", "Green Isle". */
+function guessedMakerLength(words) {
   const start = words[0] === 'the' ? 1 : 0;
-  if (JOINS_A_BRAND.has(words[start + 1]) && isUnknown(start) && isUnknown(start + 2))
-    return start + 3;
-  const mayOpen =
-    isUnknown(start) || COLOURS.has(words[start]) || classOf(words[start]) === 'plain';
-  if (mayOpen && isUnknown(start + 1)) return start + 2;
-  return isUnknown(start) ? start + 1 : 0;
+  const [first, second, third] = words.slice(start);
+  if (isUnknown(first) && JOINS_A_BRAND.has(second) && isUnknown(third)) return start + 3;
+  if (isUnknown(second) && !isThing(first) && !OPENERS.has(first)) return start + 2;
+  return isUnknown(first) ? start + 1 : 0;
+}
+
+function isPraise(words, at) {
+  if (!PRAISING.has(words[at])) return false;
+  const partner =
+    words[at + 1] === 'and' ? words[at + 2] : words[at - 1] === 'and' && words[at - 2];
+  return Boolean(partner) && (classOf(partner) === 'plain' || PRAISING.has(partner));
 }
 
 function read(name) {
-  const tokens = respell(tokenise(name));
+  const printed = tokenise(name);
+  const tokens = respell(printed);
   const words = [];
   const parts = [];
-  const facts = [];
+  const facts = new Set();
   const add = (word, part) => {
     words.push(word);
     parts.push(part);
   };
 
-  const brandLength = unlistedBrandLength(tokens);
+  const hasBrand = Boolean(brandAt(tokens, 0));
+  const named = hasBrand ? 0 : namedMakerLength(tokens);
+  const makerLength = hasBrand ? 0 : named || guessedMakerLength(tokens);
+  if (makerLength > 0 && !named) facts.add('<unknownbrand>');
+
   let part = 'main';
+  let hasThing = false;
   for (let at = 0; at < tokens.length; at += 1) {
     const word = tokens[at];
     const brand = brandAt(tokens, at);
     if (brand) {
-      if (brand.value) facts.push(brand.value);
+      if (brand.value) facts.add(brand.value);
       tokens.slice(at, at + brand.length).forEach((brandWord) => add(brandWord, 'brand'));
       at += brand.length - 1;
-    } else if (OPENERS.has(word)) {
-      // A size or label before the name proper ("2 x 400g Tomatoes") doesn't end it.
-      if (parts.includes('main') || word === '(') part = OPENERS.get(word);
-      else if (word === ')') part = 'main';
-    } else {
-      // "The Vegan Food Co" and "Dog Food" still say what they are.
-      const isMaker = at < brandLength && classOf(word) !== 'changed';
-      add(word, isMaker ? 'maker' : part);
+    } else if (!OPENERS.has(word)) {
+      // "The Vegan Food Co" still says what it sells.
+      const isMaker = at < makerLength && classOf(word) !== 'changed';
+      add(word, isMaker ? 'maker' : isPraise(tokens, at) ? 'brand' : part);
+      hasThing ||= !isMaker && isThing(word);
+    } else if (part === 'aside' || word === '(') {
+      part = word !== ')' ? 'aside' : hasThing ? 'note' : 'main';
+    } else if (hasThing || (word !== ',' && at > 0 && classOf(tokens[at - 1]) !== 'plain')) {
+      part = OPENERS.get(word);
+    } else if (isUnknown(tokens[at - 1]) && tokens.slice(at).some(isThing)) {
+      // "Zorba Zing - Raspberry" is some unknown product, in a flavour.
+      facts.add('<made>');
     }
   }
-  if (parts.includes('packing')) facts.push('tinned');
-  return { words, parts, facts };
+  if (parts.includes('packing')) facts.add('tinned');
+  if (MADE_IN_THE_PLURAL.test(name)) facts.add('<made>');
+  const respelled = printed.filter((word) => !tokens.includes(word));
+  return { words, parts, facts: [...facts], respelled };
 }
 
 const remembered = new LRUCache({ max: 100_000, memoMethod: read });
@@ -92,9 +110,11 @@ const remembered = new LRUCache({ max: 100_000, memoMethod: read });
 /**
  * How a product name is built. Each of its `words` has a place in `parts`:
  *
- *   Tesco  Zorba  Chopped Tomatoes  in Juice  with Basil  , Extra Thick  (Suma)
- *   brand  maker  main              packing   with        note           aside
+ *   Zorba  Chopped Tomatoes  in Juice  with Basil  , Extra Thick  (Suma)
+ *   maker  main              packing   with        note           aside
  *
- * A `brand` is listed and a `maker` is guessed. `facts` are what the name implies without saying.
+ * A `maker` is a brand guessed from its place. A listed one, like praise, has the part `brand` and
+ * is passed over. `facts` are what the name implies without saying, and `respelled` the printed
+ * words that gave way to a standard spelling.
  */
 export const readName = (name) => remembered.memo(name);

@@ -1,10 +1,26 @@
 import { judge } from './judge.js';
+import { readName } from './readName.js';
 import { readTerm } from './readTerm.js';
+
+const isOwnLabel = (product) => readName(product.productName).facts.includes('<ownlabel>');
+
+/** An unknown brand and the bare term: "Zorba Raspberry" may be fruit, or Zorba's raspberry flavour. */
+function mayBeAFlavour(product, want) {
+  const { words, parts, facts } = readName(product.productName);
+  const isTheTerm = (word) => want.phrases.some((phrase) => phrase.includes(word));
+  return (
+    facts.includes('<unknownbrand>') &&
+    words.every((word, at) => parts[at] !== 'main' || isTheTerm(word))
+  );
+}
 
 function bestFor(want, candidates) {
   const marks = candidates.map((product) => judge(want, product));
   const fewest = marks.reduce((a, b) => Math.min(a, b), Infinity);
-  return fewest === Infinity ? [] : candidates.filter((_, index) => marks[index] === fewest);
+  if (fewest === Infinity) return [];
+  const best = candidates.filter((_, index) => marks[index] === fewest);
+  const canPlaySafe = want.isAlsoAFlavour && best.some(isOwnLabel);
+  return canPlaySafe ? best.filter((product) => !mayBeAFlavour(product, want)) : best;
 }
 
 /**

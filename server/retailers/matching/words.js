@@ -9,7 +9,8 @@ import { THINGS } from './vocabulary/things.js';
 const MAX_TEXT = 300;
 const AGE_OF_A_BABY =
   /\d ?\+ ?m(?:onths?|ths?)?\b|\d ?m(?:onths?|ths?)? ?\+|\d-\d+ ?months|from \d+ months|\bstage \d/;
-const PERCENTAGE = /(?:less than |<)?(\d+(?:\.\d+)?) ?%( fat\b| vol\b| abv\b)?/g;
+const PERCENTAGE = /(?:less than |<)?(\d+(?:\.\d+)?) ?%( ?fat\b| vol\b| abv\b)?/g;
+const INITIALS = /\b(?:[a-z]\.){2,}/g;
 const WORD_OR_BREAK = /[\p{L}\p{N}]+|[,()]/gu;
 
 /** The singular words of a name, term or search, without sizes. Breaks are kept as , ( and ). */
@@ -17,9 +18,11 @@ export function tokenise(text) {
   const folded = foldText(withoutSize(text.slice(0, MAX_TEXT)))
     .replace(AGE_OF_A_BABY, ' infant ')
     .replace(PERCENTAGE, (_, share, of) => {
-      if (of === ' fat' && share === '0') return ' lowfat ';
-      return share === '0.0' || share === '0.5' ? ' alcoholfree ' : ' ';
+      if (of?.endsWith('fat')) return share === '0' ? ' lowfat ' : ' ';
+      return Number(share) <= 0.5 ? ' alcoholfree ' : ' ';
     })
+    .replace(/\bcrisp (?=[a-z&])/, 'crunchy ') // Not to be confused with crisps.
+    .replace(INITIALS, (initials) => initials.replaceAll('.', ''))
     .replace(/[&+]/g, ' and ')
     .replace(/\s[-–—|]\s|[:;]/g, ',');
   return (folded.match(WORD_OR_BREAK) ?? []).map(singular);
@@ -27,10 +30,13 @@ export function tokenise(text) {
 
 export const isBreak = (word) => word === ',' || word === '(' || word === ')';
 
-// Later lists win: "sweet" heads no ingredient, whatever else lists it.
+const NAMES = INGREDIENTS.flatMap(({ names }) => names);
+
+// Later lists win: "leaf" ends "bay leaf", but is no food of its own.
 const CLASSES = new Map(
   [
-    ['thing', INGREDIENTS.flatMap(({ names }) => names.map((name) => name.at(-1)))],
+    ['variant', NAMES.flat()],
+    ['thing', NAMES.map((name) => name.at(-1))],
     ['thing', wordsOf(`${THINGS} ${MEAT_OR_FISH} ${DAIRY_OR_EGG}`)],
     ['cut', wordsOf(CUTS)],
     ['changed', wordsOf(CHANGED)],
@@ -40,4 +46,6 @@ const CLASSES = new Map(
 );
 
 /** What a word does in a name: thing, cut, changed, variant, plain, number or unknown. */
-export const classOf = (word) => CLASSES.get(word) ?? (/^\d+s?$/.test(word) ? 'number' : 'unknown');
+export const classOf = (word) => CLASSES.get(word) ?? (/^\d/.test(word) ? 'number' : 'unknown');
+
+export const isThing = (word) => classOf(word) === 'thing' || classOf(word) === 'cut';

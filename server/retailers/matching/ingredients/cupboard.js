@@ -7,7 +7,7 @@ const SHAPES =
 export const BAKING = {
   allow: 'baking',
   each: `cornflour, bicarbonate, creamoftartar, golden syrup, rye flour, spelt flour, rice flour,
-    xanthan gum, rose water, orange blossom water, marshmallow, meringue nest`,
+    xanthan gum, rose water, orange blossom water, meringue nest`,
   entries: {
     'flour, plain flour, white flour': { only: 'plain flour', instead: 'flour', allow: 'white wheat', refuse: 'selfraising strong gram' },
     'selfraising flour': { allow: 'white wheat' },
@@ -16,7 +16,7 @@ export const BAKING = {
     '00 flour, pasta flour': { allow: 'pasta pizza tipo' },
     'gram flour, chickpea flour, besan': { allow: 'gram chickpea besan flour' },
     'baking powder': { allow: 'glutenfree' },
-    'sugar, white sugar, granulated sugar': { only: 'granulated sugar', instead: 'caster sugar, sugar', allow: 'white cane' },
+    'sugar, white sugar, granulated sugar': { only: 'granulated sugar, white sugar', instead: 'caster sugar, sugar', allow: 'white cane' },
     'caster sugar': { sold: 'golden caster', allow: 'white golden cane' },
     'icing sugar': { allow: 'cane', refuse: 'royal' },
     'brown sugar, soft brown sugar': { instead: 'muscovado sugar, demerara sugar', allow: 'soft light dark cane' },
@@ -48,6 +48,8 @@ export const BAKING = {
     jam: { only: 'strawberry jam, raspberry jam', instead: 'jam' },
     marmalade: { allow: 'orange seville shred' },
     'peanut butter': {},
+    marshmallow: { allow: '<snacks> pink white mini' },
+    crouton: { allow: 'sea salt black pepper salted baked', second: 'garlic herb' },
     'stem ginger': { allow: 'tinned' },
     'mixed peel, candied peel': {},
   },
@@ -57,14 +59,17 @@ export const BAKING = {
 export const CHOCOLATE = {
   allow: '<snacks> bar baking cocoa solid',
   refuse: 'hot mini',
+  second: '<fresh> pouch bag',
+  isAlsoAFlavour: true,
   least: 80,
   entries: {
     chocolate: { only: 'dark chocolate, plain chocolate, milk chocolate', instead: 'chocolate' },
     'dark chocolate, plain chocolate': { allow: 'dark intense', second: 'chip', refuse: 'white' },
     'milk chocolate': { second: 'chip', refuse: 'white dark' },
     'white chocolate': { second: 'chip', refuse: 'dark' },
-    'chocolate chip, chocolate chunk': { allow: 'dark milk', refuse: 'bar <bakery>' },
+    'chocolate chip, chocolate chunk': { allow: 'dark milk pouch bag', refuse: 'bar <bakery>' },
     'digestive biscuit, digestive': { allow: 'biscuit', refuse: 'bar cocoa dark' },
+    'ginger biscuit, ginger nut, gingernut': { allow: 'biscuit', refuse: 'bar cocoa dark' },
     'tortilla chip': { allow: 'salted lightly', refuse: 'bar' },
   },
 };
@@ -73,14 +78,15 @@ export const CHOCOLATE = {
 export const NUTS_AND_DRIED_FRUIT = {
   allow: '<snacks> nut unsalted',
   second: 'roasted toasted',
-  refuse: '<liquid> sweet hot',
+  refuse: '<liquid> hot',
+  isAlsoAFlavour: true,
   each: 'ground almond, pine nut, brazil nut, mixed nut, pumpkin seed, sunflower seed, poppy seed, chia seed, mixed seed',
   entries: {
     almond: { allow: 'blanched', second: 'flaked' },
     'flaked almond, sliced almond': { allow: 'toasted' },
-    'walnut': { allow: 'half piece kernel' },
+    walnut: { allow: 'half piece kernel' },
     'pecan, pecan nut': { allow: 'half piece' },
-    'hazelnut': { allow: 'blanched roasted chopped kernel' },
+    hazelnut: { allow: 'blanched roasted chopped kernel' },
     'cashew, cashew nut': { allow: 'piece' },
     'pistachio, pistachio nut': { allow: 'kernel shelled' },
     'macadamia, macadamia nut': {},
@@ -94,7 +100,7 @@ export const NUTS_AND_DRIED_FRUIT = {
     currant: { allow: 'dried', refuse: 'red black' },
     date: { allow: 'dried medjool deglet nour soft' },
     prune: { allow: 'dried soft', second: 'tinned' },
-    'dried apricot': { sold: 'soft apricot', allow: 'soft dried' },
+    'dried apricot': { sold: 'soft apricot, readytoeat apricot', allow: 'soft dried' },
     'dried fig': { sold: 'soft fig', allow: 'soft dried' },
     'dried cranberry': { allow: 'sweetened' },
     'dried fruit, mixed dried fruit': { allow: 'mixed mix' },
@@ -108,6 +114,7 @@ export const GRAINS = {
   // Rice and grains in packs this small are nearly always cooked pouches.
   least: 300,
   refuse: '<liquid> pot',
+  second: '<fresh>',
   each: 'pearl barley, wild rice, sushi rice, paella rice, pudding rice, buckwheat, freekeh',
   entries: {
     'rice, white rice, long grain rice': { only: 'long grain rice, basmati rice, white rice', instead: 'rice', allow: 'white long easycook' },
@@ -126,7 +133,7 @@ export const GRAINS = {
 
 // prettier-ignore
 export const PASTA = {
-  allow: 'dried pasta durum wheat bronze die rigate quill tube twist bow shell',
+  allow: 'dried pasta durum wheat bronze die rigate quill tube twist bow shell spiral',
   second: '<fresh> egg',
   refuse: 'pot',
   anyOrder: true,
@@ -147,26 +154,25 @@ export const PASTA = {
 export const TINS_AND_PULSES = {
   allow: 'tinned',
   second: 'dried',
+  // Without "in water", a bigger bag of pulses is a dried one.
+  most: 450,
   each: `butterbean, cannellini bean, borlotti bean, haricot bean, pinto bean, blackeye bean, mixed bean,
-    coconut cream, creamed coconut, mushy pea, refried bean, tempeh, seitan`,
+    chickpea, black bean, coconut cream, creamed coconut, mushy pea, refried bean, tempeh, seitan`,
   entries: {
     'chopped tomato, tinned tomato': { only: 'chopped tomato', instead: 'peeled plum tomato, tinned tomato', allow: 'polpa plum' },
     'plum tomato, tinned plum tomato, peeled plum tomato': { allow: 'peeled', refuse: 'baby' },
-    'passata, tomato passata, sieved tomato': { allow: 'tomato sieved' },
+    'passata, tomato passata, sieved tomato': { allow: 'tomato sieved', most: Infinity },
     'tomato puree, tomato paste': { allow: 'concentrate tube double' },
     'coconut milk': { refuse: 'vegan longlife unsweetened', most: 600 },
-    // Without "in water", a big bag of pulses is a dried one.
-    chickpea: { most: 450 },
-    kidneybean: { allow: 'red', most: 450 },
-    'black bean, black turtle bean': { most: 450 },
+    kidneybean: { allow: 'red' },
     'white bean': { sold: 'cannellini bean, haricot bean, butterbean' },
     'baked bean': { sold: 'baked beanz', allow: 'sauce' },
-    lentil: { allow: 'red green brown split dried' },
-    'red lentil': { allow: 'split dried' },
-    'green lentil, brown lentil': { allow: 'dried' },
-    'puy lentil': { instead: 'green lentil, lentille verte', allow: 'dried cooked green' },
-    'split pea': { allow: 'yellow green dried' },
-    tofu: { allow: 'naked', second: 'silken smoked' },
+    lentil: { allow: 'red green brown split dried', most: Infinity },
+    'red lentil': { allow: 'split dried', most: Infinity },
+    'green lentil, brown lentil': { allow: 'dried', most: Infinity },
+    'puy lentil': { instead: 'green lentil, lentille verte', allow: 'dried cooked green', most: Infinity },
+    'split pea': { allow: 'yellow green dried', most: Infinity },
+    tofu: { allow: 'naked', second: 'silken smoked', most: Infinity },
     jackfruit: { allow: 'young green piece' },
     'porcini, porcini mushroom, dried porcini, dried porcini mushroom': { allow: 'dried mushroom' },
     'nori, nori seaweed': { allow: 'sushi seaweed sheet dried roasted toasted' },

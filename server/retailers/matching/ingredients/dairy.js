@@ -7,7 +7,7 @@ export const DAIRY = {
   second: '<cupboard>',
   each: 'buttermilk, clotted cream, fromage frais, quark, kefir, skyr, quail egg, duck egg',
   entries: {
-    milk: { allow: 'semiskimmed cow <drinks>', least: 500 },
+    milk: { allow: 'semiskimmed cow <drinks>', second: '<solid>', least: 500 },
     'whole milk, fullfat milk': { allow: 'cow <drinks>', refuse: 'semiskimmed skimmed' },
     'semiskimmed milk': { allow: '<drinks>' },
     'skimmed milk': { allow: '<drinks>' },
@@ -20,9 +20,10 @@ export const DAIRY = {
     'whipping cream': { instead: 'double cream' },
     'soured cream': { allow: 'set' },
     'creme fraiche': {},
-    'yoghurt, natural yoghurt, plain yoghurt': { only: 'natural yoghurt, plain yoghurt, greek yoghurt', instead: 'yoghurt', allow: 'set lowfat pot', second: 'milk' },
+    'yoghurt, natural yoghurt, plain yoghurt': { only: 'natural yoghurt, plain yoghurt, greek yoghurt', instead: 'yoghurt', allow: 'set lowfat pot recipe', second: 'milk' },
     'greek yoghurt': { allow: 'strained pot recipe', second: 'milk' },
     egg: { allow: EGGS, refuse: 'mini sliced <cupboard>' },
+    'large egg': { instead: 'egg', allow: EGGS, refuse: 'mini sliced <cupboard>' },
     'egg yolk': { only: 'egg', allow: EGGS, refuse: 'mini sliced <cupboard> <liquid>' },
     'egg white': { sold: 'egg', allow: `${EGGS} liquid`, refuse: 'mini sliced <cupboard>' },
     custard: { allow: '<cupboard> vanilla tinned', refuse: 'slice' },
@@ -33,7 +34,7 @@ export const DAIRY = {
 // prettier-ignore
 export const CHEESE = {
   allow: 'cheese',
-  second: 'smoked',
+  second: 'smoked <cupboard>',
   refuse: 'snack mini <liquid>',
   anyOrder: true,
   each: `ricotta, mascarpone, halloumi, paneer, burrata, brie, camembert, gruyere, emmental, comte, gouda,
@@ -46,7 +47,7 @@ export const CHEESE = {
     'pecorino, pecorino romano': { allow: 'romano' },
     mozzarella: { allow: 'ball buffalo bufala', second: 'pearl' },
     feta: { instead: 'greek salad cheese' },
-    'cream cheese, soft cheese': { sold: 'philadelphia', allow: 'soft cream white' },
+    'cream cheese, soft cheese': { sold: 'philadelphia', allow: 'soft cream white', refuse: 'french blue' },
     'goat cheese': { allow: 'soft log' },
     'blue cheese': { sold: 'stilton, gorgonzola, danish blue', allow: 'blue', refuse: 'white' },
     stilton: { allow: 'blue', refuse: 'white' },

@@ -8,10 +8,10 @@ const WHITE_WINES = `sauvignon blanc, chardonnay, pinot grigio, chenin blanc, so
 // prettier-ignore
 export const ALCOHOL = {
   allow: '<drinks> dry',
-  second: '<cupboard> <fresh> tinned',
+  second: '<cupboard> <fresh> tinned glass',
   refuse: '<solid> lowsugar lowfat',
   anyOrder: true,
-  // Labels are mostly names of places and makers, so unknown words raise no doubt.
+  // Labels are mostly names of places and makers, so unknown words raise little doubt.
   openNames: true,
   each: 'vodka, tequila, calvados, sake, kirsch',
   entries: {
@@ -48,6 +48,7 @@ export const SOFT_DRINKS = {
     'orange juice': { allow: 'concentrate squeezed pressed bit longlife fruit' },
     'apple juice': { allow: 'concentrate pressed cloudy longlife fruit' },
     'water, still water': { only: 'still water', instead: 'water', allow: 'spring mineral' },
+    'ice, ice cube': { only: 'ice cube', allow: 'frozen' },
     'sparkling water': { allow: 'spring mineral' },
     'coffee, instant coffee, espresso powder': { only: 'instant coffee, ground coffee, instant espresso', instead: 'coffee', allow: 'granule roast roasted blend gold powder coffee', refuse: '<liquid> pod' },
     'tea, tea bag': { only: 'tea bag', instead: 'tea', allow: 'breakfast black blend gold red', refuse: '<liquid> green' },

@@ -9,6 +9,8 @@
  *   only     the phrases, in place of the names     second  words that make it second best
  *   instead  phrases to fall back on                refuse  words that rule a product out
  *   least, most  the usual range of pack sizes, in g or ml; outside it a product is second best
+ *   isAlsoAFlavour  other products are named after it, as yoghurts are after raspberries
+ *   anyOrder  its words come in any order ("Stock Cubes Chicken")
  *
  * A group's `each` lists ingredients that need nothing of their own.
  */
@@ -41,7 +43,8 @@ function ingredientsOf(group) {
       fallbacks: spelledPhrases(entry.instead),
       verdicts: new Map([...verdictsOf(group), ...verdictsOf(entry)]),
       least: entry.least ?? group.least,
-      most: entry.most,
+      most: entry.most ?? group.most,
+      isAlsoAFlavour: entry.isAlsoAFlavour ?? group.isAlsoAFlavour,
       anyOrder: group.anyOrder,
       openNames: group.openNames,
     };

@@ -1,6 +1,10 @@
 /** Meat and fish. See index.js for what the fields mean. */
 
-const RAW = { second: '<cupboard>', refuse: 'slice sliced sweet hot snack readytoeat <liquid>' };
+const RAW = {
+  second: '<cupboard>',
+  refuse: 'slice sliced sweet hot snack readytoeat <liquid>',
+  isAlsoAFlavour: true,
+};
 
 // prettier-ignore
 export const MEAT = {
@@ -12,6 +16,7 @@ export const MEAT = {
     'chicken, whole chicken': { only: 'whole chicken', instead: 'chicken breast, chicken thigh, chicken', allow: 'fillet roasting', least: 250 },
     'chicken breast, chicken fillet': { allow: 'fillet portion breast', least: 250 },
     'chicken thigh': { allow: 'fillet' },
+    'boneless chicken thigh, chicken thigh fillet': { allow: 'fillet', refuse: 'bonein' },
     'chicken drumstick': {},
     'chicken leg': { allow: 'quarter portion' },
     'chicken wing': {},
@@ -42,7 +47,7 @@ export const MEAT = {
     'pork loin': { allow: 'joint steak' },
     'pork fillet, pork tenderloin': { allow: 'fillet tenderloin' },
     'pork rib, spare rib': { allow: 'pork rack loin' },
-    venison: { allow: 'steak diced' },
+    venison: { allow: 'steak diced game' },
     'sausage, pork sausage': { allow: 'pork cumberland', second: 'chipolata', refuse: 'mini', least: 250 },
     chipolata: { allow: 'pork sausage' },
     'sausage meat': { allow: 'pork' },
@@ -87,6 +92,7 @@ export const FISH = {
     mussel: { allow: 'rope inshell', second: 'cooked meat' },
     scallop: { allow: 'king queen frozen roeless' },
     'squid, calamari': { allow: 'ring tube frozen' },
+    'fish finger': { allow: 'cod haddock pollock frozen breaded omega' },
     crab: { allow: 'white brown', second: 'tinned dressed lump' },
     'seafood, mixed seafood': { allow: 'mix selection mixed cooked frozen' },
   },

@@ -17,11 +17,12 @@ export const SHOP_LABELS = `tesco, sainsbury, by sainsbury, js, asda, by asda, m
 export const MISLEADING_BRANDS = `blue dragon, silver spoon, green giant, green and black, red tractor,
   black farmer, happy egg, jolly hog, ginger pig, old el paso, thai taste, thai dragon, flying goose,
   golden wonder, tropical sun, east end, heera, sun pat, whole earth, pip and nut, tate and lyle,
-  lea and perrin, crosse and blackwell, john west, big and fresh, big and free, very lazy, dr oetker,
+  lea and perrin, crosse and blackwell, john west, big and fresh, big and free, dr oetker,
   dove farm, st ewe, hen picked, cathedral city, pilgrim choice, country life, yeo valley, jus rol,
   new york bakery, merchant gourmet, summer pride, ben original, uncle ben, lee kum kee, filippo berio,
   cornish sea salt co, the spice tailor, spice tailor, wild harvest, the fresh olive, mr organic,
-  sea isle, salt of the earth, nut about nature, creative nature, bold bean, the garlic farm,
+  bird eye, sea isle, fresh and naked, santa maria, brown and polson, hw nevill, h w nevill, weight watcher,
+  salt of the earth, nut about nature, creative nature, bold bean, the garlic farm,
   isle of wight, the tomato stall, fish said fred, big fish, ocean spray, trade aid, cocoa loco,
   little soap, red star, the collective, fish4ever, mighty fine, fine food, smoked food, cook italian`;
 
@@ -30,21 +31,25 @@ export const TELLING_BRANDS = {
   vegan: `plant chef, plant pioneer, plant menu, plant kitchen, plant living, plantliving, omv,
     plant revolution, wicked kitchen, alpro, oatly, violife, vivera, beyond meat, beyond, this isnt,
     naturli, squeaky bean, sheese, vitalite, koko, plenish, califia, coconut collab, cocos, nush,
-    nurishh, moving mountain, la vie, vbite, nomo, moo free, oggs, crackd, green cuisine, plant,
-    juicy marble, tofoo, rude health, provamel, vegetarian butcher, taste and glory, vfc, oumph`,
+    nurishh, moving mountain, la vie, vbite, nomo, moo free, oggs, crackd, green cuisine,
+    juicy marble, almond breeze, meatless farm, tofoo, rude health, provamel, vegetarian butcher, taste and glory, vfc, oumph`,
   vegetarian: 'quorn, linda mccartney, cauldron',
   infant: `ella kitchen, hipp, cow and gate, organix, aptamil, kendamil, sma, kiddylicious, little dish,
     heinz by nature, annabel karmel, little freddie, mamia, little angel, little one, nutmeg baby`,
   pet: `whiskas, felix, pedigree, sheba, applaws, encore, webbox, lily kitchen, wagg, harrington, purina,
     good boy, dreamies, cesar, winalot, iams, go cat, gourmet perle, gourmet gold, hilife, forthglade,
     pooch and mutt, kitten, puppy, cat, dog food, dog treat, for dog, adult dog, peckish`,
-  toiletry:
+  cosmetic:
     'original source, radox, nivea, palmolive, garnier, carex, air wick, febreze, fairy, cif, flash',
   imitation: 'elmlea, flora, stork, clover, i cant believe, utterly butterly, benecol, frylight',
-  jar: 'schwartz, bart, steenberg, very lazy',
+  jar: 'schwartz, bart, steenberg',
+  preserved: 'very lazy',
+  alcoholfree: 'eisberg, nozeco, seedlip',
+  flavour: 'malibu, boursin, activia, actimel, yazoo, frijj, nesquik, ryvita, kettle, tyrrell',
   confectionery: `haribo, rowntree, maynard, swizzel, kinder, cadbury creme, malteser, m and m, aero,
     kitkat, kit kat, twix, snicker, wispa, twirl, polo, trebor, tic tac, walker, pringle, dorito,
-    mr kipling, nakd, ferrero, reese, toblerone, lindor, oreo, muller, petit filou, pot noodle`,
+    mr kipling, nakd, ferrero, reese, toblerone, lindor, oreo, muller, petit filou, pot noodle,
+    ritter sport, toffifee, daim, peperami, fridge raider, kellogg, nature valley, go ahead, cornetto, magnum`,
 };
 
 /** Words that close a brand of any spelling: "Orange Hill Farms", "The Olive Tree Co". */

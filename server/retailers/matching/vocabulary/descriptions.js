@@ -1,62 +1,73 @@
 /** Words that describe a product, by how much they change what it is. */
 
 /** No change: origin, grade, size, packaging and sales talk. */
-export const PLAIN = `the a an and of de di du la le el by from on at per our my n s x approx approximately
-  min minimum typically average avg weight class size grade type no each ea loose single pack pk packet
-  bag bagged box boxed bottle carton tub pouch punnet tray net sleeve block wedge multipack twin twinpack
-  family sharing bumper dozen refill drum glass squeezy squeezable squeeze top down easy resealable
-  large larger medium small smaller extra very big giant jumbo xl standard regular mixedsize whole
-  fresh freshly chilled natural naturally pure purely real original classic traditional authentic genuine
-  organic organically fairtrade freerange outdoorbred cornfed grassfed barn caged farmed reared bred
-  grown slower higher welfare assured rspca msc asc pdo dop pgi igp aop doc docg responsibly sustainably
-  sourced caught line hand picked selected select choice quality premium luxury finest best
-  special speciality deluxe superior ultimate signature exceptional irresistible collection
-  reserve heritage artisan gourmet value basic essential everyday saver budget economy simply just only
-  wonky imperfect perfectly perfect good great tasty delicious lovely super rich smooth creamy juicy tender
-  succulent crunchy firm fine finely thick thickly thin thinly mild mellow mature matured aged
-  vintage ripe ripened seasonal season washed unwashed trimmed untrimmed unwaxed seedless boneless
-  skinless bonein skinon lean raw uncooked untreated unrefined unbleached stoneground pasteurised
-  unpasteurised homogenised unhomogenised filtered unfiltered fullfat plain cut pitted halal kosher
-  ingredient cook cooking cookery home homemade house farm farmhouse farmer country garden orchard valley
-  market harvest field meadow dairy bakery kitchen pantry larder food co company brand range counter deli
-  day week month year old ready use made british english scottish welsh irish cornish devon
-  somerset dorset suffolk norfolk kent kentish yorkshire lincolnshire hampshire shetland orkney jersey
-  guernsey west northern north south uk european continental french italian italiano spanish greek dutch
-  danish german swiss belgian polish portuguese turkish cypriot sicilian tuscan modena normandy brittany
+export const PLAIN = `the a an and of de di du la le el by from on at per our my n s x approx
+  approximately min minimum typically average avg weight class size grade type no each ea loose
+  single pack pk packet bag bagged box boxed bottle carton tub pouch punnet tray net sleeve block
+  wedge multipack twin twinpack family sharing bumper dozen refill drum glass squeezy squeezable
+  squeeze top down easy resealable large larger medium small smaller extra very big giant jumbo xl
+  standard regular mixedsize whole fresh freshly chilled natural naturally pure purely real original
+  classic traditional authentic genuine organic organically fairtrade freerange outdoorbred cornfed
+  grassfed barn caged farmed reared bred grown slower higher welfare assured rspca msc asc pdo dop
+  pgi igp aop doc docg responsibly sustainably sourced caught line hand picked selected select
+  choice quality premium luxury finest best special speciality deluxe superior ultimate signature
+  exceptional irresistible collection reserve heritage artisan gourmet value basic essential
+  everyday saver budget economy simply just only wonky imperfect perfectly perfect good great tasty
+  delicious lovely super rich smooth creamy juicy tender succulent crunchy firm fine finely thick
+  thickly thin thinly mild mellow mature matured aged vintage ripe ripened seasonal season washed
+  unwashed trimmed untrimmed unwaxed seedless boneless skinless bonein skinon lean raw uncooked
+  untreated unrefined unbleached stoneground pasteurised unpasteurised homogenised unhomogenised
+  filtered unfiltered fullfat plain cut pitted halal kosher ingredient cook cooking cookery home
+  homemade house farm farmhouse farmer country garden orchard valley market harvest field meadow
+  dairy bakery kitchen pantry larder food co company brand range deli day week month year
+  old ready use made british english scottish welsh irish cornish devon somerset dorset suffolk
+  norfolk kent kentish yorkshire lincolnshire hampshire shetland orkney jersey guernsey west
+  northern north south uk european continental french italian italiano spanish greek dutch danish
+  german swiss belgian polish portuguese turkish cypriot sicilian tuscan modena normandy brittany
   norwegian icelandic alaskan canadian atlantic pacific californian australian zealand madagascan
   madagascar chilean peruvian kenyan egyptian african colombian brazilian himalayan hungarian
   classico bio live free fat pint litre kg g ml firmflesh readytoeat allrounder bunch bunched vine
-  flavoursome fragrant aromatic zesty zingy vibrant versatile mildly delicate strength <fresh> <cupboard>
-  <liquid> <bakery> jar`;
+  flavoursome fragrant aromatic zesty zingy vibrant versatile mildly delicate strength <fresh>
+  <cupboard> <liquid> <bakery> jar wholefood packed prepack price priced bursting refreshing cool
+  fluffy earthy peppery leafy plump delicately subtle bright colourful aroma distinctive
+  velvety heavenly indulgent intense butcher fishmonger grower baker loosely approx serve
+  serving count item unit vary handpicked sweetest mountain coastal island highland isle wight
+  ecuador peru ghana china india spain italy greece france scotland ireland britain england wales
+  <chilled>`;
 
 /** The same thing in another variety or shape: bought only when there is no plainer one. */
-export const VARIANT = `red white black green brown yellow pink purple blue golden gold silver dark light
-  rainbow tricolore mixed assorted variety baby mini little petite petit tiny long short round flat
-  pointed sweet hot strong soft hard dry wild young new coarse chunky salted unsalted slightly
-  lightly unsmoked sweetened unsweetened lowfat lowsalt lowsugar reduced glutenfree lactosefree longlife
-  skimmed semiskimmed wholemeal wholegrain seeded extravirgin virgin coldpressed concentrate easycook
-  readyrolled allbutter drycured frozen sliced slice diced chopped grated shredded peeled halved half
-  quarter quartered piece portion chunk strip floret spear tip baton kernel leaf sprig stalk stem root
-  bulb head heart pod sheet nest fillet loin tail shaving shaved blanched shelled inshell split set
-  sachet tube grinder mill pot potted growing living protein high fibre fortified snack snacking
-  indian chinese thai japanese korean mexican moroccan american asian oriental caribbean jamaican
-  mediterranean lebanese vietnamese <small>`;
+export const VARIANT = `red white black green brown yellow pink purple blue golden gold silver dark
+  light rainbow tricolore mixed assorted variety baby mini little petite petit tiny long short round
+  flat pointed sweet hot strong soft hard dry wild young new coarse chunky salted unsalted slightly
+  lightly unsmoked sweetened unsweetened lowfat lowsalt lowsugar reduced glutenfree lactosefree
+  longlife skimmed semiskimmed wholemeal wholegrain seeded extravirgin virgin coldpressed
+  concentrate easycook readyrolled allbutter drycured frozen sliced slice diced chopped grated
+  shredded peeled halved half quarter quartered piece portion chunk strip floret spear tip baton
+  kernel leaf sprig stalk stem root bulb head heart pod sheet nest fillet loin tail shaving shaved
+  blanched shelled inshell split set sachet tube grinder mill pot potted growing living protein high
+  fibre fortified snack snacking indian chinese thai japanese korean mexican moroccan american asian
+  oriental caribbean jamaican mediterranean lebanese vietnamese multigrain granary multiseed
+  crinkle sterilised miniature stonebaked crustless <made>`;
 
 /** Made into something else: never bought unless the term asks for it. */
-export const CHANGED = `dried sundried sunblush semi freeze dehydrated ground crushed cracked milled flaked
-  desiccated powdered instant granulated smoked smoky smokey cured cure cooked precooked roast roasted
-  roasting toasted baked bake grilled chargrilled flamegrilled flame charred griddled fried stirfry
-  boiled steamed steam microwave microwaveable microwavable poached braised stewed sauteed saute seared
-  pulled mashed mushy creamed whipped refried scrambled breaded battered crumbed dusted coated covered
-  crispy crusted glazed glace candied crystallised crystalised caramelised pickled fermented preserved
-  marinated marinaded seasoned spiced spicy peppered herby garlicky cheesy buttery buttered minted fruity
-  nutty salty sticky fiery tangy stuffed filled topped loaded wrapped layered dressed infused flavour
-  flavouring scented inspired style blend blended spreadable spray squirty aerosol prepared sizzling
-  sizzle iced frosted fizzy sparkling carbonated mulled alcoholfree diet zero decaf evaporated condensed
-  clotted soured sour processed reformed formed wafer southern hunter devilled puffed popped
-  sprouted malted liquid tinned vegan vegetarian imitation alternative substitute isnt fake faux mock
-  infant kid pet toiletry confectionery novelty easter christmas halloween festive party picnic savoury
-  breakfast lunch dinner takeaway express quick <drinks> <snacks> <prepared> <nonfood>`;
+export const CHANGED = `dried sundried sunblush semi freeze dehydrated ground crushed cracked milled
+  flaked desiccated powdered instant granulated smoked smoky smokey cured cure cooked precooked
+  roast roasted roasting toasted baked bake grilled chargrilled flamegrilled flame charred griddled
+  fried stirfry boiled steamed steam microwave microwaveable microwavable poached braised stewed
+  sauteed saute seared pulled mashed mushy creamed whipped refried scrambled breaded battered
+  crumbed dusted coated covered crispy crusted glazed glace candied crystallised crystalised
+  caramelised pickled fermented preserved marinated marinaded seasoned spiced spicy peppered herby
+  garlicky cheesy buttery buttered minted fruity nutty salty sticky fiery tangy stuffed filled
+  topped loaded wrapped layered dressed infused flavour flavouring scented inspired style blend
+  blended spreadable spray squirty aerosol prepared sizzling sizzle iced frosted fizzy sparkling
+  carbonated mulled alcoholfree diet zero decaf evaporated condensed clotted soured sour processed
+  reformed formed wafer southern hunter devilled puffed popped sprouted malted liquid tinned vegan
+  vegetarian imitation alternative substitute isnt fake faux mock infant kid pet cosmetic
+  confectionery novelty easter christmas halloween festive party picnic savoury breakfast lunch
+  dinner takeaway express quick <drinks> <snacks> <prepared> <nonfood> plant smashed dipped fruited
+  basted chocolatey oaty meaty tomatoey lemony melting melty rolled shaped decaff
+  decaffeinated sugarfree firecracker firepit chargrill gooey chewy twisted cheeky ranch
+  peshwari singapore brined soaked pastel frying`;
 
 /** Cuts of meat and fish. Like foods they change the product, but they may stand on either side. */
 export const CUTS = `mince breast thigh drumstick wing leg shoulder belly rib chop cutlet steak joint shank
@@ -69,6 +80,11 @@ export const PREPARATION = `chopped sliced diced grated shredded peeled halved q
   cold warm lukewarm boiling chilled room temperature good quality some few handful knob pinch dash splash
   drizzle squeezed optional a the`;
 
+/** Worth having when a term asks for it, but no reason to go without. */
+export const PREFERENCES = `organic freerange unwaxed fairtrade halal lowfat lowsalt lowsugar fullfat frozen
+  raw lean boneless skinless fillet mature mild hot baby mini dry soft flat young whole pitted smooth
+  crunchy vine firmflesh`;
+
 /** Which piece of an ingredient a recipe counts: "garlic cloves", "thyme sprigs". */
 export const PIECES = `clove stick stalk sprig leaf rasher slice fillet spear pod sheet ball nest root bulb
   head bunch zest rind peel wedge half floret strand thread piece chunk kernel tinned`;
@@ -77,3 +93,11 @@ export const PIECES = `clove stick stalk sprig leaf rasher slice fillet spear po
 export const PACKING = `water brine spring salted salt juice syrup light oil olive sunflower vegetable
   extravirgin tomato rich natural own fruit grape apple pineapple pear vinegar wine spirit malt its a
   little lowsalt lowsugar sweetened unsweetened`;
+
+/** Flavours that are only praise when paired with a plain word: "Sweet & Crunchy Carrots". */
+export const PRAISE =
+  'sweet golden soft hot light strong nutty buttery fiery tangy crispy fruity dark';
+
+/** Adjectives that name a made-up product when they are plural: "Ginger Thins", "Potato Wedges". */
+export const MADE_IN_THE_PLURAL =
+  /\b(?:sweets|thins|wedges|tenders|singles|rounds|minis|creams|mints|cheddars|smoothies|softies)\b/i;

@@ -1,0 +1,122 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { packsFor, wholePacks } from './packs.js';
+
+/** Whole packs for amounts written as "2 tbsp + 1 tsp", or null for "Check amount". */
+function count(term, need, packSize, productName = term) {
+  const amounts = need.split(' + ').map((amount) => {
+    const [quantity, unit] = amount.split(' ');
+    return { quantity: Number(quantity), unit };
+  });
+  const packs = packsFor({ term, amounts }, { packSize, productName });
+  return packs === null ? null : wholePacks(packs);
+}
+
+// [term, need, pack size, packs, product name]
+// prettier-ignore
+const CASES = {
+  'counts weights and volumes directly': [
+    ['onion', '1750 g', '1kg', 2], ['milk', '300 ml', '1l', 1], ['rice', '900 g', '500g', 2],
+    ['chopped tomatoes', '1700 g', '4 x 400g', 2],
+  ],
+  'never lets floating-point noise buy a pack': [
+    ['yeast', `${4.03 * 1000} g`, '10g', 403], ['rice', Array(3).fill(`${(250 * 4) / 6} g`).join(' + '), '500g', 1],
+    ['rice', '500.1 g', '500g', 2], ['salt', '0.001 pinch', '25kg', 1],
+  ],
+  'takes a tsp as 5, a tbsp as 15 and a pinch as 0.5, and adds them': [
+    ['soy sauce', '2 tbsp + 1 tsp', '150ml', 1], ['soy sauce', '10 tbsp', '150ml', 1],
+    ['soy sauce', '10 tbsp + 1 tsp', '150ml', 2], ['cumin', '8 tsp + 1 pinch', '40g', 2], ['cumin', '80 pinch', '40g', 1],
+  ],
+  'converts pieces by typical weight': [
+    ['onions', '3 piece', '1kg', 1], ['red onion', '7 piece', '1kg', 2], ['onion', '400 g', 'Loose', 3],
+    ['onion', '2 piece + 300 g', '3 Pack', 2], ['cherry tomatoes', '20 piece', '2 x 250g', 1],
+    ['cucumber', '1 piece', 'Each', 2, 'Half Cucumber'],
+  ],
+  'counts garlic in cloves, unless the recipe says bulbs': [
+    ['garlic', '4 piece', 'Each', 1], ['garlic cloves', '11 piece', 'Each', 2], ['garlic', '30 piece', '4 Pack', 1],
+    ['garlic bulbs', '2 piece', 'Each', 2], ['cloves', '6 piece', '30g', 1],
+  ],
+  'counts parts of what is sold whole': [
+    ['celery sticks', '4 piece', 'Each', 1], ['spring onions', '6 piece', 'Bunch', 1], ['spring onions', '12 piece', '100g', 2],
+    ['thyme sprigs', '6 piece', '20g', 1], ['bunch of parsley', '2 piece', '30g', 2], ['bread', '8 piece', '800g', 1],
+  ],
+  'counts rashers, fillets and whole birds': [
+    ['bacon rashers', '12 piece', '300g', 2], ['salmon fillets', '4 piece', '240g', 2], ['chicken', '1 piece', '1.35kg', 1],
+    ['sausages', '12 piece', '400g', 2, '6 Pork Sausages'], ['sausages', '7 piece', '400g', 2, '6 Pork Sausages'],
+    ['chicken breasts', '4 piece', '650g', 1], ['mozzarella', '2 piece', '125g', 2],
+  ],
+  'counts tins': [
+    ['chopped tomatoes', '2 piece', '390g', 2], ['chopped tomatoes', '4 piece', '4 x 400g', 1], ['chopped tomatoes', '1 piece', '227g', 2],
+    ['coconut milk', '1 piece', '400ml', 1], ['tin of peaches', '2 piece', '410g', 2], ['tuna', '2 piece', '145g (102g*)', 2],
+  ],
+  'uses the drained weight, unless the amount names whole tins': [
+    ['chickpeas', '300 g', '400g (240g*)', 2], ['chickpeas', '480 g', '400g (240g*)', 2],
+    ['chickpeas', '800 g', '400g (240g*)', 2], ['drained chickpeas', '400 g', '400g (240g*)', 2],
+  ],
+  'crosses between ml and g only where the density is known': [
+    ['double cream', '300 g', '300ml', 1], ['greek yoghurt', '600 ml', '500g', 2], ['honey', '300 ml', '340g', 2],
+    ['olive oil', '480 g', '500ml', 2], ['flour', '200 ml', '1kg', null], ['gloop', '200 g', '1l', null],
+  ],
+  'makes stock up from cubes, pots and powder': [
+    ['chicken stock', '1500 ml', '8 x 10g', 1, 'Chicken Stock Cubes'], ['beef stock', '2500 ml', '4 x 28g', 2, 'Beef Stock Pots'],
+    ['chicken stock', '2500 ml', '12 Pack 71g', 2, 'Chicken Stock Cubes'], ['vegetable stock', '1000 g', '100g', 1, 'Vegetable Stock Cubes'],
+    ['vegetable stock', '5000 ml', '150g', 1, 'Vegetable Bouillon Powder'], ['chicken stock', '1000 ml', '450ml', 3],
+    ['chicken stock', '1000 ml', '500g', 2], ['stock cubes', '9 piece', '8 x 10g', 2],
+  ],
+  'squeezes juice from fruit': [
+    ['lemon juice', '100 ml', 'Each', 3, 'Lemons'], ['lemon juice', '2 tbsp', 'Each', 1, 'Lemons'],
+    ['lime juice', '4 tbsp', '500g', 1, 'Limes'], ['lemon juice', '2 piece', '250ml', 1],
+  ],
+  'takes one egg for a yolk or a white': [
+    ['egg yolks', '7 piece', '6 Pack', 2, 'Eggs'], ['egg whites', '6 piece', '10 Pack 540g', 1, 'Eggs'],
+    ['egg yolks', '120 g', '6 Pack', 2, 'Eggs'], ['egg whites', '4 piece', '500g', 1],
+  ],
+  'tells the two peppers apart by the amount': [
+    ['pepper', '1 tsp', '25g', 1, 'Ground Black Pepper'], ['pepper', '1 tsp', 'Each', null, 'Red Pepper'],
+    ['peppers', '2 piece', 'Each', 2, 'Red Pepper'], ['peppers', '2 piece', '25g', null, 'Ground Black Pepper'],
+    ['peppers', '2 piece', '3 Pack', 1, 'Peppers'], ['pepper', '1 pinch', '50g', 1, 'Pepper 50g'],
+  ],
+  'gives no count without an honest conversion': [
+    ['gloop', '400 g', '6 pack', null], ['gloop', '2 piece', '500g', null], ['onion', '400 g', '', null],
+    ['onion', '400 g', '5% Fat', null], ['ground ginger', '2 piece', '38g', null], ['gloop', '7 piece', '6 pack', 2],
+  ],
+};
+
+for (const [rule, cases] of Object.entries(CASES)) {
+  test(rule, () => {
+    for (const [term, need, size, packs, name] of cases) {
+      assert.equal(count(term, need, size, name), packs, `${need} of ${term} in ${size}`);
+    }
+  });
+}
+
+test('no need takes no packs', () => assert.equal(wholePacks(0), 0));
+
+test('the packs always cover the need, and one fewer would not', () => {
+  const hundredths = fc.array(fc.integer({ min: 1, max: 300_000 }), { minLength: 1, maxLength: 8 });
+  fc.assert(
+    fc.property(hundredths, fc.integer({ min: 1, max: 2000 }), (needs, grams) => {
+      const packs = count('gloop', needs.map((need) => `${need / 100} g`).join(' + '), `${grams}g`);
+      const exact = needs.reduce((sum, need) => sum + need);
+      assert.ok(packs * grams * 100 >= exact && (packs - 1) * grams * 100 < exact);
+    }),
+    { seed: 4, numRuns: 1000 },
+  );
+});
+
+test('any term, amount and pack give a positive count or none', () => {
+  const column = (index) =>
+    fc.constantFrom(
+      ...Object.values(CASES)
+        .flat()
+        .map((row) => row[index]),
+    );
+  fc.assert(
+    fc.property(column(0), column(1), column(2), column(4), (term, need, size, name) => {
+      const packs = count(term, need, size, name);
+      assert.ok(packs === null || (Number.isInteger(packs) && packs >= 1));
+    }),
+    { seed: 4, numRuns: 3000 },
+  );
+});
