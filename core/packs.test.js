@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { packsFor, wholePacks } from './packs.js';
 
 /** Whole packs for amounts written as "2 tbsp + 1 tsp", or null for "Check amount". */

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { sizeInName } from '../../../core/packSize.js';
 import { termKey } from '../../../core/terms.js';
 import { animalOf } from './animalOf.js';
@@ -138,7 +138,7 @@ describe('rightProducts', () => {
   test('no listed ingredient is mistaken for something made with it', () => {
     const madeUp = fc.constantFrom(
       'Zorba # Sandwich',
-      'Zorba # Flavour',
+      'Zorba # Flavour Lollies',
       'Zorba Quorbles with #',
       'Zorba # Candle',
       'Zorba # for Dogs',

@@ -6,6 +6,7 @@ const SHAPES =
 // prettier-ignore
 export const BAKING = {
   allow: 'baking',
+  second: '<snacks>',
   each: `cornflour, bicarbonate, creamoftartar, golden syrup, rye flour, spelt flour, rice flour,
     xanthan gum, rose water, orange blossom water, meringue nest`,
   entries: {

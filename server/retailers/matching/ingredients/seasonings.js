@@ -57,7 +57,7 @@ export const SPICES = {
 // prettier-ignore
 export const OILS = {
   allow: 'coldpressed extravirgin virgin tinned',
-  each: 'sunflower oil, coconut oil, walnut oil, chilli oil, goose fat, duck fat, lard',
+  each: 'sunflower oil, coconut oil, walnut oil, goose fat, duck fat, lard',
   entries: {
     'oil, cooking oil, neutral oil': { only: 'vegetable oil, sunflower oil, rapeseed oil, cooking oil', instead: 'olive oil' },
     'vegetable oil': { instead: 'sunflower oil, rapeseed oil', allow: 'rapeseed' },
@@ -65,6 +65,7 @@ export const OILS = {
     'olive oil': { allow: 'light colour', refuse: 'pomace' },
     'groundnut oil, peanut oil': { allow: 'groundnut peanut' },
     'sesame oil': { allow: 'toasted seed', second: 'blended' },
+    'chilli oil': { allow: 'flavour infused olive' },
     'truffle oil': { allow: 'flavour infused olive white black' },
     ghee: { allow: 'butter' },
     suet: { allow: 'beef shredded', second: 'vegetable' },
