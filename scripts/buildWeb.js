@@ -1,8 +1,4 @@
-import { runCommand } from '../server/commands/runCommand.js';
-import { installMissing } from './lib/install.js';
+import { runScript } from './lib/runScript.js';
 import { buildWebIfStale } from './lib/webBuild.js';
 
-await runCommand(async () => {
-  await installMissing();
-  await buildWebIfStale();
-});
+await runScript(buildWebIfStale);

@@ -1,8 +1,4 @@
 // The `recipe-grocery` command, from a checkout that may not have its dependencies yet.
-import { runCommand } from '../server/commands/runCommand.js';
-import { installMissing } from './lib/install.js';
+import { runScript } from './lib/runScript.js';
 
-await runCommand(async () => {
-  await installMissing({ dev: false });
-  await import('../bin/recipe-grocery.js');
-});
+await runScript(() => import('../bin/recipe-grocery.js'), { dev: false });

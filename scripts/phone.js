@@ -1,6 +1,5 @@
 import { networkInterfaces } from 'node:os';
-import { runCommand } from '../server/commands/runCommand.js';
-import { installMissing } from './lib/install.js';
+import { runScript } from './lib/runScript.js';
 import { progress, runTool } from './lib/run.js';
 
 // On this port the app finds the API by itself, on the computer that serves its JavaScript.
@@ -11,8 +10,7 @@ const networkAddress = () =>
     .flat()
     .find(({ family, internal }) => family === 'IPv4' && !internal)?.address ?? 'localhost';
 
-await runCommand(async () => {
-  await installMissing();
+await runScript(async () => {
   progress('Starting the API, open to this network…');
   const { serve } = await import('../server/commands/serve.js');
   const { port, stop } = await serve({

@@ -1,10 +1,8 @@
-import { runCommand } from '../server/commands/runCommand.js';
-import { installMissing } from './lib/install.js';
+import { runScript } from './lib/runScript.js';
 import { progress } from './lib/run.js';
 import { buildWebIfStale } from './lib/webBuild.js';
 
-await runCommand(async () => {
-  await installMissing();
+await runScript(async () => {
   await buildWebIfStale();
   progress('Starting the server…');
   const { serve } = await import('../server/commands/serve.js');

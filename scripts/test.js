@@ -1,8 +1,7 @@
 // `node scripts/test.js` runs every stage; `node scripts/test.js STAGE [arguments]` runs one.
-import { runCommand } from '../server/commands/runCommand.js';
 import { StartupError } from '../server/errors.js';
 import { filesUnder, isTestFile } from './lib/files.js';
-import { installMissing } from './lib/install.js';
+import { runScript } from './lib/runScript.js';
 import { progress, run, runTool } from './lib/run.js';
 import { buildWebIfStale } from './lib/webBuild.js';
 
@@ -37,14 +36,13 @@ const STAGES = {
   ],
 };
 
-await runCommand(async () => {
+await runScript(async () => {
   const [only, ...args] = process.argv.slice(2);
   if (only && !Object.hasOwn(STAGES, only)) {
     throw new StartupError(
       `There is no stage "${only}". Choose from: ${Object.keys(STAGES).join(', ')}.`,
     );
   }
-  await installMissing();
   for (const [title, runStage] of only ? [STAGES[only]] : Object.values(STAGES)) {
     progress(title);
     await runStage(args);

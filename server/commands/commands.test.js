@@ -14,7 +14,7 @@ import { createTestDatabase } from '../testing/database.js';
 import { PASSWORD } from '../testing/fixtures.js';
 import { loadIntoNewDatabase } from './firstLoad.js';
 
-const BIN = fileURLToPath(new URL('../../bin/recipe-grocery.js', import.meta.url));
+const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 const ACCOUNT = { email: 'ada@example.com', password: PASSWORD };
 
 /** A new database, and `run(args, settings)` to start the real command on it. */
@@ -28,9 +28,13 @@ async function installation(t) {
     await rm(dir, { recursive: true });
   });
 
-  function run(args, settings) {
+  function run(
+    args,
+    settings,
+    [program, ...command] = [process.execPath, 'bin/recipe-grocery.js'],
+  ) {
     const env = { PORT: '0', DATA_DIR: dir, DATABASE_URL: database.url, ...settings };
-    const child = spawn(process.execPath, [BIN, ...args], { env });
+    const child = spawn(program, [...command, ...args], { env, cwd: ROOT });
     let output = '';
     for (const stream of [child.stdout, child.stderr])
       stream.on('data', (text) => (output += text));
@@ -125,6 +129,16 @@ test('a request under way at SIGTERM is answered before the server exits', async
   const [response] = await once(slow.end(JSON.stringify(ACCOUNT)), 'response');
   assert.equal(response.resume().statusCode, 201);
   assert.equal((await ended).exitCode, 0);
+});
+
+test('stopping npm stops the server that it started', async (t) => {
+  const { run } = await installation(t);
+  const settings = { PATH: process.env.PATH, npm_config_update_notifier: 'false' };
+  const npm = run(['run', 'serve'], settings, ['npm']);
+  const url = await npm.ready();
+  // This waits for the server too, which shares npm's output.
+  await npm.stop();
+  await assert.rejects(fetch(`${url}/health`));
 });
 
 test('a start-up problem ends with its cause and no stack', async (t) => {
