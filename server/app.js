@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { guardRoutes } from './accounts/guard.js';
 import accountRoutes from './accounts/routes.js';
 import { registerTokens } from './accounts/tokens.js';
+import basketRoutes from './baskets/routes.js';
 import { notFound } from './errors.js';
 import { replyToUnreadableHttp, replyWithError } from './http/errorReplies.js';
 import { MAX_BODY_BYTES, limitInput } from './http/inputLimits.js';
@@ -68,6 +69,7 @@ export async function buildApp({ db, config }) {
   app.register(accountRoutes);
   app.register(recipeRoutes);
   app.register(planRoutes);
+  app.register(basketRoutes);
   app.register(mediaRoutes);
   app.register(webAppRoutes);
 

@@ -19,13 +19,12 @@ export function groupBy(list, keyOf) {
 }
 
 function quantityOf(items, product) {
-  if (!product) return { qty: 0, checkAmount: false, qtyByHand: false };
+  if (!product) return { qty: 0, countedQty: 0, checkAmount: false, qtyByHand: false };
+  const { qty: countedQty, checkAmount } = countPacks(items, product);
   const { handQty } = items[0];
-  if (handQty !== null && items.every((item) => item.handQty === handQty)) {
-    return { qty: handQty, checkAmount: false, qtyByHand: true };
-  }
-  const { qty, checkAmount } = countPacks(items, product);
-  return { qty, checkAmount, qtyByHand: false };
+  return handQty !== null && items.every((item) => item.handQty === handQty)
+    ? { qty: handQty, countedQty, checkAmount: false, qtyByHand: true }
+    : { qty: countedQty, countedQty, checkAmount, qtyByHand: false };
 }
 
 function lineOf(items, { haveAlready = false, removed = false }) {

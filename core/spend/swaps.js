@@ -21,6 +21,13 @@ function withChange(items, line, option) {
   return { ...option, edit, changePence: changeFrom(items, [edit]) };
 }
 
+/** What any product would mean for a line, such as one that the user found by searching. */
+export function swapTo(items, line, product) {
+  const swapped = applyEdits(itemFinder(items)(line), [{ itemIds: line.itemIds, product }]);
+  const [{ qty, checkAmount, unsuitableFor } = line] = linesOf(swapped).lines;
+  return withChange(items, line, { product, qty, checkAmount, unsuitableFor });
+}
+
 /** The other right products for a line, each with its cost and its real effect on the total. */
 export const alternativesFor = (items, line, shelves) =>
   rightOptions(itemFinder(items)(line), shelves).map((option) => withChange(items, line, option));

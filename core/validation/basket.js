@@ -3,7 +3,7 @@ import { MAX_HAND_QTY } from '../basket/edits.js';
 import { isCalendarDate, weekStartOf } from '../calendar.js';
 import { wholeNumber } from './fields.js';
 
-export const MAX_EDITS = 500;
+const MAX_EDITS = 500;
 export const MAX_PRICE_LOOKUPS = 200;
 
 const WEEK_MESSAGE = 'A week starts on a Monday, written as YYYY-MM-DD';

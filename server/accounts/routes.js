@@ -1,4 +1,5 @@
 import { newPasswordSchema, profileChangesSchema } from '../../core/validation/account.js';
+import { dropSlots } from '../baskets/follow.js';
 import { ApiError } from '../errors.js';
 import { limitGuesses } from './guessLimits.js';
 import { changePassword } from './passwords.js';
@@ -20,6 +21,9 @@ export default async function accountRoutes(app) {
     async (request) => {
       const user = await updateProfile(db, request.user, request.body);
       if (!user) throw signedOut();
+      if (user.postcode !== request.user.postcode) {
+        await dropSlots(app, user, 'Your postcode changed, so choose a new delivery slot.');
+      }
       return user;
     },
   );
@@ -41,6 +45,7 @@ export default async function accountRoutes(app) {
     '/account',
     { schema: { summary: 'Delete the account and everything it owns' } },
     async (request, reply) => {
+      await dropSlots(app, request.user, null);
       await deleteUser(db, request.user);
       return reply.code(204).send();
     },

@@ -60,9 +60,12 @@ export default async function basketRoutes(app) {
     },
   );
 
-  basketRoute('GET', '/baskets/:id', { summary: 'A basket' }, ({ user, params }) =>
-    findBasket(app.db, user.id, params.id),
-  );
+  basketRoute('GET', '/baskets/:id', { summary: 'A basket' }, async ({ user, params }) => {
+    const record = await findBasket(app.db, user.id, params.id);
+    if (record.status !== 'submitted') return record;
+    await settleOrders(app, user, record.weekStart);
+    return findBasket(app.db, user.id, params.id);
+  });
 
   basketRoute(
     'POST',

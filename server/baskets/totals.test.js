@@ -14,7 +14,8 @@ import { startTestServer } from '../testing/server.js';
 import { signUpShopper } from '../testing/shopper.js';
 import { NEXT_WEEK, buildWeek, planMeal, stocked } from '../testing/week.js';
 
-const WEEKS = 100;
+// The arithmetic doesn't depend on the database, so the second one gets a tenth of the run.
+const WEEKS = process.env.TEST_DATABASE_URL ? 10 : 100;
 const SEQUENCES_PER_WEEK = 100;
 
 const shop = ['Rice', 'Lentils', 'Pearl Barley', 'Tofu'].flatMap((name, n) => [
@@ -126,7 +127,7 @@ async function shopOneWeek(cook, week, index) {
   await buildAsEstimated(cook, meals.slice(1), weekStart, [basket]);
 }
 
-test('over 10,000 sequences of edits, device, server and an independent till agree', async () => {
+test(`over ${WEEKS * SEQUENCES_PER_WEEK} sequences of edits, device, server and till agree`, async () => {
   const cook = await signUpShopper(server);
   const waiting = fc.sample(weeks, { seed: SEED, numRuns: WEEKS }).entries();
   const shopper = async () => {

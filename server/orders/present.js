@@ -27,6 +27,7 @@ export async function presentOrder(app, order, origin) {
     reason: status === 'unknown' && order.needsLink ? RELINK : order.reason,
     checkoutUrl: checkoutUrlOf(order, origin),
     totalPence,
+    lines: order.lines,
     slot: presentSlot(order.slot),
     updatedAt,
     basket: await presentBasket(app.db, await findBasket(app.db, userId, basketId)),
