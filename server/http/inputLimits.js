@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { ApiError } from '../errors.js';
 
 export const MAX_BODY_BYTES = 512 * 1024;
@@ -29,10 +30,12 @@ function checkInput(roots) {
 export function limitInput(app) {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
-  // Clients often label a request as JSON although it has no body.
-  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) =>
-    text === '' ? done(null, undefined) : parseJson(request, text, done),
-  );
+  app.addContentTypeParser('application/json', { parseAs: 'buffer' }, (request, bytes, done) => {
+    // Clients often label a request as JSON although it has no body.
+    if (bytes.length === 0) return done(null, undefined);
+    if (!isUtf8(bytes)) return done(refuse("That request isn't UTF-8 text"));
+    parseJson(request, bytes.toString(), done);
+  });
 
   app.addHook('preValidation', async (request) => {
     checkInput([request.params, request.query, request.body]);
