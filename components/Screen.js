@@ -8,9 +8,10 @@ import KeyboardSafeView from './KeyboardSafeView';
 /**
  * A screen's frame, clear of the notch, the home bar and the keyboard.
  * `scroll` puts the children in a padded scroll view, `footer` is a row of buttons pinned below
- * them, and `headerless` is for a route that has no header to cover the status bar.
+ * them, `bar` is the spend bar below that, and `headerless` is for a route that has no header to
+ * cover the status bar.
  */
-export default function Screen({ scroll, footer, headerless, contentStyle, children }) {
+export default function Screen({ scroll, footer, bar, headerless, contentStyle, children }) {
   const insets = useSafeAreaInsets();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const clearance = {
@@ -32,6 +33,7 @@ export default function Screen({ scroll, footer, headerless, contentStyle, child
           <View style={[styles.fixed, contentStyle]}>{children}</View>
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
+        {bar}
       </KeyboardSafeView>
     </View>
   );

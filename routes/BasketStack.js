@@ -1,5 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import Basket from '../screens/Basket';
+import Handoff from '../screens/Handoff';
+import ProductSearch from '../screens/ProductSearch';
+import Slots from '../screens/Slots';
+import Swap from '../screens/Swap';
+import { spendScreens } from './spendScreens';
 import { stackOptions } from './stackOptions';
 
 const Stack = createNativeStackNavigator();
@@ -8,6 +13,15 @@ export default function BasketStack() {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Basket" component={Basket} options={{ title: 'Basket' }} />
+      <Stack.Screen name="Swap" component={Swap} options={{ title: 'Swap' }} />
+      <Stack.Screen
+        name="ProductSearch"
+        component={ProductSearch}
+        options={{ title: 'Product search' }}
+      />
+      <Stack.Screen name="Slots" component={Slots} options={{ title: 'Delivery slots' }} />
+      <Stack.Screen name="Handoff" component={Handoff} options={{ title: 'Check out' }} />
+      {spendScreens(Stack)}
     </Stack.Navigator>
   );
 }

@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import AddToWeek from '../screens/AddToWeek';
 import CookMode from '../screens/CookMode';
 import RecipeDetail from '../screens/RecipeDetail';
 import SupermarketSetup from '../screens/SupermarketSetup';
@@ -28,6 +29,7 @@ export default function RootStack() {
         component={SupermarketSetup}
         options={{ title: 'Your supermarket' }}
       />
+      <Stack.Screen name="AddToWeek" component={AddToWeek} options={{ title: 'Add to week' }} />
     </Stack.Navigator>
   );
 }

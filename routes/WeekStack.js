@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import WeekPlan from '../screens/WeekPlan';
+import { spendScreens } from './spendScreens';
 import { stackOptions } from './stackOptions';
 
 const Stack = createNativeStackNavigator();
@@ -8,6 +9,7 @@ export default function WeekStack() {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="WeekPlan" component={WeekPlan} options={{ title: 'Week plan' }} />
+      {spendScreens(Stack)}
     </Stack.Navigator>
   );
 }

@@ -1,5 +1,87 @@
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual, useSelector } from 'react-redux';
+import BasketList from '../components/basket/BasketList';
+import BasketNotes from '../components/basket/BasketNotes';
+import { useBuildBasket } from '../components/basket/useBuildBasket';
 import EmptyState from '../components/EmptyState';
+import Loading from '../components/Loading';
+import PillButton from '../components/PillButton';
+import Screen from '../components/Screen';
+import DraftSpendBar from '../components/spend/DraftSpendBar';
+import { useWeek } from '../components/week/useWeek';
+import WeekSwitcher from '../components/week/WeekSwitcher';
+import {
+  selectDraft,
+  selectMeals,
+  selectOrders,
+  selectWeekLoaded,
+} from '../store/basket/selectors';
+import { space } from '../styles/theme';
 
-export default function Basket() {
-  return <EmptyState icon="basket-outline" title="No basket yet" />;
+// No figures here: a change of quantity must not redraw the screen.
+const selectShape = (state) => ({
+  loaded: selectWeekLoaded(state),
+  hasDraft: selectDraft(state) !== null,
+  hasSlot: Boolean(selectDraft(state)?.slot),
+  hasOrder: selectOrders(state).length > 0,
+  hasMeals: selectMeals(state).length > 0,
+});
+
+function noDraftWords({ hasOrder, hasMeals }) {
+  if (hasOrder) {
+    return { title: "This week's shop is sent", hint: 'Add groceries to start a top-up.' };
+  }
+  const hint = hasMeals
+    ? "Build one from this week's meals."
+    : 'Plan some meals and build it, or start with groceries.';
+  return { title: 'No basket for this week yet', hint };
 }
+
+export default function Basket({ navigation }) {
+  const { weekStart, error, refresh } = useWeek();
+  const shape = useSelector(selectShape, shallowEqual);
+  const { build, busy } = useBuildBasket();
+  const { loaded, hasDraft, hasSlot } = shape;
+  const search = () => navigation.navigate('ProductSearch');
+
+  const next = hasDraft
+    ? {
+        label: hasSlot ? 'Check out' : 'Choose slot',
+        onPress: () => navigation.navigate(hasSlot ? 'Handoff' : 'Slots'),
+      }
+    : { label: 'Build basket', busy, onPress: () => build() };
+
+  const actions = (
+    <>
+      <PillButton
+        compact
+        variant="outline"
+        label="Add groceries"
+        onPress={hasDraft ? search : () => build(search)}
+        style={styles.half}
+      />
+      <PillButton compact {...next} style={styles.half} />
+    </>
+  );
+
+  return (
+    <Screen footer={loaded && actions} bar={<DraftSpendBar />}>
+      <WeekSwitcher />
+      {!loaded && (error ? <EmptyState error={error} onRetry={refresh} /> : <Loading />)}
+      {hasDraft && <BasketList key={weekStart} />}
+      {loaded && !hasDraft && (
+        <>
+          <View style={styles.notes}>
+            <BasketNotes />
+          </View>
+          <EmptyState icon="basket-outline" {...noDraftWords(shape)} />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  half: { flex: 1 },
+  notes: { paddingHorizontal: space.lg },
+});

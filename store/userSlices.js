@@ -1,4 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { pricesSlice } from './basket/prices';
+import { basketsSlice, selectKeptBaskets } from './basket/slice';
 import { favouritesSlice } from './favourites';
 import { meSlice } from './me';
 import { selectKeptRecipes } from './offlineRecipes';
@@ -23,4 +25,6 @@ export const USER_SLICES = [
   { slice: recipesSlice, stored: selectKeptRecipes },
   { slice: favouritesSlice },
   { slice: planSlice, stored: selectKeptPlan },
+  { slice: basketsSlice, stored: selectKeptBaskets },
+  { slice: pricesSlice, stored: () => null },
 ];

@@ -6,6 +6,7 @@ import { formatPence } from '../../core/money.js';
 import { selectLink } from '../../store/me';
 import { unlinkRetailer } from '../../store/retailerLink';
 import SectionBar from '../SectionBar';
+import LimitDialog from '../spend/LimitDialog';
 import PostcodeDialog from './PostcodeDialog';
 import SettingsRow from './SettingsRow';
 import TaskDialog from './TaskDialog';
@@ -59,6 +60,7 @@ export default function ShoppingSection({ user }) {
         />
       )}
 
+      <LimitDialog visible={dialog === 'limit'} onDismiss={close} />
       {dialog === 'postcode' && <PostcodeDialog user={user} onDismiss={close} />}
       {dialog === 'unlink' && link && (
         <TaskDialog

@@ -1,0 +1,45 @@
+import { StyleSheet, Text, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { formatPence } from '../../core/money.js';
+import { effectOf, standingOf } from '../../core/spend/standing.js';
+import { selectLimit } from '../../store/basket/selectors';
+import { colors, radius, space, type } from '../../styles/theme';
+import ErrorText from '../ErrorText';
+import OverPill from '../spend/OverPill';
+
+function describe({ kind, productName = 'Delivery', fromPence, toPence }) {
+  if (kind === 'stock') return `${productName} is out of stock and won't be ordered`;
+  if (toPence === null) return 'Your delivery slot is no longer held';
+  return `${productName}: was ${formatPence(fromPence)}, now ${formatPence(toPence)}`;
+}
+
+/** What the supermarket changed at the last moment, with the new total against the limit. */
+export default function HandoffChanges({ changes, draft }) {
+  const limitPence = useSelector(selectLimit);
+  const { warning } = effectOf(0, draft, limitPence);
+  const left = !warning && standingOf(draft.totalPence, limitPence).message;
+
+  return (
+    <View style={styles.card}>
+      <ErrorText style={type.strong}>Your basket has changed. Nothing is sent yet.</ErrorText>
+      {changes.map((change, index) => (
+        <Text key={index} style={type.body}>
+          {describe(change)}
+        </Text>
+      ))}
+      <Text style={type.strong}>
+        {[`New total ${formatPence(draft.totalPence)}`, left].filter(Boolean).join(', with ')}
+      </Text>
+      <OverPill message={warning} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: space.xs,
+    padding: space.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.paleBlue,
+  },
+});

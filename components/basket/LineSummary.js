@@ -1,0 +1,56 @@
+import { StyleSheet, Text, View } from 'react-native';
+import { formatPence } from '../../core/money.js';
+import { costOf } from '../../core/spend/total.js';
+import { colors, space, type } from '../../styles/theme';
+import Icon from '../Icon';
+import { counted, lineName, needText, packText } from './basketText';
+
+const cautionsOf = (line) =>
+  [
+    line.needGrew && 'The week now needs more of this',
+    line.unsuitableFor && `Not suitable for a ${line.unsuitableFor} meal`,
+    !line.haveAlready && line.checkAmount && 'Check amount',
+    line.qty < line.countedQty && `The recipes need ${counted(line.countedQty, 'pack')}`,
+  ].filter(Boolean);
+
+/** A line's product, pack, need and price. A line that is `aside` isn't being bought. */
+export default function LineSummary({ line, aside = false }) {
+  const priced = line.productId !== null;
+  const details = [
+    line.recipeId && needText(line),
+    priced && !aside && packText(line.qty, line),
+    line.alsoFor.length > 0 && `Also for ${line.alsoFor.join(', ')}`,
+    line.partlyOrdered && !aside && 'Part of this is already ordered',
+  ].filter(Boolean);
+  const cautions = [!priced && !aside && 'Not found — search manually', ...cautionsOf(line)];
+
+  return (
+    <View accessible style={styles.summary}>
+      <View style={styles.head}>
+        <Text style={styles.name}>{line.productName ?? lineName(line)}</Text>
+        {priced && !aside && <Text style={styles.price}>{formatPence(costOf(line))}</Text>}
+      </View>
+      {details.map((detail) => (
+        <Text key={detail} style={styles.detail}>
+          {detail}
+        </Text>
+      ))}
+      {cautions.filter(Boolean).map((caution) => (
+        <View key={caution} style={styles.cautionRow}>
+          <Icon name="alert-circle-outline" size={16} color={colors.danger} />
+          <Text style={styles.caution}>{caution}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexGrow: 1, flexShrink: 1 },
+  head: { flexDirection: 'row', gap: space.md },
+  name: { ...type.strong, flex: 1, fontWeight: '600' },
+  price: { ...type.strong, ...type.figures },
+  detail: { ...type.hint, fontSize: 13, lineHeight: 18 },
+  cautionRow: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  caution: { ...type.error, flexShrink: 1, fontSize: 13, fontWeight: '600' },
+});

@@ -1,0 +1,34 @@
+import { formatAmounts } from '../../core/amounts.js';
+import { formatDay, weekdayName } from '../../core/calendar.js';
+import { londonDate, londonTime } from '../../core/london.js';
+import { formatPence } from '../../core/money.js';
+import { mealsMissedBy } from '../../core/spend/delivery.js';
+import { capitalise } from '../recipeText';
+
+export const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+/** What to call a line: its ingredient, or for an extra its product. */
+export const lineName = (line) => capitalise(line.ingredientName ?? line.productName);
+
+export const needText = (line) => `${lineName(line)}: need ${formatAmounts(line.amounts)}`;
+
+/** "2 × 500g at £0.70" */
+export const packText = (qty, { packSize, unitPricePence }) =>
+  `${qty} × ${packSize || 'pack'} at ${formatPence(unitPricePence)}`;
+
+export const rangeText = ({ range }) => range !== 'standard' && `${capitalise(range)} range`;
+
+export const slotHours = ({ start, end }) => `${londonTime(start)} – ${londonTime(end)}`;
+
+export const slotText = (slot) => `${formatDay(londonDate(slot.start))}, ${slotHours(slot)}`;
+
+/** Says which of the waiting meals a slot arrives after, or is null when it is in time for all. */
+export function latenessText(slot, meals) {
+  const missed = mealsMissedBy(slot, meals);
+  if (missed.length === 0) return null;
+  if (missed.length > 1) return `Arrives after ${missed.length} planned meals`;
+  return `Arrives after ${weekdayName(missed[0].date)}'s ${missed[0].title}`;
+}
+
+export const orderText = ({ status }) =>
+  status === 'checkedOut' ? 'Order confirmed' : 'Order sent, checkout not finished';

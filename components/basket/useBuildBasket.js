@@ -1,0 +1,41 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+import { useDispatch, useStore } from 'react-redux';
+import { buildBasket } from '../../store/basket/actions';
+import { selectCanShop, selectWeekStart } from '../../store/basket/selectors';
+import { useTask } from '../hooks/useTask';
+import { dismissNotice } from '../notices';
+import { needsLinking, useShopFailure } from './useShopFailure';
+
+/**
+ * `build(onBuilt)` builds the week in view. If it has to lead to Supermarket Setup first, it
+ * carries on when the user comes back linked.
+ */
+export function useBuildBasket() {
+  const dispatch = useDispatch();
+  const store = useStore();
+  const fail = useShopFailure();
+  const interrupted = useRef(null);
+
+  const task = useTask(async (onBuilt, again) => {
+    try {
+      await dispatch(buildBasket(selectWeekStart(store.getState())));
+      dismissNotice();
+      onBuilt?.();
+    } catch (error) {
+      if (needsLinking(error)) interrupted.current = again;
+      fail(error, again);
+    }
+  });
+  const build = (onBuilt) => task.run(onBuilt, () => build(onBuilt));
+
+  useFocusEffect(
+    useCallback(() => {
+      const carryOn = interrupted.current;
+      interrupted.current = null;
+      if (selectCanShop(store.getState())) carryOn?.();
+    }, [store]),
+  );
+
+  return { build, busy: task.busy };
+}

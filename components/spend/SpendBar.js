@@ -1,0 +1,138 @@
+import { useState } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { formatPence } from '../../core/money.js';
+import { omissionsOf, standingOf, weekStandingOf } from '../../core/spend/standing.js';
+import { selectLimit } from '../../store/basket/selectors';
+import { colors, radius, space, TOUCH, type } from '../../styles/theme';
+import Icon from '../Icon';
+import Touchable from '../Touchable';
+import CrossingAnnouncer from './CrossingAnnouncer';
+import LimitDialog from './LimitDialog';
+
+// The bar is pinned, so at the largest text sizes it would otherwise leave no room for the screen.
+const BarText = (props) => <Text maxFontSizeMultiplier={1.6} {...props} />;
+
+function Meter({ fill, over }) {
+  return (
+    <View style={styles.track}>
+      <View style={[styles.fill, { width: `${fill * 100}%` }, over && styles.fillOver]} />
+    </View>
+  );
+}
+
+function LimitButton({ limitPence }) {
+  const [editing, setEditing] = useState(false);
+  const limit = limitPence === null ? null : formatPence(limitPence);
+  return (
+    <>
+      <Touchable
+        aria-label={limit ? `Limit ${limit}. Change` : 'Set a limit'}
+        onPress={() => setEditing(true)}
+        style={styles.limit}
+      >
+        <View style={styles.row}>
+          <BarText style={styles.note}>{limit ? 'Limit' : 'Set a'}</BarText>
+          <Icon name="pencil" size={13} color={colors.green} />
+        </View>
+        <BarText style={styles.limitAmount}>{limit ?? 'limit'}</BarText>
+      </Touchable>
+      <LimitDialog visible={editing} onDismiss={() => setEditing(false)} />
+    </>
+  );
+}
+
+/** The total against the limit. `figures` is a draft or an estimate from core's `summarise`. */
+export default function SpendBar({ figures, estimated = false, onPress }) {
+  const limitPence = useSelector(selectLimit);
+  const { totalPence, orderedPence } = figures;
+  const own = standingOf(totalPence, limitPence);
+  const week = orderedPence > 0 ? weekStandingOf(totalPence, orderedPence, limitPence) : null;
+  const total = formatPence(totalPence);
+  const notes = [estimated && 'Estimate', ...omissionsOf(figures)].filter(Boolean).join(' · ');
+  const spoken = [
+    `Total ${total}`,
+    own.message,
+    week?.message,
+    notes,
+    onPress && 'See where it goes',
+  ];
+  const Summary = onPress ? Touchable : View;
+  const tone = own.over && styles.over;
+
+  return (
+    <View testID="spend-bar" style={styles.bar}>
+      <Summary
+        accessible
+        role={onPress ? 'button' : 'group'}
+        aria-label={spoken.filter(Boolean).join('. ')}
+        onPress={onPress}
+        style={styles.summary}
+      >
+        <View style={styles.headline}>
+          <View style={styles.row}>
+            {own.over && <Icon name="alert" size={20} color={colors.amber} />}
+            <BarText testID="spend-total" style={[styles.total, tone]}>
+              {total}
+            </BarText>
+            {onPress && <Icon name="chevron-right" size={20} color={colors.faint} />}
+          </View>
+          {own.message && <BarText style={[styles.message, tone]}>{own.message}</BarText>}
+        </View>
+        {limitPence !== null && <Meter {...own} />}
+        {week && (
+          <View style={styles.row}>
+            {week.over && <Icon name="alert" size={14} color={colors.amber} />}
+            <BarText style={[styles.week, week.over && styles.over]}>{week.message}</BarText>
+          </View>
+        )}
+        {notes !== '' && <BarText style={styles.note}>{notes}</BarText>}
+      </Summary>
+      <LimitButton limitPence={limitPence} />
+      <CrossingAnnouncer
+        over={own.over || Boolean(week?.over)}
+        message={(own.over || !week ? own.message : week.message) ?? ''}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', backgroundColor: colors.ink },
+  summary: {
+    flex: 1,
+    minHeight: TOUCH,
+    justifyContent: 'center',
+    gap: 5,
+    paddingVertical: space.sm,
+    paddingLeft: space.lg,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  total: { ...type.title, ...type.figures, fontSize: 22, color: colors.white },
+  message: { ...type.strong, ...type.figures, flexShrink: 1, fontSize: 14, color: colors.white },
+  week: { ...type.label, flexShrink: 1, color: colors.white },
+  note: { ...type.label, fontWeight: '400', color: colors.hairline },
+  over: { color: colors.amber },
+  track: {
+    height: 6,
+    overflow: 'hidden',
+    borderRadius: radius.pill,
+    backgroundColor: colors.muted,
+  },
+  fill: { height: '100%', borderRadius: radius.pill, backgroundColor: colors.green },
+  fillOver: { backgroundColor: colors.amber },
+  limit: {
+    minWidth: TOUCH,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingLeft: space.md,
+    paddingRight: space.lg,
+  },
+  limitAmount: { ...type.strong, ...type.figures, fontSize: 14, color: colors.white },
+});

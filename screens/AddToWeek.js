@@ -1,0 +1,93 @@
+import { useMemo, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, Text, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { counted } from '../components/basket/basketText';
+import { useOnline } from '../components/hooks/useOnline';
+import { notify } from '../components/notices';
+import Screen from '../components/Screen';
+import OverPill from '../components/spend/OverPill';
+import { usePrices } from '../components/spend/usePrices';
+import Stepper from '../components/Stepper';
+import DayPicker from '../components/week/DayPicker';
+import { usePlanEdit } from '../components/week/usePlanEdit';
+import { useWeek } from '../components/week/useWeek';
+import WeekSwitcher from '../components/week/WeekSwitcher';
+import { formatDay } from '../core/calendar.js';
+import { formatPence } from '../core/money.js';
+import { costOfAdding } from '../core/spend/meals.js';
+import { effectOf, omissionsOf, standingOf } from '../core/spend/standing.js';
+import { MAX_SERVINGS } from '../core/validation/plan.js';
+import { selectLimit, selectOrders, selectPricedWeek } from '../store/basket/selectors';
+import { selectRecipe } from '../store/recipes';
+import { colors, radius, space, type } from '../styles/theme';
+
+function MealCost({ cost: { before, after, changePence, unpricedCount } }) {
+  const limitPence = useSelector(selectLimit);
+  const { warning } = effectOf(changePence, before, limitPence);
+  const weekPence = after.totalPence + after.orderedPence;
+  const left = !warning && standingOf(weekPence, limitPence).message;
+  const notes = omissionsOf({ hasSlot: after.hasSlot, unpricedCount });
+
+  return (
+    <View accessible aria-live="polite" style={styles.cost}>
+      <Text style={type.title}>Adds {formatPence(changePence)} to the week</Text>
+      <Text style={type.body}>
+        {[`The week comes to ${formatPence(weekPence)}`, left].filter(Boolean).join(', with ')}
+      </Text>
+      <OverPill message={warning} />
+      {notes.length > 0 && <Text style={type.hint}>{notes.join(' · ')}</Text>}
+    </View>
+  );
+}
+
+export default function AddToWeek({ navigation, route: { params } }) {
+  const recipe = useSelector((state) => selectRecipe(state, params.recipeId));
+  const [servings, setServings] = useState(params.servings);
+  const { weekStart } = useWeek();
+  usePrices(recipe);
+  const online = useOnline();
+  const week = useSelector(selectPricedWeek);
+  const hasOrder = useSelector((state) => selectOrders(state).length > 0);
+  const plan = usePlanEdit();
+  const added = useRef(false);
+
+  // The day makes no difference to the cost, so it can be shown before one is chosen.
+  const cost = useMemo(
+    () => online && week && costOfAdding(week, { id: 'new', date: weekStart, servings, recipe }),
+    [online, week, weekStart, servings, recipe],
+  );
+
+  function addOn(date) {
+    if (added.current) return;
+    added.current = true;
+    const onPress = () => navigation.popTo('Tabs', { screen: 'WeekTab' });
+    const question = hasOrder ? ". This week's order is already sent. Rebuild the basket?" : '';
+    notify(`Added to ${formatDay(date)}${question}`, { action: { label: 'View week', onPress } });
+    plan.add({ recipe, date, servings });
+    navigation.goBack();
+  }
+
+  return (
+    <Screen>
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.meal}>
+          <View style={styles.words}>
+            <Text style={type.strong}>{recipe.title}</Text>
+            <Text style={type.subtitle}>{counted(servings, 'serving')}</Text>
+          </View>
+          <Stepper label="servings" value={servings} max={MAX_SERVINGS} onChange={setServings} />
+        </View>
+        {cost && <MealCost cost={cost} />}
+        <WeekSwitcher />
+        <DayPicker verb="Add to" icon="plus-circle-outline" onPick={addOn} />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.sm, padding: space.lg, paddingTop: space.xs },
+  meal: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+  cost: { gap: 2, padding: space.md, borderRadius: radius.card, backgroundColor: colors.mist },
+});

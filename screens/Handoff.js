@@ -1,0 +1,121 @@
+import { useState } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import Banner from '../components/Banner';
+import { latenessText, lineName } from '../components/basket/basketText';
+import Bill from '../components/basket/Bill';
+import HandoffChanges from '../components/basket/HandoffChanges';
+import NoDraft from '../components/basket/NoDraft';
+import { openCheckout } from '../components/basket/openCheckout';
+import OrderBanners from '../components/basket/OrderBanners';
+import StaleBanner from '../components/basket/StaleBanner';
+import { needsLinking, useShopFailure } from '../components/basket/useShopFailure';
+import { useTask } from '../components/hooks/useTask';
+import PillButton from '../components/PillButton';
+import Screen from '../components/Screen';
+import DraftSpendBar from '../components/spend/DraftSpendBar';
+import { useWeek } from '../components/week/useWeek';
+import { londonTime } from '../core/london.js';
+import { mealsWaiting } from '../core/spend/delivery.js';
+import { unpricedLines } from '../core/spend/total.js';
+import { keepBasket, submitBasket } from '../store/basket/actions';
+import { selectDraft, selectIsStale } from '../store/basket/selectors';
+import { selectLink } from '../store/me';
+import { space, type } from '../styles/theme';
+
+function Cautions({ draft }) {
+  const names = (lines) => lines.map(lineName).join(', ');
+  const unpriced = unpricedLines(draft.lines);
+  const unsure = draft.lines.filter((line) => line.checkAmount && !line.haveAlready);
+  const late = draft.slot && latenessText(draft.slot, mealsWaiting(draft));
+  return (
+    <>
+      {unpriced.length > 0 && <Banner message={`Not priced, so not ordered: ${names(unpriced)}`} />}
+      {unsure.length > 0 && <Banner message={`Check the amount of: ${names(unsure)}`} />}
+      {late && <Banner icon="clock-alert-outline" message={late} />}
+      {!draft.slot && draft.slotNotice && (
+        <Banner icon="clock-alert-outline" message={draft.slotNotice} />
+      )}
+    </>
+  );
+}
+
+export default function Handoff({ navigation }) {
+  const dispatch = useDispatch();
+  const { refresh } = useWeek();
+  const draft = useSelector(selectDraft);
+  const stale = useSelector(selectIsStale);
+  const link = useSelector(selectLink);
+  const fail = useShopFailure();
+  const [changes, setChanges] = useState(null);
+
+  const send = useTask(async () => {
+    try {
+      if (stale) await dispatch(keepBasket(draft.id));
+      const { orderId, checkoutUrl } = await dispatch(submitBasket(draft));
+      navigation.reset({
+        index: 1,
+        routes: [{ name: 'Basket' }, { name: 'Order', params: { orderId } }],
+      });
+      if (checkoutUrl) openCheckout(checkoutUrl);
+    } catch (error) {
+      refresh();
+      if (error.code === 'total_changed') setChanges(error.details.changes);
+      else if (needsLinking(error)) fail(error);
+      else throw error;
+    }
+  });
+
+  // When the reply to a submit is lost, the order turns up here as the week is read again.
+  if (!draft) {
+    return (
+      <Screen scroll>
+        <OrderBanners />
+        <NoDraft />
+      </Screen>
+    );
+  }
+
+  function nextStep() {
+    if (!draft.slot) {
+      return {
+        label: 'Choose slot',
+        onPress: () => navigation.navigate('Slots', undefined, { pop: true }),
+      };
+    }
+    const step = { busy: send.busy, onPress: send.run };
+    if (stale) return { ...step, label: 'Keep this basket and send' };
+    if (send.error || draft.status === 'failed') return { ...step, label: 'Retry' };
+    return { ...step, label: changes ? 'Confirm and send' : 'Send basket' };
+  }
+
+  const shop = link?.retailerName ?? 'your supermarket';
+  return (
+    <Screen
+      scroll
+      contentStyle={styles.content}
+      footer={<PillButton {...nextStep()} style={styles.wide} />}
+      bar={<DraftSpendBar />}
+    >
+      {draft.status === 'failed' && <Text style={type.title}>Order failed</Text>}
+      {send.error && <Banner tone="error" message={send.error.message} />}
+      {changes && <HandoffChanges changes={changes} draft={draft} />}
+      <StaleBanner />
+      <Text role="heading" style={type.title}>
+        Your order from {shop}
+      </Text>
+      <Bill lines={draft.lines} slot={draft.slot} totalLabel="Total" />
+      <Cautions draft={draft} />
+      <Text style={type.hint}>
+        {`You finish at ${shop}'s own checkout. `}
+        {draft.slot && `Your slot is held until ${londonTime(draft.slot.holdExpiresAt)}. `}
+        {link?.standIn && 'This supermarket is a stand-in: it takes no money and delivers nothing.'}
+      </Text>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.md, paddingTop: space.xs },
+  wide: { flex: 1 },
+});

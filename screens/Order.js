@@ -1,0 +1,119 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import Banner from '../components/Banner';
+import { packText } from '../components/basket/basketText';
+import Bill from '../components/basket/Bill';
+import { openCheckout } from '../components/basket/openCheckout';
+import EmptyState from '../components/EmptyState';
+import Icon from '../components/Icon';
+import Loading from '../components/Loading';
+import PillButton from '../components/PillButton';
+import Screen from '../components/Screen';
+import SectionBar from '../components/SectionBar';
+import MoneyRow from '../components/spend/MoneyRow';
+import { linesOf } from '../core/basket/lines.js';
+import { boughtLines, costOf } from '../core/spend/total.js';
+import { syncWeek } from '../store/basket/actions';
+import { selectOrderedBasket } from '../store/basket/selectors';
+import { useOrderQuery } from '../store/basket/shopApi';
+import { colors, space, type } from '../styles/theme';
+
+const POLL_MS = 2000;
+
+const STATUSES = {
+  pending: {
+    icon: 'clock-outline',
+    title: 'Waiting for checkout',
+    hint: "Nothing is ordered until you confirm at the supermarket's checkout.",
+  },
+  unknown: {
+    icon: 'help-circle-outline',
+    title: 'Checking with the supermarket',
+    hint: "It hasn't answered yet. We keep asking, and won't order twice.",
+  },
+  confirmed: { icon: 'check-circle', color: colors.deepGreen, title: 'Order confirmed' },
+  cancelled: { icon: 'close-circle', color: colors.danger, title: 'Order failed' },
+};
+
+// What the device's copy of the basket says, for when the server can't be asked.
+const STATUS_OF_BASKET = { submitted: 'pending', checkedOut: 'confirmed' };
+
+function useOrder(orderId) {
+  const dispatch = useDispatch();
+  const focused = useIsFocused();
+  const { data: order, error, refetch } = useOrderQuery(orderId);
+  const settled = ['confirmed', 'cancelled'].includes(order?.status);
+  useOrderQuery(orderId, { pollingInterval: focused && !settled ? POLL_MS : 0 });
+
+  const weekStart = order?.basket.weekStart;
+  useEffect(() => {
+    if (settled) dispatch(syncWeek(weekStart)).catch(() => {});
+  }, [dispatch, settled, weekStart]);
+
+  return { order, error, refetch };
+}
+
+export default function Order({ navigation, route }) {
+  const { orderId } = route.params;
+  const { order, error, refetch } = useOrder(orderId);
+  const held = useSelector((state) => selectOrderedBasket(state, orderId));
+  const basket = order?.basket ?? held;
+  if (!basket) return error ? <EmptyState error={error} onRetry={refetch} /> : <Loading />;
+
+  const status = order?.status ?? STATUS_OF_BASKET[basket.status] ?? 'cancelled';
+  const { icon, color, title, hint } = STATUSES[status];
+  // A failed basket may have been edited since, so the order's own lines come first.
+  const lines = order?.lines ?? boughtLines(linesOf(basket.items).lines);
+  const inBasketTab = (screen) =>
+    navigation.navigate('BasketTab', { screen, pop: true, initial: false });
+
+  function nextStep() {
+    if (order?.checkoutUrl) {
+      return { label: 'Resume checkout', onPress: () => openCheckout(order.checkoutUrl) };
+    }
+    if (status !== 'cancelled') return null;
+    if (!basket.open) return { label: 'Open the basket', onPress: () => inBasketTab('Basket') };
+    return { label: 'Retry', onPress: () => inBasketTab('Handoff') };
+  }
+  const step = nextStep();
+
+  return (
+    <Screen scroll footer={step && <PillButton {...step} style={styles.wide} />}>
+      <View accessible aria-live="polite" style={styles.status}>
+        <Icon name={icon} size={56} color={color} />
+        <Text style={[type.title, styles.centred]}>{title}</Text>
+        {Boolean(order?.reason ?? hint) && (
+          <Text style={[type.body, styles.centred]}>{order?.reason ?? hint}</Text>
+        )}
+        {order && (
+          <Text style={[type.hint, styles.centred]}>
+            {[order.retailerName, order.retailerOrderRef].filter(Boolean).join(' · ')}
+          </Text>
+        )}
+      </View>
+      {error && (
+        <Banner icon="cloud-off-outline" message={`This may be out of date. ${error.message}`} />
+      )}
+      <Bill lines={lines} slot={order?.slot ?? basket.slot} totalLabel="Total as sent" />
+      <View>
+        <SectionBar title="What was sent" />
+        {lines.map((line, index) => (
+          <MoneyRow
+            key={index}
+            label={line.productName}
+            detail={packText(line.qty, line)}
+            pence={costOf(line)}
+          />
+        ))}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { alignItems: 'center', gap: space.xs },
+  centred: { textAlign: 'center' },
+  wide: { flex: 1 },
+});

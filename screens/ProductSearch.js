@@ -1,0 +1,135 @@
+import { FlashList } from '@shopify/flash-list';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { BASKET_OFFLINE } from '../api/errors';
+import { needText, packText, rangeText } from '../components/basket/basketText';
+import NoDraft from '../components/basket/NoDraft';
+import ShopError from '../components/basket/ShopError';
+import { useDraftEdit } from '../components/basket/useDraftEdit';
+import EmptyState from '../components/EmptyState';
+import { useDebounced } from '../components/hooks/useDebounced';
+import { useOnline } from '../components/hooks/useOnline';
+import Loading from '../components/Loading';
+import Screen from '../components/Screen';
+import SearchField from '../components/SearchField';
+import ChoiceRow from '../components/spend/ChoiceRow';
+import DraftSpendBar from '../components/spend/DraftSpendBar';
+import { formatPence, sumOf } from '../core/money.js';
+import { boughtLines } from '../core/spend/total.js';
+import { swapTo } from '../core/spend/swaps.js';
+import { selectDraft, selectLine } from '../store/basket/selectors';
+import { useProductsQuery } from '../store/basket/shopApi';
+import { space, type } from '../styles/theme';
+
+function ExtraResult({ product, draft, edit }) {
+  const held = boughtLines(draft.lines).filter((line) => line.productId === product.productId);
+  const price = [product.packSize, formatPence(product.unitPricePence), rangeText(product)];
+  const extra = () => ({ extraId: randomUUID(), product, qty: 1 });
+  return (
+    <ChoiceRow
+      title={product.productName}
+      details={[
+        price.filter(Boolean).join(' · '),
+        held.length > 0 && `${sumOf(held, (line) => line.qty)} in your basket`,
+      ]}
+      icon="plus-circle"
+      figures={draft}
+      changePence={product.unitPricePence}
+      onPress={() => edit([extra()], `${product.productName} added`)}
+    />
+  );
+}
+
+function LineResult({ product, draft, line, onChoose }) {
+  const swap = swapTo(draft.items, line, product);
+  return (
+    <ChoiceRow
+      title={product.productName}
+      details={[
+        packText(swap.qty, product),
+        swap.checkAmount && 'Check amount',
+        swap.unsuitableFor && `Not suitable for a ${swap.unsuitableFor} meal`,
+      ]}
+      figures={draft}
+      changePence={swap.changePence}
+      onPress={() => onChoose(swap)}
+    />
+  );
+}
+
+function Results({ query, renderProduct }) {
+  const online = useOnline();
+  const skip = query === '' || !online;
+  const { data: products, error, isFetching, refetch } = useProductsQuery(query, { skip });
+
+  if (!online) return <EmptyState error={BASKET_OFFLINE} />;
+  if (query === '') {
+    const hint = 'Milk, bread, loo roll: one order can cover the whole shop.';
+    return <EmptyState icon="magnify" title="Search the supermarket" hint={hint} />;
+  }
+  if (error && !isFetching) return <ShopError error={error} onRetry={refetch} />;
+  if (!products?.length) {
+    if (isFetching || !products) return <Loading label="Searching" />;
+    return <EmptyState icon="magnify" title="No products found" hint="Try a simpler word." />;
+  }
+  return (
+    <FlashList
+      key={products[0].productId}
+      data={products}
+      keyExtractor={(product) => product.productId}
+      renderItem={({ item }) => renderProduct(item)}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.results}
+    />
+  );
+}
+
+/** Adds extras or, given a `lineId`, chooses that line's product. */
+export default function ProductSearch({ navigation, route }) {
+  const lineId = route.params?.lineId;
+  const draft = useSelector(selectDraft);
+  const line = useSelector((state) => selectLine(state, lineId));
+  const [text, setText] = useState(line?.ingredientName?.split(',')[0] ?? line?.productName ?? '');
+  const query = useDebounced(text.trim(), 150);
+  const edit = useDraftEdit();
+
+  if (!draft || (lineId && !line)) return <NoDraft />;
+
+  function choose({ edit: swap, product }) {
+    if (edit([swap], `Now buying ${product.productName}`)) navigation.popTo('Basket');
+  }
+
+  const renderProduct = (product) =>
+    line ? (
+      <LineResult {...{ product, draft, line }} onChoose={choose} />
+    ) : (
+      <ExtraResult {...{ product, draft, edit }} />
+    );
+
+  return (
+    <Screen bar={<DraftSpendBar />}>
+      <View style={styles.top}>
+        <SearchField
+          label="Search products"
+          value={text}
+          onChangeText={setText}
+          autoFocus={!line}
+        />
+        {line && (
+          <Text style={type.hint}>
+            {line.recipeId ? needText(line) : `In place of ${line.productName}`}
+          </Text>
+        )}
+      </View>
+      <Results query={query} renderProduct={renderProduct} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.xs },
+  results: { paddingHorizontal: space.lg },
+});

@@ -1,0 +1,103 @@
+import { useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, Text } from 'react-native';
+import { useSelector } from 'react-redux';
+import { BASKET_OFFLINE } from '../api/errors';
+import Banner from '../components/Banner';
+import NoDraft from '../components/basket/NoDraft';
+import StaleBanner from '../components/basket/StaleBanner';
+import { useFocusedSelector } from '../components/hooks/useFocusedSelector';
+import { useOnline } from '../components/hooks/useOnline';
+import Loading from '../components/Loading';
+import Screen from '../components/Screen';
+import Breakdown from '../components/spend/Breakdown';
+import SavingOffers from '../components/spend/SavingOffers';
+import SpendBar from '../components/spend/SpendBar';
+import { usePrices } from '../components/spend/usePrices';
+import { useSavings } from '../components/spend/useSavings';
+import { useWeek } from '../components/week/useWeek';
+import { standingOf } from '../core/spend/standing.js';
+import {
+  selectCanShop,
+  selectDraft,
+  selectEstimate,
+  selectIsStale,
+  selectLimit,
+  selectPricedWeek,
+} from '../store/basket/selectors';
+import { space, type } from '../styles/theme';
+
+function WayBack({ figures, overPence, estimated, savings, prices }) {
+  const online = useOnline();
+  const canShop = useSelector(selectCanShop);
+  // The estimate exists once every price that the week needs is here.
+  const week = useFocusedSelector((state) => selectEstimate(state) && selectPricedWeek(state));
+  const stale = useSelector(selectIsStale);
+
+  if (!online) return <Banner icon="cloud-off-outline" message={BASKET_OFFLINE.message} />;
+  if (!canShop) return <Banner message="Link a supermarket to see ways to save." />;
+  if (!week && prices.error) {
+    const action = { label: 'Retry', onPress: prices.retry };
+    return <Banner tone="error" message={prices.error.message} action={action} />;
+  }
+  if (!week) return <Loading label="Finding savings" />;
+  return (
+    <SavingOffers
+      {...{ figures, week, overPence }}
+      canDropMeals={estimated || !stale}
+      busy={savings.busy}
+      onTake={savings.take}
+    />
+  );
+}
+
+/** Where the draft's total goes (or, from Week Plan, the estimate's), and how to get back under. */
+export default function Spend({ route }) {
+  const estimated = Boolean(route.params?.estimated);
+  useWeek();
+  const prices = usePrices();
+  const figures = useFocusedSelector(estimated ? selectEstimate : selectDraft);
+  const limitPence = useSelector(selectLimit);
+  const savings = useSavings(estimated);
+
+  // What was just done, and its Undo, are at the top.
+  const scroller = useRef(null);
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0 });
+  }, [savings.taken.length]);
+
+  if (!figures) return estimated ? <Loading label="Pricing the week" /> : <NoDraft />;
+  const { over, overPence } = standingOf(figures.totalPence + figures.orderedPence, limitPence);
+
+  return (
+    <Screen bar={<SpendBar figures={figures} estimated={estimated} />}>
+      <ScrollView ref={scroller} contentContainerStyle={styles.content}>
+        {!estimated && <StaleBanner />}
+        {savings.taken.map((entry, index) => (
+          <Banner
+            key={index}
+            icon="check-circle-outline"
+            message={entry.message}
+            action={{
+              label: 'Undo',
+              'aria-label': `Undo: ${entry.message}`,
+              onPress: () => savings.undo(entry),
+            }}
+          />
+        ))}
+        {over && (
+          <>
+            <Text role="heading" style={type.title}>
+              Get back under
+            </Text>
+            <WayBack {...{ figures, overPence, estimated, savings, prices }} />
+          </>
+        )}
+        <Breakdown figures={figures} />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.md, padding: space.lg, paddingTop: space.xs },
+});

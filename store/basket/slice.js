@@ -1,0 +1,51 @@
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { keptDays } from '../plan';
+
+// The device derives lines from items, so that they can include edits the server hasn't seen yet.
+const withoutLines = ({ lines, removedLines, coveredLines, ...basket }) => basket;
+
+function put(state, basket) {
+  const week = (state.weeks[basket.weekStart] ??= []);
+  const index = week.findIndex(({ id }) => id === basket.id);
+  week[index < 0 ? week.length : index] = withoutLines(basket);
+}
+
+/**
+ * `weeks` holds each week's baskets as the server last gave them, and `pending` the edits that it
+ * has yet to answer. Screens see the second laid over the first, so a roll-back only drops an edit.
+ */
+export const basketsSlice = createSlice({
+  name: 'baskets',
+  initialState: { viewed: null, weeks: {}, pending: [] },
+  reducers: {
+    weekViewed(state, { payload }) {
+      state.viewed = payload;
+    },
+    weekLoaded(state, { payload: { weekStart, baskets } }) {
+      state.weeks[weekStart] = baskets.map(withoutLines);
+    },
+    basketLoaded(state, { payload }) {
+      put(state, payload);
+    },
+    editsMade(state, { payload }) {
+      state.pending.push(payload);
+    },
+    editsSettled(state, { payload: { keys, basket } }) {
+      state.pending = state.pending.filter(({ key }) => !keys.includes(key));
+      if (basket) put(state, basket);
+    },
+  },
+});
+
+export const { weekViewed, weekLoaded, basketLoaded, editsMade, editsSettled } =
+  basketsSlice.actions;
+
+/** What stays on the device, so that recent baskets and their totals can be read offline. */
+export const selectKeptBaskets = createSelector(
+  [(state) => state.baskets.viewed, (state) => state.baskets.weeks],
+  (viewed, weeks) => {
+    const { from } = keptDays();
+    const kept = Object.entries(weeks).filter(([weekStart]) => weekStart >= from);
+    return { viewed, weeks: Object.fromEntries(kept) };
+  },
+);
