@@ -46,6 +46,12 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.jest },
   },
 
+  // fast-check is documented as `fc.integer()`, on its default export.
+  {
+    files: ['**/*.test.js', '**/testing/**'],
+    rules: { 'import/no-named-as-default-member': 'off' },
+  },
+
   forbid(['**/*.js'], [moment]),
   ...APP_LAYERS.map((layer, index) => ({
     ...forbid([`${layer}/**`], [moment, node, folders([...APP_LAYERS.slice(0, index), 'server'])]),
