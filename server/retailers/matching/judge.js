@@ -1,28 +1,26 @@
-import { factsOf } from './factsOf.js';
+import { foldText } from '../../../core/terms.js';
+import { aisleFacts, factsOf } from './factsOf.js';
 import { readName } from './readName.js';
 import { PACKING } from './vocabulary/descriptions.js';
 import { wordsOf } from './vocabulary/lists.js';
 import { classOf } from './words.js';
 
-// Marks against a product. Only those with the fewest are offered.
-const LACKS_A_PREFERENCE = 1;
-const UNSURE = 2;
-const MORE_UNSURE = 0.25;
-const SECOND_BEST = 3;
+// Marks against a product, for the first fault of a kind and for each one after.
+const UNSURE = [2, 0.25];
+const SECOND_BEST = [3, 1.5];
 const FALLBACK = 4;
-const MOST_MARKS = 9;
+const LACKS_A_PREFERENCE = 1;
+const MOST_MARKS = 6.5;
 const WRONG = Infinity;
 
-const MARKS = {
-  allow: 0,
-  second: SECOND_BEST,
-  refuse: WRONG,
-  plain: 0,
-  number: 0,
-  variant: SECOND_BEST,
-  changed: WRONG,
-  cut: WRONG,
-  thing: WRONG,
+const USUAL_VERDICTS = {
+  plain: 'allow',
+  number: 'allow',
+  variant: 'second',
+  changed: 'refuse',
+  cut: 'refuse',
+  thing: 'refuse',
+  unknown: 'unsure',
 };
 const PACKED_IN = new Set(wordsOf(PACKING));
 const NAMES_THE_PRODUCT = new Set(['main', 'note', 'maker']);
@@ -35,7 +33,8 @@ const IMPLIED_BY = new Map([
   ['vegetarian', ['vegan', 'plant']],
 ]);
 
-const marksFor = (word, want) => MARKS[want.verdicts.get(word) ?? classOf(word)];
+const verdictOn = (word, want) => want.verdicts.get(word) ?? USUAL_VERDICTS[classOf(word)];
+const marksOf = (count, [first, further]) => (count === 0 ? 0 : first + (count - 1) * further);
 
 function positionOf(word, { words, parts }) {
   let inBrand = -1;
@@ -48,75 +47,87 @@ function positionOf(word, { words, parts }) {
   return inBrand;
 }
 
-function isImplied(word, name, facts) {
-  const says = (fact) => facts.includes(fact) || name.words.includes(fact);
+function isImplied(word, says) {
   if (word === 'dried' && says('tinned')) return false;
-  return facts.includes(word) || (IMPLIED_BY.get(word)?.some(says) ?? false);
+  return IMPLIED_BY.get(word)?.some(says) ?? false;
 }
 
 /** English puts the thing itself last: "milk chocolate" is not "chocolate milk". */
-function hasSameHead(phrase, positions, name) {
+function hasSameHead(phrase, positions, { words, parts }) {
   const things = positions.filter((at, index) => at >= 0 && classOf(phrase[index]) === 'thing');
-  const inMain = things.filter((at) => name.parts[at] !== 'note');
-  // A food word in a guessed brand ("Cherry Tree Farm") only counts beside the rest of the phrase.
-  if (things.length > 0 && things.every((at) => name.parts[at] === 'maker')) return false;
-  return inMain.length === 0 ? things.length === 0 : Math.max(...inMain) === things.at(-1);
+  if (things.length === 0) return true;
+  // "Cherry Tree Farm" sells no cherries, and "Wholegrain & Oat" is a loaf.
+  if (things.every((at) => parts[at] === 'maker')) return false;
+  if (words[Math.min(...positions) - 1] === 'and' && things[0] === Math.min(...positions))
+    return false;
+  return Math.max(...things.filter((at) => parts[at] !== 'note')) === things.at(-1);
 }
 
-function marksForOtherWords(phrase, positions, name, want) {
-  const end = Math.max(...positions);
-  let marks = 0;
-  let doubt = UNSURE;
-  for (let at = 0; at < name.words.length && marks <= MOST_MARKS; at += 1) {
-    const word = name.words[at];
-    const part = name.parts[at];
-    if (part === 'brand' || (phrase.includes(word) && part !== 'with')) continue;
-    if (part === 'maker' && at < end && want.verdicts.get(word) !== 'refuse') continue;
-    if (part === 'packing' && PACKED_IN.has(word)) continue;
-    const known = marksFor(word, want);
-    const inMain = part === 'main' || part === 'maker';
-    if (known !== undefined) marks += known;
-    else if (part === 'aside' || (want.openNames && inMain && at < end)) continue;
-    // An unknown word before the thing may be its variety. After it, it is likely the real thing.
-    else if (inMain && at > end && !want.openNames) return WRONG;
-    else {
-      marks += doubt;
-      doubt = MORE_UNSURE;
-    }
-  }
-  return marks;
+/** The verdict on a word of the name that the phrase doesn't account for. */
+function verdictOnLeftover(word, part, isAfterThing, want) {
+  const verdict = verdictOn(word, want);
+  if (part === 'brand' || (part === 'packing' && PACKED_IN.has(word))) return 'allow';
+  if (part === 'maker' && !isAfterThing)
+    return want.verdicts.get(word) === 'refuse' ? verdict : 'allow';
+  if (verdict !== 'unsure') return verdict;
+  if (part === 'aside') return 'allow';
+  if (part === 'with') return 'refuse';
+  if (part !== 'main' && part !== 'maker') return verdict;
+  // An unknown word before the thing may be its variety. After it, it is likely the real thing.
+  if (isAfterThing) return want.openNames ? verdict : 'refuse';
+  return want.openNames ? 'allow' : verdict;
 }
 
-function marksForPhrase(phrase, name, facts, want) {
+function marksForPhrase(phrase, { name, facts, aisles, says }, want) {
   const positions = [];
   for (const word of phrase) {
     const at = positionOf(word, name);
-    if (at < 0 && !isImplied(word, name, facts)) return WRONG;
+    if (at < 0 && !facts.includes(word) && !isImplied(word, says)) return WRONG;
     positions.push(at);
   }
   if (!want.anyOrder && !hasSameHead(phrase, positions, name)) return WRONG;
-  let marks = marksForOtherWords(phrase, positions, name, want);
-  for (const fact of facts) {
-    if (!phrase.includes(fact) && !name.words.includes(fact)) marks += marksFor(fact, want) ?? 0;
+
+  const end = Math.max(...positions);
+  const tally = { allow: 0, unsure: 0, second: 0, refuse: 0 };
+  for (let at = 0; at < name.words.length; at += 1) {
+    const word = name.words[at];
+    if (phrase.includes(word) && name.parts[at] !== 'with') continue;
+    tally[verdictOnLeftover(word, name.parts[at], at > end, want)] += 1;
+    if (tally.refuse > 0) return WRONG;
   }
-  return marks;
+
+  // A name that is the phrase and nothing else outweighs an odd choice of food aisle.
+  const isExact = name.words.every((word) => phrase.includes(word));
+  for (const fact of facts) {
+    if (phrase.includes(fact) || name.words.includes(fact)) continue;
+    const verdict = verdictOn(fact, want);
+    const isExcused = isExact && aisles.includes(fact) && fact !== '<nonfood>';
+    tally[isExcused && verdict === 'refuse' ? 'second' : verdict] += 1;
+  }
+  if (tally.refuse > 0) return WRONG;
+  return marksOf(tally.unsure, UNSURE) + marksOf(tally.second, SECOND_BEST);
 }
 
 /** The marks against buying `product` for a want: 0 for the very thing, Infinity for a wrong one. */
 export function judge(want, product) {
   const name = readName(product.productName);
   const { facts, size, count } = factsOf(product, name);
+  const says = (word) => name.words.includes(word) || facts.includes(word);
+  const shown = { name, facts, says, aisles: aisleFacts(product.category) };
+
   let marks = WRONG;
-  for (const phrase of want.phrases) {
-    marks = Math.min(marks, marksForPhrase(phrase, name, facts, want));
-  }
+  for (const phrase of want.phrases) marks = Math.min(marks, marksForPhrase(phrase, shown, want));
   for (const phrase of want.fallbacks) {
-    marks = Math.min(marks, FALLBACK + marksForPhrase(phrase, name, facts, want));
+    marks = Math.min(marks, FALLBACK + marksForPhrase(phrase, shown, want));
   }
   if (marks === WRONG || (want.isVegan && product.animal)) return WRONG;
+  // Unless the name is no more than the term itself, doubts add up to a wrong product.
+  const isBare = want.names?.some((words) => words.join() === name.words.join());
+  const isSingular =
+    want.isPlural && foldText(product.productName).split(/\W+/).includes(want.names[0].at(-1));
+  if (!isBare && (marks > MOST_MARKS || (isSingular && !says('<ownlabel>')))) return WRONG;
 
-  const says = (word) => name.words.includes(word) || facts.includes(word);
-  marks += want.preferred.filter((word) => !says(word)).length * LACKS_A_PREFERENCE;
-  if (size < want.least || (size / count > want.most && !says('tinned'))) marks += SECOND_BEST;
-  return marks > MOST_MARKS ? WRONG : marks;
+  const isOddSize = size < want.least || (size / count > want.most && !says('tinned'));
+  const lacking = want.preferred.filter((word) => !says(word)).length;
+  return marks + lacking * LACKS_A_PREFERENCE + marksOf(Number(isOddSize), SECOND_BEST);
 }

@@ -1,16 +1,18 @@
 import { judge } from './judge.js';
 import { readName } from './readName.js';
 import { readTerm } from './readTerm.js';
+import { classOf } from './words.js';
 
 const isOwnLabel = (product) => readName(product.productName).facts.includes('<ownlabel>');
 
 /** An unknown brand and the bare term: "Zorba Raspberry" may be fruit, or Zorba's raspberry flavour. */
 function mayBeAFlavour(product, want) {
   const { words, parts, facts } = readName(product.productName);
-  const isTheTerm = (word) => want.phrases.some((phrase) => phrase.includes(word));
+  const addsNothing = (word) =>
+    classOf(word) === 'plain' || want.phrases.some((phrase) => phrase.includes(word));
   return (
     facts.includes('<unknownbrand>') &&
-    words.every((word, at) => parts[at] !== 'main' || isTheTerm(word))
+    words.every((word, at) => parts[at] !== 'main' || addsNothing(word))
   );
 }
 

@@ -59,7 +59,7 @@ const SHELVES = [
   ['milk chocolate', 'Zorba Milk Chocolate Bar 100g @ Sweets, Treats & Snacks', 'Zorba Chocolate Milk 1L | Zorba Milk Chocolate Digestives 300g'],
   ['chicken stock', 'QUIXO Chicken Stock Cubes 120g | Zorba Stock Pots Chicken 4 x 28g', 'Zorba Meat-Free Chicken Flavour Stock Cubes 71g | Zorba Vegetable Stock Cubes 100g'],
   ['vegetable stock', 'Zorba Vegan Vegetable Stockpots 4 Pack | Zorba Veg Bouillon Powder 150g', 'Zorba Chicken & Vegetable Stock 500ml'],
-  ['white wine', 'Zorba Creek Marlborough Sauvignon Blanc 75cl @ Beer, Wine & Spirits | Zorba Dry White Wine 75cl', 'Zorba White Wine Vinegar 350ml | Zorba Pinot Grigio Blush 75cl | Zorba Chardonnay 0.0% 75cl | Zorba White Wine Stock Pots 4 x 28g'],
+  ['white wine', 'Zorba Creek Marlborough Sauvignon Blanc 75cl @ Beer, Wine & Spirits | Zorba Dry White Wine 75cl', 'Zorba White Wine Vinegar 350ml | Zorba Pinot Grigio Blush 75cl | Zorba Chardonnay 0.0% 75cl | Zorba White Wine Glasses x4 | Zorba White Wine Stock Pots 4 x 28g'],
   ['parmesan', 'Zorba Parmigiano Reggiano Cheese D.O.P. 200g', 'Zorba Parmesan Crackers 100g'],
   ['aubergine', 'Zorba Eggplant Each', 'Zorba Aubergine Dip 150g'],
   ['spring onions', 'Zorba Salad Onions Bunch', 'Zorba Onions 1kg'],
@@ -70,6 +70,13 @@ const SHELVES = [
   ['oat milk', 'Zorba Oat Drink 1L @ Drinks', 'Zorba Whole Milk 1L | Zorba Chocolate Oat Drink 1L'],
   ['2 large onions, finely chopped', 'Onions 1kg', ''],
   ['dark chocolate 70% cocoa', 'Zorba 70% Dark Chocolate 100g', 'Zorba Milk Chocolate 100g'],
+  ['oats', 'Zorba Scottish Porridge Oats 1kg', 'Zorba Wholegrain & Oat 400g'],
+  ['coconut milk', 'Zorba Coconut Milk 400ml', 'Zorba Coconut Dairy Alternative Milk 750ml'],
+  ['lemons', 'Zorba Unwaxed Lemons x4', 'Zorba Greek Style Lemon 450g | Zorba Dairy Free Lemon 400g'],
+  ['strawberries', 'Zorba Strawberries 400g | Strawberry 400g', 'Light & Lovely Strawberry 4 x 115g'],
+  // Bare names, in whatever aisle
+  ['cheese', 'Cheese 200g @ cupboard | Cheese 50g @ drinks', 'Cheese 200g @ pets'],
+  ['rice', 'Rice 250g @ fresh | Rice 1kg @ misc', ''],
   // Terms that no table lists
   ['kumquats', 'Zorba Kumquats 200g', 'Zorba Kumquat Marmalade 340g'],
   ['duck eggs', 'Zorba Free Range Duck Eggs x6', 'Zorba Eggs x6'],
@@ -95,8 +102,8 @@ describe('rightProducts', () => {
     ['salmon', 'Zorba Salmon Fillets x2 240g', 'Zorba Wild Salmon 213g @ Tins & Cans'],
     ['chickpeas', 'Zorba Chickpeas in Water 400g', 'Zorba Chickpeas 2kg'],
     ['tomatoes', "Morrisons Salad Tomatoes x6", 'Morrisons Quorble Tomatoes 200g'],
-    ['raspberries', "Morrisons Raspberries 150g", 'Zorba Zing Raspberry 150g'],
-    ['raspberries', 'Raspberries 150g', 'Zorba Zing - Raspberry 150g'],
+    ['pistachios', "Morrisons Pistachios 150g", 'Zorba Zing Pistachio 100g'],
+    ['pistachios', 'Pistachios 150g', 'Zorba Zing - Pistachio 100g'],
     ['free-range eggs', 'Zorba Free Range Eggs x6', 'Zorba Barn Eggs x6'],
   ];
   for (const [term, best, second] of SECOND_BEST) {
@@ -129,8 +136,9 @@ describe('rightProducts', () => {
   );
 
   test('every listed ingredient is found under each of its names, behind any unknown brand', () => {
+    const labelsOf = (phrase) => [`Zorba ${phrase}`, `Zorba ${phrase.replace(/y$/, 'ie')}s`];
     const missed = listedPhrases.filter(
-      ([term, phrase]) => accepted(term, [`Zorba ${phrase}`]).length === 0,
+      ([term, phrase]) => accepted(term, labelsOf(phrase)).length === 0,
     );
     assert.deepEqual(missed, []);
   });

@@ -41,7 +41,7 @@ function verdictsFor(known, words) {
   // A label that says "vegan" is an imitation only of what comes from an animal.
   const animal = animalIn(words);
   if (animal !== 'meat') allowed.push('vegetarian');
-  if (!animal) allowed.push('vegan');
+  if (!animal && !known.verdicts.has('vegan')) allowed.push('vegan');
   if (known === UNLISTED && words.some((word) => DRINK.has(word))) allowed.push('<drinks>');
   if (words.includes('fresh')) {
     NOT_FRESH.forEach((word) => verdicts.set(word, 'refuse'));

@@ -10,6 +10,7 @@ const MAX_TEXT = 300;
 const AGE_OF_A_BABY =
   /\d ?\+ ?m(?:onths?|ths?)?\b|\d ?m(?:onths?|ths?)? ?\+|\d-\d+ ?months|from \d+ months|\bstage \d/;
 const PERCENTAGE = /(?:less than |<)?(\d+(?:\.\d+)?) ?%( ?fat\b| vol\b| abv\b)?/g;
+const COCOA_SOLIDS = /\b\d\d ?% cocoa(?: solids)?/;
 const INITIALS = /\b(?:[a-z]\.){2,}/g;
 const WORD_OR_BREAK = /[\p{L}\p{N}]+|[,()]/gu;
 
@@ -17,6 +18,7 @@ const WORD_OR_BREAK = /[\p{L}\p{N}]+|[,()]/gu;
 export function tokenise(text) {
   const folded = foldText(withoutSize(text.slice(0, MAX_TEXT)))
     .replace(AGE_OF_A_BABY, ' infant ')
+    .replace(COCOA_SOLIDS, ' ')
     .replace(PERCENTAGE, (_, share, of) => {
       if (of?.endsWith('fat')) return share === '0' ? ' lowfat ' : ' ';
       return Number(share) <= 0.5 ? ' alcoholfree ' : ' ';
@@ -45,7 +47,8 @@ const CLASSES = new Map(
   ].flatMap(([wordClass, words]) => words.map((word) => [word, wordClass])),
 );
 
-/** What a word does in a name: thing, cut, changed, variant, plain, number or unknown. */
-export const classOf = (word) => CLASSES.get(word) ?? (/^\d/.test(word) ? 'number' : 'unknown');
+/** What a word does in a name: thing, cut, changed, variant, plain, number (or lone letter) or unknown. */
+export const classOf = (word) =>
+  CLASSES.get(word) ?? (/^(?:\d|[a-z]$)/.test(word) ? 'number' : 'unknown');
 
 export const isThing = (word) => classOf(word) === 'thing' || classOf(word) === 'cut';

@@ -59,8 +59,8 @@ export const BAKING = {
 // prettier-ignore
 export const CHOCOLATE = {
   allow: '<snacks> bar baking cocoa solid',
-  refuse: 'hot mini',
-  second: '<fresh> pouch bag',
+  refuse: 'hot mini slice',
+  second: '<fresh> <bakery> pouch bag',
   isAlsoAFlavour: true,
   least: 80,
   entries: {
@@ -115,7 +115,7 @@ export const GRAINS = {
   // Rice and grains in packs this small are nearly always cooked pouches.
   least: 300,
   refuse: '<liquid> pot',
-  second: '<fresh>',
+  second: '<fresh> <bakery>',
   each: 'pearl barley, wild rice, sushi rice, paella rice, pudding rice, buckwheat, freekeh',
   entries: {
     'rice, white rice, long grain rice': { only: 'long grain rice, basmati rice, white rice', instead: 'rice', allow: 'white long easycook' },
@@ -128,7 +128,7 @@ export const GRAINS = {
     'bulgur wheat, bulgur': { allow: 'wheat' },
     'polenta, cornmeal': { allow: 'cornmeal coarse' },
     semolina: { allow: 'coarse', second: 'flour' },
-    'oat, porridge oat, rolled oat': { allow: 'porridge porage rolled wholegrain', refuse: 'sachet' },
+    'oat, porridge oat, rolled oat': { allow: 'porridge porage rolled wholegrain', refuse: 'sachet', isPlural: true },
   },
 };
 
@@ -164,10 +164,10 @@ export const TINS_AND_PULSES = {
     'plum tomato, tinned plum tomato, peeled plum tomato': { allow: 'peeled', refuse: 'baby' },
     'passata, tomato passata, sieved tomato': { allow: 'tomato sieved', most: Infinity },
     'tomato puree, tomato paste': { allow: 'concentrate tube double' },
-    'coconut milk': { refuse: 'vegan longlife unsweetened', most: 600 },
+    'coconut milk': { refuse: 'vegan longlife unsweetened chilled', most: 600 },
     kidneybean: { allow: 'red' },
     'white bean': { sold: 'cannellini bean, haricot bean, butterbean' },
-    'baked bean': { sold: 'baked beanz', allow: 'sauce' },
+    'baked bean': { allow: 'sauce' },
     lentil: { allow: 'red green brown split dried', most: Infinity },
     'red lentil': { allow: 'split dried', most: Infinity },
     'green lentil, brown lentil': { allow: 'dried', most: Infinity },
@@ -200,7 +200,7 @@ export const BREAD = {
     focaccia: { allow: 'bread', second: 'rosemary sea salt' },
     'pitta, pitta bread': { allow: 'bread wholemeal soft' },
     'naan, naan bread': { allow: 'bread', second: 'garlic coriander' },
-    flatbread: { allow: 'folded' },
+    flatbread: { allow: 'folded style' },
     'chapati, chapatti, roti': {},
     bagel: { allow: 'sliced soft' },
     'tortilla, tortilla wrap, flour tortilla, wrap': { only: 'tortilla wrap, flour tortilla, plain wrap, white wrap, wheat tortilla, plain tortilla', instead: 'tortilla', allow: 'soft wheat flour tortilla wrap' },

@@ -1,13 +1,14 @@
 /** Dairy, eggs and what stands in for them. See index.js for what the fields mean. */
 
 const EGGS = 'white brown golden blue yolk hen';
+const NOT_EGGS = 'mini sliced pot protein';
 
 // prettier-ignore
 export const DAIRY = {
   second: '<cupboard>',
   each: 'buttermilk, clotted cream, fromage frais, quark, kefir, skyr, quail egg, duck egg',
   entries: {
-    milk: { allow: 'semiskimmed cow <drinks>', second: '<solid>', least: 500 },
+    milk: { allow: 'semiskimmed cow <drinks>', second: '<solid>', refuse: 'pod', least: 500 },
     'whole milk, fullfat milk': { allow: 'cow <drinks>', refuse: 'semiskimmed skimmed' },
     'semiskimmed milk': { allow: '<drinks>' },
     'skimmed milk': { allow: '<drinks>' },
@@ -20,12 +21,12 @@ export const DAIRY = {
     'whipping cream': { instead: 'double cream' },
     'soured cream': { allow: 'set' },
     'creme fraiche': {},
-    'yoghurt, natural yoghurt, plain yoghurt': { only: 'natural yoghurt, plain yoghurt, greek yoghurt', instead: 'yoghurt', allow: 'set lowfat pot recipe', second: 'milk' },
-    'greek yoghurt': { allow: 'strained pot recipe', second: 'milk' },
-    egg: { allow: EGGS, refuse: 'mini sliced <cupboard>' },
-    'large egg': { instead: 'egg', allow: EGGS, refuse: 'mini sliced <cupboard>' },
-    'egg yolk': { only: 'egg', allow: EGGS, refuse: 'mini sliced <cupboard> <liquid>' },
-    'egg white': { sold: 'egg', allow: `${EGGS} liquid`, refuse: 'mini sliced <cupboard>' },
+    'yoghurt, natural yoghurt, plain yoghurt': { only: 'natural yoghurt, plain yoghurt, greek yoghurt', instead: 'yoghurt', allow: 'set lowfat pot recipe style', second: 'milk' },
+    'greek yoghurt, greek style yoghurt': { only: 'greek yoghurt', allow: 'strained pot recipe style', second: 'milk' },
+    egg: { allow: EGGS, refuse: NOT_EGGS },
+    'large egg': { instead: 'egg', allow: EGGS, refuse: NOT_EGGS },
+    'egg yolk': { only: 'egg', allow: EGGS, refuse: `${NOT_EGGS} <liquid>` },
+    'egg white': { sold: 'egg', allow: `${EGGS} liquid`, refuse: NOT_EGGS },
     custard: { allow: '<cupboard> vanilla tinned', refuse: 'slice' },
     'margarine, baking spread': { sold: 'sunflower spread, baking block', allow: 'imitation vegan' },
   },
@@ -46,7 +47,7 @@ export const CHEESE = {
     'parmesan, parmigiano reggiano, parmigiano': { instead: 'grana padano', allow: 'parmesan parmigiano reggiano grated' },
     'pecorino, pecorino romano': { allow: 'romano' },
     mozzarella: { allow: 'ball buffalo bufala', second: 'pearl' },
-    feta: { instead: 'greek salad cheese' },
+    feta: { instead: 'greek style salad cheese' },
     'cream cheese, soft cheese': { sold: 'philadelphia', allow: 'soft cream white', refuse: 'french blue' },
     'goat cheese': { allow: 'soft log' },
     'blue cheese': { sold: 'stilton, gorgonzola, danish blue', allow: 'blue', refuse: 'white' },

@@ -9,7 +9,7 @@ const WHITE_WINES = `sauvignon blanc, chardonnay, pinot grigio, chenin blanc, so
 export const ALCOHOL = {
   allow: '<drinks> dry',
   second: '<cupboard> <fresh> tinned glass',
-  refuse: '<solid> lowsugar lowfat',
+  refuse: '<solid> <made> lowsugar lowfat set',
   anyOrder: true,
   // Labels are mostly names of places and makers, so unknown words raise little doubt.
   openNames: true,
@@ -50,7 +50,8 @@ export const SOFT_DRINKS = {
     'water, still water': { only: 'still water', instead: 'water', allow: 'spring mineral' },
     'ice, ice cube': { only: 'ice cube', allow: 'frozen' },
     'sparkling water': { allow: 'spring mineral' },
-    'coffee, instant coffee, espresso powder': { only: 'instant coffee, ground coffee, instant espresso', instead: 'coffee', allow: 'granule roast roasted blend gold powder coffee', refuse: '<liquid> pod' },
+    'coffee, ground coffee': { only: 'ground coffee', instead: 'instant coffee, coffee', allow: 'roast roasted blend', refuse: '<liquid> pod' },
+    'instant coffee, espresso powder, instant espresso': { allow: 'granule roast roasted blend gold powder coffee', refuse: '<liquid> pod' },
     'tea, tea bag': { only: 'tea bag', instead: 'tea', allow: 'breakfast black blend gold red', refuse: '<liquid> green' },
   },
 };

@@ -10,6 +10,7 @@
  *   instead  phrases to fall back on                refuse  words that rule a product out
  *   least, most  the usual range of pack sizes, in g or ml; outside it a product is second best
  *   isAlsoAFlavour  other products are named after it, as yoghurts are after raspberries
+ *   isPlural  it is sold in the plural, so a name in the singular is a flavour
  *   anyOrder  its words come in any order ("Stock Cubes Chicken")
  *
  * A group's `each` lists ingredients that need nothing of their own.
@@ -45,6 +46,7 @@ function ingredientsOf(group) {
       least: entry.least ?? group.least,
       most: entry.most ?? group.most,
       isAlsoAFlavour: entry.isAlsoAFlavour ?? group.isAlsoAFlavour,
+      isPlural: entry.isPlural,
       anyOrder: group.anyOrder,
       openNames: group.openNames,
     };

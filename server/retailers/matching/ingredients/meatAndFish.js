@@ -3,7 +3,6 @@
 const RAW = {
   second: '<cupboard>',
   refuse: 'slice sliced sweet hot snack readytoeat <liquid>',
-  isAlsoAFlavour: true,
 };
 
 // prettier-ignore
@@ -71,6 +70,7 @@ export const CURED_MEAT = {
     ham: { allow: 'cooked wafer roast wiltshire', second: 'honey breaded', refuse: 'chopped parma serrano' },
     'parma ham, prosciutto, prosciutto crudo': { sold: 'prosciutto parma', instead: 'serrano ham', allow: 'ham crudo parma', refuse: 'cotto' },
     'serrano ham, jamon serrano': { allow: 'ham jamon' },
+    'corned beef': { allow: 'tinned <cupboard>', refuse: 'pork' },
     salami: { allow: 'milano napoli' },
   },
 };
@@ -79,11 +79,12 @@ export const CURED_MEAT = {
 export const FISH = {
   ...RAW,
   allow: 'fillet loin portion wild',
+  isAlsoAFlavour: true,
   each: `cod, haddock, hake, pollock, coley, basa, plaice, sole, seabass, seabream, monkfish, halibut,
     swordfish, mackerel, kipper, lobster, clam, oyster, octopus`,
   entries: {
     salmon: { allow: 'sockeye', second: 'side', refuse: 'red pink' },
-    'smoked salmon': { allow: 'slice sliced readytoeat', second: 'trimming hot' },
+    'smoked salmon': { allow: 'slice sliced readytoeat', second: 'trimming hot fillet' },
     trout: { allow: 'rainbow loch sea' },
     'white fish, fish': { sold: 'cod, haddock, pollock, hake, coley, basa', only: 'white fish', allow: 'frozen white fish' },
     'tuna steak, fresh tuna': { only: 'tuna steak', allow: 'yellowfin', refuse: '<cupboard>' },

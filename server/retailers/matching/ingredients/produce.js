@@ -2,10 +2,12 @@
 
 const FRESH = {
   allow: 'sweet supersweet nutty tangy',
-  second: '<cupboard> <chilled> stirfry',
-  refuse: '<liquid> jar <bakery>',
+  second: '<cupboard> <chilled>',
+  refuse: '<liquid> jar <bakery> <made> vegan lowfat protein',
   isAlsoAFlavour: true,
 };
+
+const BERRIES = { isPlural: true };
 
 // prettier-ignore
 export const VEGETABLES = {
@@ -19,13 +21,13 @@ export const VEGETABLES = {
     'white onion': { instead: 'onion', allow: 'brown', refuse: 'baby red silverskin' },
     'red onion': {},
     carrot: { allow: 'chantenay' },
-    'spring onion': {},
+    'spring onion, green onion': { only: 'spring onion' },
     'shallot, banana shallot, echalion shallot': { allow: 'onion round banana echalion' },
-    garlic: { allow: 'bulb', refuse: 'wild black', second: 'clove crushed' },
+    garlic: { allow: 'bulb', refuse: 'wild black slice', second: 'clove crushed' },
     'ginger, root ginger': { allow: 'root fiery', refuse: 'stem', second: 'crushed' },
-    chilli: { allow: 'red green mixed finger birdeye fiery hot', second: 'jalapeno', refuse: 'sweet' },
-    'red chilli': { instead: 'chilli', allow: 'mixed finger birdeye fiery hot', refuse: 'sweet' },
-    'green chilli': { instead: 'chilli', allow: 'mixed finger birdeye fiery hot', refuse: 'sweet' },
+    chilli: { allow: 'red green mixed finger birdeye fiery hot', second: 'jalapeno', refuse: 'sweet <cupboard>', most: 300 },
+    'red chilli': { instead: 'chilli', allow: 'mixed finger birdeye fiery hot', refuse: 'sweet <cupboard>', most: 300 },
+    'green chilli': { instead: 'chilli', allow: 'mixed finger birdeye fiery hot', refuse: 'sweet <cupboard>', most: 300 },
     'birdeye chilli': { allow: 'red green mixed thai' },
     'scotch bonnet, scotch bonnet chilli': { allow: 'chilli pepper' },
     'bell pepper, sweet pepper, capsicum, mixed pepper': { sold: 'pepper', allow: 'red yellow green orange mixed bell', refuse: 'black white pink', least: 80 },
@@ -76,8 +78,8 @@ export const VEGETABLES = {
     'pea, garden pea': { sold: 'petit pois', allow: 'frozen green', second: 'tinned', refuse: 'split marrowfat yellow black blackeye' },
     'petit pois': { instead: 'pea', allow: 'frozen pea', refuse: 'split marrowfat yellow' },
     'broad bean': { allow: 'frozen baby' },
-    'edamame, edamame bean, soya bean': { allow: 'frozen bean soya edamame shelled' },
-    'sweetcorn, corn': { only: 'sweetcorn', allow: 'frozen tinned <cupboard> supersweet kernel lowsalt' },
+    'edamame, edamame bean, soya bean': { allow: 'frozen bean soy soya edamame shelled peeled' },
+    'sweetcorn, corn': { only: 'sweetcorn', allow: 'frozen tinned <cupboard> kernel lowsalt vegan' },
     lemongrass: { allow: 'stalk' },
   },
 };
@@ -85,12 +87,18 @@ export const VEGETABLES = {
 // prettier-ignore
 export const FRUIT = {
   ...FRESH,
-  each: `lemon, lime, banana, mango, pineapple, peach, nectarine, apricot, fig, strawberry, raspberry,
-    blueberry, blackberry, cherry, rhubarb, passion fruit, papaya, watermelon, quince, gooseberry,
+  each: `lemon, banana, mango, pineapple, peach, nectarine, apricot, fig,
+    rhubarb, passion fruit, papaya, watermelon, quince, gooseberry,
     blackcurrant, redcurrant, lychee`,
   entries: {
     'apple, eating apple, dessert apple': { allow: 'red green gala braeburn cox granny smith pink lady golden jazz royal', second: 'bramley cooking' },
     'cooking apple, bramley apple, bramley': { allow: 'apple bramley' },
+    strawberry: BERRIES,
+    raspberry: BERRIES,
+    blueberry: BERRIES,
+    blackberry: BERRIES,
+    cherry: BERRIES,
+    lime: { refuse: 'leaf' },
     pear: { allow: 'conference' },
     plum: { allow: 'red', refuse: 'peeled baby' },
     orange: { allow: 'navel', second: 'blood' },

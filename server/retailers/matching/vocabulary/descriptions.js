@@ -19,21 +19,21 @@ export const PLAIN = `the a an and of de di du la le el by from on at per our my
   untreated unrefined unbleached stoneground pasteurised unpasteurised homogenised unhomogenised
   filtered unfiltered fullfat plain cut pitted halal kosher ingredient cook cooking cookery home
   homemade house farm farmhouse farmer country garden orchard valley market harvest field meadow
-  dairy bakery kitchen pantry larder food co company brand range deli day week month year
-  old ready use made british english scottish welsh irish cornish devon somerset dorset suffolk
-  norfolk kent kentish yorkshire lincolnshire hampshire shetland orkney jersey guernsey west
-  northern north south uk european continental french italian italiano spanish greek dutch danish
-  german swiss belgian polish portuguese turkish cypriot sicilian tuscan modena normandy brittany
-  norwegian icelandic alaskan canadian atlantic pacific californian australian zealand madagascan
-  madagascar chilean peruvian kenyan egyptian african colombian brazilian himalayan hungarian
-  classico bio live free fat pint litre kg g ml firmflesh readytoeat allrounder bunch bunched vine
-  flavoursome fragrant aromatic zesty zingy vibrant versatile mildly delicate strength <fresh>
-  <cupboard> <liquid> <bakery> jar wholefood packed prepack price priced bursting refreshing cool
-  fluffy earthy peppery leafy plump delicately subtle bright colourful aroma distinctive
-  velvety heavenly indulgent intense butcher fishmonger grower baker loosely approx serve
-  serving count item unit vary handpicked sweetest mountain coastal island highland isle wight
-  ecuador peru ghana china india spain italy greece france scotland ireland britain england wales
-  <chilled>`;
+  dairy bakery kitchen pantry larder food co company brand range deli day week month year old ready
+  use made british english scottish welsh irish cornish devon somerset dorset suffolk norfolk kent
+  kentish yorkshire lincolnshire hampshire shetland orkney jersey guernsey west northern north south
+  uk european continental french italian italiano spanish greek dutch danish german swiss belgian
+  polish portuguese turkish cypriot sicilian tuscan modena normandy brittany norwegian icelandic
+  alaskan canadian atlantic pacific californian australian zealand madagascan madagascar chilean
+  peruvian kenyan egyptian african colombian brazilian himalayan hungarian classico bio live free
+  fat pint litre kg g ml firmflesh readytoeat allrounder bunch bunched vine flavoursome fragrant
+  aromatic zesty zingy vibrant versatile mildly delicate strength <fresh> <cupboard> <liquid>
+  <bakery> jar wholefood packed prepack price priced bursting refreshing cool fluffy earthy peppery
+  leafy plump delicately subtle bright colourful aroma distinctive velvety heavenly indulgent
+  intense butcher fishmonger grower baker loosely approx serve serving count item unit vary
+  handpicked sweetest mountain coastal island highland isle wight ecuador peru ghana china india
+  spain italy greece france scotland ireland britain england wales <chilled> <solid> <ownlabel>
+  <unknownbrand> cheap bulk catering mega maxi`;
 
 /** The same thing in another variety or shape: bought only when there is no plainer one. */
 export const VARIANT = `red white black green brown yellow pink purple blue golden gold silver dark
@@ -100,4 +100,4 @@ export const PRAISE =
 
 /** Adjectives that name a made-up product when they are plural: "Ginger Thins", "Potato Wedges". */
 export const MADE_IN_THE_PLURAL =
-  /\b(?:sweets|thins|wedges|tenders|singles|rounds|minis|creams|mints|cheddars|smoothies|softies)\b/i;
+  /\b(?:sweets|thins|wedges|tenders|singles|rounds|minis|creams|mints|cheddars|smoothies|softies|glasses)\b/i;

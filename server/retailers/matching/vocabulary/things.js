@@ -64,6 +64,6 @@ export const NOT_FOOD = `shampoo conditioner shower bath soap wash lotion moistu
   toothpaste mouthwash deodorant candle diffuser freshener fragrance tablet capsule supplement
   lozenge epsom mug plate spoon knife pan press peeler grater slicer cutter mould shaker holder
   timer case liner paper foil toy plush book card gift hamper bouquet compost feed paint sock toilet
-  tissue nappy bin battery cling washing`;
+  tissue nappy bin battery cling washing nutrition`;
 
 export const THINGS = [DISHES, SWEET_THINGS, DRINKS, FOODS, NOT_FOOD].join(' ');
