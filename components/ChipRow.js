@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '../styles/theme';
 import ToggleChip from './ToggleChip';
 
 /** `chips` are `{id, label}`; `selected` and `onChange` deal in their ids. */
@@ -22,5 +21,5 @@ export default function ChipRow({ label, chips, selected, onChange, style }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

@@ -20,7 +20,7 @@ export default function ToggleChip({ label, selected, onPress }) {
           icon={selected ? 'check' : undefined}
           theme={{ colors: { primary: colors.ink } }}
           style={[styles.chip, selected && styles.selected]}
-          textStyle={styles.label}
+          textStyle={[styles.label, !selected && styles.alone]}
         >
           {label}
         </Chip>
@@ -34,5 +34,6 @@ const styles = StyleSheet.create({
   inert: { pointerEvents: 'none' },
   chip: { borderRadius: radius.pill, borderColor: colors.faint, backgroundColor: colors.white },
   selected: { borderColor: colors.green, backgroundColor: colors.green },
-  label: { color: colors.ink, fontWeight: '600' },
+  label: { color: colors.ink, fontWeight: '600', marginRight: 12 },
+  alone: { marginLeft: 12 },
 });

@@ -9,9 +9,11 @@ export function formatMinutes(minutes) {
   return rest === 0 ? `${hours} hr` : `${hours} hr ${rest} min`;
 }
 
+const onOneLine = (words) => words.replaceAll(' ', '\u00a0');
+
 /** The chef and the total time, as a card's subtitle. */
 export const byline = (recipe) =>
-  [recipe.chefName, formatMinutes(totalMinutes(recipe))].filter(Boolean).join(' · ');
+  [recipe.chefName, onOneLine(formatMinutes(totalMinutes(recipe)))].filter(Boolean).join(' · ');
 
 export const capitalise = (word) => word.charAt(0).toUpperCase() + word.slice(1);
 

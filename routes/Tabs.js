@@ -58,5 +58,12 @@ export default function Tabs() {
 
 const styles = StyleSheet.create({
   icon: { marginTop: 6 },
-  label: { marginHorizontal: -4, fontFamily: 'System', fontSize: 12, lineHeight: 16, fontWeight: '700' },
+  label: {
+    maxWidth: 96,
+    marginHorizontal: -4,
+    fontFamily: 'System',
+    fontSize: 11,
+    lineHeight: 16,
+    fontWeight: '700',
+  },
 });

@@ -1,12 +1,23 @@
-import { Platform, StyleSheet, Text } from 'react-native';
+import { Platform, StyleSheet, Text, useWindowDimensions } from 'react-native';
 import IconButton from '../components/IconButton';
-import { colors, space, type } from '../styles/theme';
+import { colors, MAX_WIDTH, space, type } from '../styles/theme';
 
-const title = ({ children }) => (
-  <Text role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4} style={type.header}>
-    {children}
-  </Text>
-);
+// A native header doesn't shorten a title that it didn't draw itself.
+const ROOM_FOR_BUTTONS = 128;
+
+function Title({ children }) {
+  const maxWidth = Math.min(useWindowDimensions().width, MAX_WIDTH) - ROOM_FOR_BUTTONS;
+  return (
+    <Text
+      role="heading"
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.4}
+      style={[type.header, { maxWidth }]}
+    >
+      {children}
+    </Text>
+  );
+}
 
 // Phones draw their own back button. The browser's default is too small for a thumb.
 const webBackButton = (navigation, route) =>
@@ -17,7 +28,7 @@ const webBackButton = (navigation, route) =>
 /** The `screenOptions` of every stack. */
 export const stackOptions = ({ navigation, route }) => ({
   animation: 'slide_from_right',
-  headerTitle: title,
+  headerTitle: ({ children }) => <Title>{children}</Title>,
   headerTitleAlign: 'center',
   headerTintColor: colors.softInk,
   headerBackButtonDisplayMode: 'minimal',

@@ -14,7 +14,7 @@ export default function WelcomeCard() {
         <Text style={styles.promise}>Plan the week. Know what it costs. Cook.</Text>
       </View>
       <Image
-        source={require('../../assets/adaptive-icon.png')}
+        source={require('../../assets/splash-icon.png')}
         accessibilityLabel=""
         style={styles.art}
       />
@@ -33,10 +33,9 @@ const styles = StyleSheet.create({
   },
   bubble: { position: 'absolute', borderRadius: radius.pill, backgroundColor: colors.bubble },
   low: { width: 220, height: 220, left: -60, bottom: -140 },
-  high: { width: 200, height: 200, right: -36, top: -44 },
+  high: { width: 210, height: 210, right: -56, top: -48 },
   words: { flex: 1, gap: space.sm, paddingLeft: space.xl, paddingVertical: space.xl },
   name: { ...type.display, lineHeight: 30, fontWeight: '800', textTransform: 'uppercase' },
   promise: { ...type.body, fontSize: 15, lineHeight: 20 },
-  // The icon has a wide empty margin for Android's masks.
-  art: { width: '58%', maxWidth: 220, aspectRatio: 1, marginHorizontal: -32, marginVertical: -24 },
+  art: { width: '38%', maxWidth: 140, aspectRatio: 1, marginRight: space.md },
 });

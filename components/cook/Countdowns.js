@@ -65,7 +65,7 @@ export default function Countdowns({ steps, current, countdowns }) {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: space.sm, paddingHorizontal: space.lg },
+  list: { gap: space.sm, paddingTop: space.sm, paddingHorizontal: space.lg },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -7,7 +7,7 @@ function StepCard({ recipe, step, servings, width, inView }) {
   const ingredients = recipe.ingredients.filter(({ stepRefs }) => stepRefs.includes(step.order));
 
   return (
-    <View aria-hidden={!inView} style={{ width }}>
+    <View aria-hidden={!inView} style={{ width, height: '100%' }}>
       <ScrollView tabIndex={inView ? 0 : -1} contentContainerStyle={styles.page}>
         <View style={styles.card}>
           <Text role="heading" aria-level={2} style={styles.band}>

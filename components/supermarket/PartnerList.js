@@ -12,8 +12,7 @@ import SectionBar from '../SectionBar';
 import PartnerCard from './PartnerCard';
 
 const CANNOT_LINK = "This supermarket can't be linked right now";
-const STAND_INS =
-  'Supermarkets marked “Stand-in” are for trying the app. They take no payment and deliver nothing.';
+const STAND_INS = 'Stand-ins are for trying the app. They take no payment and deliver nothing.';
 
 // These have a cause that the user can put right, so they are worth their own words.
 const OWN_WORDS = ['offline', 'popup_blocked'];
@@ -47,6 +46,7 @@ export default function PartnerList({ postcode, onLinked }) {
   return (
     <>
       <SectionBar title={`Delivering to ${postcode}`} />
+      {partners.some(({ standIn }) => standIn) && <Banner message={STAND_INS} />}
       {partners.map((partner) => (
         <Fragment key={partner.id}>
           <PartnerCard
@@ -65,7 +65,6 @@ export default function PartnerList({ postcode, onLinked }) {
           )}
         </Fragment>
       ))}
-      {partners.some(({ standIn }) => standIn) && <Banner message={STAND_INS} />}
     </>
   );
 }
