@@ -14,7 +14,8 @@ const UNCOMPILED = [
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  roots: ['api', 'components', 'routes', 'screens', 'store'].map((folder) => `<rootDir>/${folder}`),
+  testMatch: ['<rootDir>/{api,components,routes,screens,store}/**/*.test.js'],
+  modulePathIgnorePatterns: ['<rootDir>/(dist|android|ios)/'],
   setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
 });

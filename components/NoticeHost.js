@@ -1,11 +1,13 @@
 import { StyleSheet, Text, View } from 'react-native';
 import FlashMessage from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, shadows, space, type } from '../styles/theme';
+import { colors, shadows, space, TOUCH, type } from '../styles/theme';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import { dismissNotice } from './notices';
 import PillButton from './PillButton';
+
+const BESIDE_BACK = { top: 0, left: TOUCH + space.sm, right: 0 };
 
 function Notice({ message: { message, action, tone } }) {
   const { top } = useSafeAreaInsets();
@@ -18,10 +20,7 @@ function Notice({ message: { message, action, tone } }) {
 
   return (
     <View style={[styles.notice, { marginTop: top + space.xs }]}>
-      <Icon
-        name={failed ? 'alert-circle' : 'information'}
-        color={failed ? colors.heart : colors.green}
-      />
+      {failed && <Icon name="alert-circle" size={20} color={colors.heart} />}
       <Text role="alert" style={styles.message}>
         {message}
       </Text>
@@ -38,11 +37,11 @@ function Notice({ message: { message, action, tone } }) {
 }
 
 /**
- * Where notices appear: at the top, away from the spend bar. The library's animation is off
- * because it drops a notice that arrives while the last one is fading.
+ * Where notices appear: at the top, clear of the spend bar and the back button. The library's
+ * animation is off because it drops a notice that arrives while the last one is fading.
  */
 export default function NoticeHost() {
-  return <FlashMessage position="top" animated={false} MessageComponent={Notice} />;
+  return <FlashMessage position={BESIDE_BACK} animated={false} MessageComponent={Notice} />;
 }
 
 const styles = StyleSheet.create({
@@ -51,7 +50,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     marginHorizontal: space.sm,
-    paddingLeft: space.md,
+    paddingLeft: space.sm,
     paddingVertical: space.xs,
     borderRadius: space.md,
     backgroundColor: colors.ink,

@@ -8,9 +8,10 @@ import Touchable from './Touchable';
 const EDGES = { quick: colors.green, cookbook: colors.orange, restaurant: colors.heart };
 
 /**
- * The row card for a recipe or its summary. `trailing` replaces the heart, and `labels` the tags.
+ * The row card for a recipe or its summary. `trailing` replaces the heart, `labels` the tags,
+ * and `edge` the edge's colour, for screens where orange could be taken for the over-limit amber.
  */
-export default function RecipeCard({ recipe, onPress, trailing, labels, style }) {
+export default function RecipeCard({ recipe, onPress, trailing, labels, edge, style }) {
   const withdrawn = recipe.status === 'withdrawn';
   const shown = labels ?? (withdrawn ? [NO_LONGER_AVAILABLE] : labelsOf(recipe));
   const [first, ...others] = shown;
@@ -35,7 +36,7 @@ export default function RecipeCard({ recipe, onPress, trailing, labels, style })
         </View>
       </Touchable>
       {trailing === undefined ? <HeartButton recipe={recipe} /> : trailing}
-      <View style={[styles.edge, { backgroundColor: EDGES[recipe.source] }]} />
+      <View style={[styles.edge, { backgroundColor: edge ?? EDGES[recipe.source] }]} />
     </View>
   );
 }

@@ -1,0 +1,111 @@
+import { button, recipeCard, text } from './support/actions.js';
+import { cutOffApi } from './support/device.js';
+import { expect, test } from './support/test.js';
+
+const searchBox = (page) => page.getByRole('searchbox', { name: 'Search recipes' });
+
+test('Check 1: Empty catalogue', async ({ page, cook, openApp }) => {
+  await openApp(cook);
+  await expect(text(page, 'No recipes yet')).toBeVisible();
+});
+
+test('Check 4: Scaling', async ({ page, server, cook, openApp }) => {
+  await server.publishRecipe({
+    title: 'Pilau',
+    baseServings: 4,
+    ingredients: [{ name: 'rice', quantity: 400, unit: 'g' }],
+  });
+  await cook.patch('/me', { defaultServings: 4 });
+  await openApp(cook);
+  await recipeCard(page, 'Pilau').click();
+  await expect(text(page, '400 g')).toBeVisible();
+
+  await button(page, 'Decrease servings').click();
+  await button(page, 'Decrease servings').click();
+  await expect(text(page, '200 g')).toBeVisible();
+});
+
+test('Check 6: Vegan filter', async ({ page, server, cook, openApp }) => {
+  await server.publishRecipe({ title: 'Dal', tags: ['vegan'] });
+  await server.publishRecipe({ title: 'Omelette', tags: ['vegetarian'] });
+  await server.publishRecipe({ title: 'Steak' });
+  await openApp(cook);
+  await expect(recipeCard(page, 'Steak')).toBeVisible();
+
+  await button(page, 'Vegan').click();
+  await expect(button(page, 'Vegan')).toHaveAttribute('aria-pressed', 'true');
+  await expect(recipeCard(page, 'Steak')).toBeHidden();
+  await expect(recipeCard(page, 'Omelette')).toBeHidden();
+  await expect(recipeCard(page, 'Dal')).toBeVisible();
+});
+
+test('a search is plain text, and no match has its own message', async ({
+  page,
+  server,
+  cook,
+  openApp,
+}) => {
+  await server.publishRecipe({ title: '100% rye (dark) <b>loaf</b>' });
+  await server.publishRecipe({ title: 'Steak' });
+  await openApp(cook);
+  await expect(recipeCard(page, 'Steak')).toBeVisible();
+
+  await searchBox(page).fill('100% rye (');
+  await expect(recipeCard(page, 'Steak')).toBeHidden();
+  await expect(text(page, '100% rye (dark) <b>loaf</b>')).toBeVisible();
+
+  await searchBox(page).fill('"haggis_');
+  await expect(text(page, 'No recipes match')).toBeVisible();
+  await button(page, 'Show all recipes').click();
+  await expect(recipeCard(page, 'Steak')).toBeVisible();
+});
+
+test('a failed load has its own message, and Retry', async ({ page, server, cook, openApp }) => {
+  await server.publishRecipe({ title: 'Steak' });
+  await openApp(cook);
+  const reconnect = await cutOffApi(page);
+  await page.reload();
+  await expect(text(page, "That didn't load")).toBeVisible();
+
+  await reconnect();
+  await button(page, 'Retry').click();
+  await expect(recipeCard(page, 'Steak')).toBeVisible();
+});
+
+test('Home loads a page at a time', async ({ page, server, cook, openApp }) => {
+  for (let number = 10; number < 60; number += 1) {
+    await server.publishRecipe({ title: `Dinner ${number}` });
+  }
+  const cursors = new Set();
+  page.on('request', (request) => {
+    const url = new URL(request.url());
+    if (url.pathname === '/recipes') cursors.add(url.searchParams.get('cursor'));
+  });
+  await openApp(cook);
+  await recipeCard(page, 'Dinner 10').hover();
+  expect(cursors.size).toBe(1);
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(recipeCard(page, 'Dinner 59')).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+  expect(cursors.size).toBe(3);
+});
+
+test("the browser's Back button leaves a recipe, not the app", async ({
+  page,
+  server,
+  cook,
+  openApp,
+}) => {
+  await server.publishRecipe({ title: 'Steak' });
+  await openApp(cook);
+  await recipeCard(page, 'Steak').click();
+  await button(page, 'Cook').click();
+  await expect(text(page, 'Step 1 of 1')).toBeVisible();
+
+  await page.goBack();
+  await expect(button(page, 'Add to week')).toBeVisible();
+  await page.goBack();
+  await expect(searchBox(page)).toBeVisible();
+});
