@@ -17,7 +17,11 @@ export default function FormDialogs({ editing }) {
         cancelLabel={KEEP_EDITING}
         onDismiss={reset}
       >
-        <PillButton label="Discard mine, load theirs" onPress={editing.loadTheirs} />
+        <PillButton
+          variant="outline"
+          label="Discard mine, load theirs"
+          onPress={editing.loadTheirs}
+        />
         <PillButton
           variant="danger"
           label="Replace theirs with mine"

@@ -5,7 +5,7 @@ import { isTemporary } from '../../api/errors';
 import { pickPicture } from '../../api/uploadPicture';
 import { radius, space } from '../../styles/theme';
 import Banner from '../Banner';
-import { notify } from '../notices';
+import { dismissNotice, notify } from '../notices';
 import PillButton from '../PillButton';
 import RecipeImage from '../RecipeImage';
 
@@ -16,15 +16,20 @@ export default function PictureField({ control, upload, icon }) {
   const { field } = useController({ control, name: 'imageKey' });
   const [picked, setPicked] = useState(null);
 
+  function send(picture) {
+    dismissNotice();
+    upload.run(picture);
+  }
+
   async function choose() {
     const picture = await pickPicture().catch(() => notify(UNREADABLE, { tone: 'error' }));
     if (!picture) return;
     setPicked(picture);
-    upload.run(picture);
+    send(picture);
   }
 
   const chooseLabel = field.value ? 'Change picture' : 'Add picture';
-  const retry = { label: 'Retry', onPress: () => upload.run(picked) };
+  const retry = { label: 'Retry', onPress: () => send(picked) };
 
   return (
     <View style={styles.field}>
@@ -51,7 +56,7 @@ export default function PictureField({ control, upload, icon }) {
       {upload.error && (
         <Banner
           tone="error"
-          message={`The picture wasn't uploaded. ${upload.error.message}`}
+          message={upload.error.message}
           action={isTemporary(upload.error) ? retry : undefined}
         />
       )}

@@ -9,6 +9,8 @@ import { useLeaveGuard } from './useLeaveGuard';
 
 export const isConflict = (error) => error?.code === 'edit_conflict';
 
+const complain = (message) => notify(message, { tone: 'error' });
+
 /**
  * The editing of one chef or recipe. `toValues(record)` fills the form, `schema` turns the form
  * into fields, and `send(fields)` stores them and resolves to the record.
@@ -43,13 +45,20 @@ export function useRecordForm({ initial, toValues, schema, send }) {
         form.reset(values, { keepValues: true });
         await onSaved(saved);
       },
-      () => notify('Not saved. Check the fields marked in red.', { tone: 'error' }),
+      // The field's own message may be out of sight.
+      () => complain(`Not saved. ${schema.safeParse(values).error.issues[0].message}`),
     )();
   });
 
-  const upload = useTask(async (picture) =>
-    form.setValue('imageKey', await uploadPicture(picture), { shouldDirty: true }),
-  );
+  const upload = useTask(async (picture) => {
+    try {
+      form.setValue('imageKey', await uploadPicture(picture), { shouldDirty: true });
+    } catch (error) {
+      // The editor may have scrolled on, away from the picture and its Retry.
+      if (error.code !== 'signed_out') complain("The picture wasn't uploaded");
+      throw error;
+    }
+  });
   const guard = useLeaveGuard(form.formState.isDirty || upload.busy);
   const theirs = saving.error?.details?.current;
 
