@@ -108,9 +108,18 @@ function marksForPhrase(phrase, { name, facts, aisles, says }, want) {
   return marksOf(tally.unsure, UNSURE) + marksOf(tally.second, SECOND_BEST);
 }
 
+/** A quick way out for most candidates, before their aisle and pack are read. */
+function namesAnotherThing({ words, parts }, want) {
+  return words.some(
+    (word, at) =>
+      parts[at] === 'main' && !want.words.has(word) && verdictOn(word, want) === 'refuse',
+  );
+}
+
 /** The marks against buying `product` for a want: 0 for the very thing, Infinity for a wrong one. */
 export function judge(want, product) {
   const name = readName(product.productName);
+  if (namesAnotherThing(name, want)) return WRONG;
   const { facts, size, count } = factsOf(product, name);
   const says = (word) => name.words.includes(word) || facts.includes(word);
   const shown = { name, facts, says, aisles: aisleFacts(product.category) };

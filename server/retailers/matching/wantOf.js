@@ -77,10 +77,14 @@ export function wantOf({ ingredient, name, modifiers, remarks }) {
     isAllowed(word) && (classOf(word) === 'unknown' || word === 'ground');
   const unsaid = required.length > 0 && required.every(mayGoUnsaid) ? known.phrases : [];
 
+  const phrases = [...literal, ...known.phrases].map(withRequired);
+  const fallbacks = [...known.fallbacks.map(withRequired), ...unsaid];
+
   return {
     ...known,
-    phrases: [...literal, ...known.phrases].map(withRequired),
-    fallbacks: [...known.fallbacks.map(withRequired), ...unsaid],
+    phrases,
+    fallbacks,
+    words: new Set([...phrases, ...fallbacks].flat()),
     preferred: [...modifiers, ...remarks].filter(
       (word) => PREFERRED.has(word) || (remarks[0] === 'tinned' && remarks.includes(word)),
     ),
