@@ -107,9 +107,9 @@ export default function Handoff({ navigation }) {
       <Bill lines={draft.lines} slot={draft.slot} totalLabel="Total" />
       <Cautions draft={draft} />
       <Text style={type.hint}>
-        {`You finish at ${shop}'s own checkout. `}
+        {"You finish at the supermarket's own checkout. "}
         {draft.slot && `Your slot is held until ${londonTime(draft.slot.holdExpiresAt)}. `}
-        {link?.standIn && 'This supermarket is a stand-in: it takes no money and delivers nothing.'}
+        {link?.standIn && 'It is a stand-in: it takes no money and delivers nothing.'}
       </Text>
     </Screen>
   );

@@ -57,7 +57,7 @@ export default function Swap({ navigation, route }) {
             key={option.product.productId}
             title={option.product.productName}
             details={[
-              `${formatPence(option.costPence)} for ${packText(option.qty, option.product)}`,
+              `${packText(option.qty, option.product)} = ${formatPence(option.costPence)}`,
               rangeText(option.product),
               option.checkAmount && 'Check amount',
             ]}

@@ -14,6 +14,8 @@ import BasketLine from './BasketLine';
 import BasketNotes from './BasketNotes';
 import { basketRows } from './basketRows';
 
+const LAYOUT_WAIT_MS = 100;
+
 const rowKey = (row) => row.key;
 const rowType = (row) => `${row.type} ${Boolean(row.fold)}`;
 // A note that appears above the lines must push them down, not hide above the top edge.
@@ -51,8 +53,11 @@ function useShowNewExtra(listRef) {
           .map(({ id }) => id) ?? [];
       const added = seen.current && extraIds().findLast((id) => !seen.current.includes(id));
       const index = listRef.current?.props.data.findIndex((row) => row.key === added);
-      if (index >= 0) listRef.current.scrollToIndex({ index, viewPosition: 0.5 });
+      // The list can scroll only once it has been laid out again.
+      const show = () => listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+      const timer = index >= 0 && setTimeout(show, LAYOUT_WAIT_MS);
       return () => {
+        clearTimeout(timer);
         seen.current = extraIds();
       };
     }, [listRef, store]),

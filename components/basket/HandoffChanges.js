@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatPence } from '../../core/money.js';
@@ -5,7 +6,9 @@ import { effectOf, standingOf } from '../../core/spend/standing.js';
 import { selectLimit } from '../../store/basket/selectors';
 import { colors, radius, space, type } from '../../styles/theme';
 import ErrorText from '../ErrorText';
+import PillButton from '../PillButton';
 import OverPill from '../spend/OverPill';
+import { useBuildBasket } from './useBuildBasket';
 
 function describe({ kind, productName = 'Delivery', fromPence, toPence }) {
   if (kind === 'stock') return `${productName} is out of stock and won't be ordered`;
@@ -15,6 +18,8 @@ function describe({ kind, productName = 'Delivery', fromPence, toPence }) {
 
 /** What the supermarket changed at the last moment, with the new total against the limit. */
 export default function HandoffChanges({ changes, draft }) {
+  const navigation = useNavigation();
+  const { build, busy } = useBuildBasket();
   const limitPence = useSelector(selectLimit);
   const { warning } = effectOf(0, draft, limitPence);
   const left = !warning && standingOf(draft.totalPence, limitPence).message;
@@ -31,6 +36,15 @@ export default function HandoffChanges({ changes, draft }) {
         {[`New total ${formatPence(draft.totalPence)}`, left].filter(Boolean).join(', with ')}
       </Text>
       <OverPill message={warning} />
+      {changes.some(({ kind }) => kind === 'stock') && (
+        <PillButton
+          compact
+          variant="outline"
+          label="Find replacements"
+          busy={busy}
+          onPress={() => build(() => navigation.popTo('Basket'))}
+        />
+      )}
     </View>
   );
 }

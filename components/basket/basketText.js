@@ -12,9 +12,16 @@ export const lineName = (line) => capitalise(line.ingredientName ?? line.product
 
 export const needText = (line) => `${lineName(line)}: need ${formatAmounts(line.amounts)}`;
 
-/** "2 × 500g at £0.70" */
+/** "500g · 2 × £0.70" */
 export const packText = (qty, { packSize, unitPricePence }) =>
-  `${qty} × ${packSize || 'pack'} at ${formatPence(unitPricePence)}`;
+  [packSize && capitalise(packSize), `${qty} × ${formatPence(unitPricePence)}`]
+    .filter(Boolean)
+    .join(' · ');
+
+/** "4 servings, £2.05 each" */
+export const servingsText = (servings, perServingPence = null) =>
+  counted(servings, 'serving') +
+  (perServingPence === null ? '' : `, ${formatPence(perServingPence)} each`);
 
 export const rangeText = ({ range }) => range !== 'standard' && `${capitalise(range)} range`;
 

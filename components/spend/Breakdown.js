@@ -2,12 +2,11 @@ import { useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatDay } from '../../core/calendar.js';
-import { formatPence } from '../../core/money.js';
 import { breakdownOf } from '../../core/spend/breakdown.js';
 import { unpricedLines } from '../../core/spend/total.js';
 import { selectOrders } from '../../store/basket/selectors';
 import { space, type } from '../../styles/theme';
-import { counted, lineName, orderText, slotText } from '../basket/basketText';
+import { lineName, orderText, servingsText, slotText } from '../basket/basketText';
 import SectionBar from '../SectionBar';
 import MoneyRow from './MoneyRow';
 
@@ -27,7 +26,7 @@ export default function Breakdown({ figures }) {
         <MoneyRow
           key={entryId}
           label={title}
-          detail={`${formatDay(date)} · ${counted(servings, 'serving')} at ${formatPence(perServingPence)}`}
+          detail={`${formatDay(date)} · ${servingsText(servings, perServingPence)}`}
           pence={pence}
         />
       ))}

@@ -15,13 +15,16 @@ import SectionBar from '../SectionBar';
 import ChoiceRow from './ChoiceRow';
 
 const SHOWN_AT_FIRST = 4;
+const NAMED = 8;
 
 function OneTap({ plan: { swaps, savingPence, shortPence }, overPence, busy, onTake }) {
   const saving = formatPence(savingPence);
   const howMany = counted(swaps.length, 'swap');
   if (swaps.length === 0) {
-    return <Text style={type.body}>No cheaper right products are left to swap to.</Text>;
+    return <Text style={type.body}>There is nothing cheaper to swap to.</Text>;
   }
+  const named = swaps.slice(0, NAMED).map(({ line }) => line.ingredientName.toLowerCase());
+  const unnamed = swaps.length - named.length;
   const verdict =
     shortPence > 0
       ? `Swaps alone save ${saving}, which leaves you ${formatPence(shortPence)} over.`
@@ -31,9 +34,9 @@ function OneTap({ plan: { swaps, savingPence, shortPence }, overPence, busy, onT
   return (
     <View style={styles.oneTap}>
       <Text style={type.strong}>{verdict}</Text>
-      <Text style={type.hint}>
-        Swaps {swaps.map(({ line }) => line.ingredientName).join(', ')}.
-      </Text>
+      <Text
+        style={type.hint}
+      >{`Cheaper ${named.join(', ')}${unnamed > 0 ? ` and ${unnamed} more` : ''}`}</Text>
       <PillButton icon="swap-horizontal" label={`Apply ${howMany}`} busy={busy} onPress={take} />
     </View>
   );

@@ -13,10 +13,15 @@ import LimitDialog from './LimitDialog';
 // The bar is pinned, so at the largest text sizes it would otherwise leave no room for the screen.
 const BarText = (props) => <Text maxFontSizeMultiplier={1.6} {...props} />;
 
-function Meter({ fill, over }) {
+/** Earlier orders take up the meter first, in grey. */
+function Meter({ totalPence, orderedPence, limitPence, over }) {
+  const { fill: ordered } = standingOf(orderedPence, limitPence);
+  const { fill: week } = standingOf(orderedPence + totalPence, limitPence);
+  const width = (part) => ({ width: `${part * 100}%` });
   return (
     <View style={styles.track}>
-      <View style={[styles.fill, { width: `${fill * 100}%` }, over && styles.fillOver]} />
+      {!over && <View style={[styles.ordered, width(ordered)]} />}
+      <View style={over ? styles.fillOver : [styles.fill, width(week - ordered)]} />
     </View>
   );
 }
@@ -48,15 +53,11 @@ export default function SpendBar({ figures, estimated = false, onPress }) {
   const { totalPence, orderedPence } = figures;
   const own = standingOf(totalPence, limitPence);
   const week = orderedPence > 0 ? weekStandingOf(totalPence, orderedPence, limitPence) : null;
+  // After an order, what is left is the week's to say.
+  const message = week && !own.over ? null : own.message;
   const total = formatPence(totalPence);
   const notes = [estimated && 'Estimate', ...omissionsOf(figures)].filter(Boolean).join(' · ');
-  const spoken = [
-    `Total ${total}`,
-    own.message,
-    week?.message,
-    notes,
-    onPress && 'See where it goes',
-  ];
+  const spoken = [`Total ${total}`, message, week?.message, notes, onPress && 'See where it goes'];
   const Summary = onPress ? Touchable : View;
   const tone = own.over && styles.over;
 
@@ -77,9 +78,11 @@ export default function SpendBar({ figures, estimated = false, onPress }) {
             </BarText>
             {onPress && <Icon name="chevron-right" size={20} color={colors.faint} />}
           </View>
-          {own.message && <BarText style={[styles.message, tone]}>{own.message}</BarText>}
+          {message && <BarText style={[styles.message, tone]}>{message}</BarText>}
         </View>
-        {limitPence !== null && <Meter {...own} />}
+        {limitPence !== null && (
+          <Meter {...{ totalPence, orderedPence, limitPence }} over={own.over} />
+        )}
         {week && (
           <View style={styles.row}>
             {week.over && <Icon name="alert" size={14} color={colors.amber} />}
@@ -91,7 +94,7 @@ export default function SpendBar({ figures, estimated = false, onPress }) {
       <LimitButton limitPence={limitPence} />
       <CrossingAnnouncer
         over={own.over || Boolean(week?.over)}
-        message={(own.over || !week ? own.message : week.message) ?? ''}
+        message={message ?? week?.message ?? ''}
       />
     </View>
   );
@@ -121,12 +124,14 @@ const styles = StyleSheet.create({
   over: { color: colors.amber },
   track: {
     height: 6,
+    flexDirection: 'row',
     overflow: 'hidden',
     borderRadius: radius.pill,
     backgroundColor: colors.muted,
   },
-  fill: { height: '100%', borderRadius: radius.pill, backgroundColor: colors.green },
-  fillOver: { backgroundColor: colors.amber },
+  ordered: { backgroundColor: colors.faint },
+  fill: { backgroundColor: colors.green },
+  fillOver: { flex: 1, backgroundColor: colors.amber },
   limit: {
     minWidth: TOUCH,
     alignItems: 'flex-end',

@@ -13,7 +13,7 @@ function DayHeading({ date, empty }) {
         {formatDay(date)}
       </Text>
       <Text style={styles.today}>{date === today() ? 'Today' : ''}</Text>
-      {empty && (
+      {empty && date >= today() && (
         <PillButton
           compact
           variant="text"
@@ -34,6 +34,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH + 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: space.sm,
     borderTopWidth: 1,

@@ -4,7 +4,8 @@ import { StyleSheet, Text, View } from 'react-native';
 import { isAvailable } from '../../core/basket/needs.js';
 import { formatPence } from '../../core/money.js';
 import { MAX_SERVINGS } from '../../core/validation/plan.js';
-import { space, type } from '../../styles/theme';
+import { colors, space, type } from '../../styles/theme';
+import { servingsText } from '../basket/basketText';
 import RecipeCard from '../RecipeCard';
 import RowAction from '../RowAction';
 import RowControls from '../RowControls';
@@ -17,7 +18,6 @@ function MealCard({ meal, pence, perServingPence, onMove }) {
   const plan = usePlanEdit();
   const { recipe, servings } = meal;
   const open = (screen) => () => navigation.navigate(screen, { recipeId: recipe.id, servings });
-  const priced = isAvailable(meal) && pence > 0;
 
   const stepper = (
     <Stepper
@@ -31,8 +31,9 @@ function MealCard({ meal, pence, perServingPence, onMove }) {
     <View testID="meal" style={styles.meal}>
       <RecipeCard
         recipe={recipe}
-        labels={priced ? [`${formatPence(perServingPence)} a serving`] : undefined}
-        trailing={<Text style={styles.share}>{priced ? formatPence(pence) : ''}</Text>}
+        labels={isAvailable(meal) ? [servingsText(servings, perServingPence)] : undefined}
+        edge={colors.green}
+        trailing={<Text style={styles.share}>{pence > 0 ? formatPence(pence) : ''}</Text>}
         onPress={open('RecipeDetail')}
       />
       <RowControls main={stepper}>

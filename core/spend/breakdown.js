@@ -16,8 +16,11 @@ function sharesOf(line, items) {
   return splitPence(costOf(line), weights).map((pence, index) => [uses[index].entryId, pence]);
 }
 
-/** Where the total goes. Meals, extras and delivery add up to it exactly. */
-export function breakdownOf({ items, meals, slot }) {
+/**
+ * Where the total goes. Meals, extras and delivery add up to it exactly. A top-up holds only
+ * part of each meal, so it has no cost per serving.
+ */
+export function breakdownOf({ items, meals, slot, orderedPence }) {
   const itemsOf = itemFinder(items);
   const bought = boughtLines(linesOf(items).lines);
   const byMeal = new Map();
@@ -30,7 +33,8 @@ export function breakdownOf({ items, meals, slot }) {
   return {
     meals: meals.map((meal) => {
       const pence = byMeal.get(meal.entryId) ?? 0;
-      return { ...meal, pence, perServingPence: Math.round(pence / meal.servings) };
+      const perServingPence = orderedPence > 0 ? null : Math.round(pence / meal.servings);
+      return { ...meal, pence, perServingPence };
     }),
     extras,
     extrasPence: sumOf(extras, costOf),

@@ -1,0 +1,169 @@
+import { addDays } from '../core/calendar.js';
+import { formatPence } from '../core/money.js';
+import { loadSamples } from '../server/samples/loadSamples.js';
+import { checkOut, linkRetailer, reserve, slotsOf } from '../server/testing/shopper.js';
+import { buildWeek, findProduct, planMeal } from '../server/testing/week.js';
+import { button, field, openTab, text } from './support/actions.js';
+import {
+  AMBER,
+  expect,
+  expectTotal,
+  openSpend,
+  spendBar,
+  test,
+  total,
+  WEEK,
+  WHITE,
+} from './support/shop.js';
+import { test as sampleTest } from './support/test.js';
+
+test('Check 7: Spend limit', async ({ page, shop }) => {
+  await shop.stewBasket();
+  await shop.setLimit(3000);
+  await shop.open('Basket');
+  await expectTotal(page, '£34.50');
+  await expect(spendBar(page).getByText('£4.50 over your limit')).toHaveCSS('color', AMBER);
+  await expect(total(page)).toHaveCSS('color', AMBER);
+  await expect(button(page, 'Choose slot')).toBeEnabled();
+});
+
+test('the limit is set, changed and cleared from the bar, and crossing it is announced', async ({
+  page,
+  shop,
+}) => {
+  await shop.stewBasket();
+  await shop.open('Basket');
+  async function type(pounds) {
+    await field(page, 'Limit in pounds').fill(pounds);
+    await button(page, 'Save').click();
+  }
+  await button(page, 'Set a limit').click();
+  await type('sixty');
+  await expect(text(page, /^Type the limit in digits/)).toBeVisible();
+  await type(' £34,50');
+  await expect(spendBar(page)).toContainText('£0.00 left');
+  await expect(total(page)).toHaveCSS('color', WHITE);
+
+  const announced = spendBar(page).getByRole('status');
+  await button(page, 'Increase quantity of Onions').click();
+  await expect(announced).toHaveText('Warning: £1.20 over your limit');
+  await button(page, 'Decrease quantity of Onions').click();
+  await expect(announced).toHaveText('No longer over your limit. £0.00 left');
+
+  await button(page, /^Limit £34.50/).click();
+  await type('0');
+  await expect(button(page, /^Total £34.50. £34.50 over your limit/)).toBeVisible();
+  await button(page, /^Limit £0.00/).click();
+  await button(page, 'Remove the limit').click();
+  await expect(button(page, 'Set a limit')).toBeVisible();
+});
+
+test('a failed save keeps what was typed, and a change made elsewhere shows on return', async ({
+  page,
+  shop,
+}) => {
+  await shop.stewBasket();
+  await shop.open('Settings');
+  await button(page, /^Spend limit/).click();
+  await field(page, 'Limit in pounds').fill('59.5');
+  await page.route('**/me', (route) =>
+    route.request().method() === 'PATCH' ? route.abort() : route.continue(),
+  );
+  await button(page, 'Save').click();
+  await expect(button(page, 'Retry')).toBeVisible();
+  await expect(field(page, 'Limit in pounds')).toHaveValue('59.5');
+  await page.unroute('**/me');
+  await button(page, 'Retry').click();
+  await expect(button(page, 'Spend limit, £59.50')).toBeVisible();
+
+  await shop.setLimit(4000);
+  await openTab(page, 'Basket');
+  await expect(spendBar(page)).toContainText('£5.50 left');
+});
+
+test('an earlier order is counted in a second line', async ({ page, shop, cook }) => {
+  const { totalPence } = await checkOut(cook, await shop.stewBasket());
+  await shop.plan('Pilaf', { rice: 400, onion: 100 });
+  await shop.build();
+  await shop.setLimit(totalPence + 100);
+  await shop.open('Basket');
+  await expectTotal(page, '£1.50');
+  await expect(total(page)).toHaveCSS('color', WHITE);
+  await expect(spendBar(page).getByText(/the week is £0.50 over/)).toHaveCSS('color', AMBER);
+  await openSpend(page);
+  await expect(page.getByTestId('breakdown')).toContainText(
+    `The whole week${formatPence(totalPence + 150)}`,
+  );
+});
+
+test('each saving changes the total by what it says, and Undo takes it back', async ({
+  page,
+  shop,
+  cook,
+}) => {
+  await shop.plan('Pilaf', { rice: 400, onion: 100 });
+  const basket = await shop.stewBasket();
+  const { productId } = await findProduct(cook, 'milk');
+  await cook.post(`/baskets/${basket.id}/lines`, { productId, qty: 2 });
+  const onions = basket.lines.find((line) => line.productName === 'Onions 1kg');
+  await cook.patch(`/baskets/${basket.id}/lines/${onions.id}`, { qty: 3 });
+  const dearest = (await slotsOf(cook)).reduce((a, b) => (b.pricePence >= a.pricePence ? b : a));
+  const { totalPence } = (await reserve(cook, basket, dearest)).body;
+  await shop.setLimit(1000);
+  await shop.open('Basket');
+  await openSpend(page);
+  await expect(
+    text(page, /^Swaps alone save £9.30, which leaves you £\d+.\d\d over/),
+  ).toBeVisible();
+
+  for (const offer of [/^Value Beef Mince/, /In place of \w{3} \d/, /^Drop Milk/, /^Drop Pilaf/]) {
+    const [, pounds] = /−£([\d.]+)/.exec(await button(page, offer).textContent());
+    const promised = totalPence - Math.round(pounds * 100);
+    await button(page, offer).click();
+    await expect(button(page, /^Undo: /)).toBeVisible();
+    await expectTotal(page, formatPence(promised));
+    expect((await shop.baskets())[0].totalPence).toBe(promised);
+    await button(page, /^Undo: /).click();
+    await expect(button(page, /^Undo: /)).toHaveCount(0);
+    await expectTotal(page, formatPence(totalPence));
+  }
+});
+
+test('the bar fits a 320-point screen', async ({ page, shop }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await shop.plan('Feast', { 'beef mince': 30000, freekeh: 100 });
+  await shop.build();
+  await shop.setLimit(50000);
+  await shop.open('Basket');
+  for (const words of ['£999.00', '£499.00 over your limit', '£500.00', /1 item not priced/]) {
+    await expect(spendBar(page).getByText(words)).toBeInViewport({ ratio: 1 });
+  }
+});
+
+for (const tab of ['Week', 'Basket']) {
+  sampleTest(
+    `from ${tab}, a sample week 10% over gets under in two taps with every meal kept`,
+    async ({ page, server, cook, openApp }) => {
+      await loadSamples(server.db);
+      await linkRetailer(cook, 'tumblewick');
+      const recipes = (await cook.get('/recipes?limit=5')).body.items;
+      for (const [day, recipe] of recipes.entries()) {
+        await planMeal(cook, recipe, { date: addDays(WEEK, day) });
+      }
+      const { id, totalPence } = await buildWeek(cook, WEEK);
+      const spendLimitPence = Math.round(totalPence / 1.1);
+      await cook.patch('/me', { spendLimitPence });
+      await openApp(cook);
+      await openTab(page, tab);
+      await expect(total(page)).toHaveCSS('color', AMBER);
+
+      await openSpend(page);
+      await button(page, /^Apply \d+ swaps?$/).click();
+      await expect(button(page, /^Undo: /)).toBeVisible();
+      await expect(total(page)).toHaveCSS('color', WHITE);
+      const after = (await cook.get(`/baskets/${id}`)).body;
+      expect(after.totalPence).toBeLessThanOrEqual(spendLimitPence);
+      expect(after.meals).toHaveLength(5);
+    },
+  );
+}
