@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { Platform, StyleSheet, Text, View } from 'react-native';
 import { UNITS } from '../../core/amounts.js';
@@ -13,9 +14,15 @@ const UNIT_OPTIONS = UNITS.map((unit) => ({ value: unit, label: unit }));
 // Only iOS has a number keypad with a slash for fractions.
 const QUANTITY_KEYPAD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'decimal-pad';
 
-// On its own, so that typing in a step redraws only this part of each ingredient.
+const keysOf = (steps) => steps.map(({ key }) => key);
+
+function StepLine({ control, index }) {
+  return `${index + 1}. ${useWatch({ control, name: `steps.${index}.text` })}`;
+}
+
+// It watches only the steps' order, so that typing in a step redraws no ingredient.
 function UsedInSteps({ control, path, title }) {
-  const steps = useWatch({ control, name: 'steps' });
+  const keys = useWatch({ control, name: 'steps', compute: keysOf });
   return (
     <SelectField
       control={control}
@@ -23,19 +30,19 @@ function UsedInSteps({ control, path, title }) {
       label="Used in steps"
       title={`${title} used in steps`}
       placeholder="None"
-      options={steps.map(({ key, text }, index) => ({
+      options={keys.map((key, index) => ({
         value: key,
-        label: `${index + 1}. ${text}`,
+        label: <StepLine control={control} index={index} />,
         short: index + 1,
       }))}
       style={formStyles.half}
     >
-      {steps.length === 0 && <Banner message="Add the steps first, further down the form." />}
+      {keys.length === 0 && <Banner message="Add the steps first, further down the form." />}
     </SelectField>
   );
 }
 
-export default function IngredientFields({ control, path, title }) {
+function IngredientFields({ control, path, title }) {
   const { field: pantry } = useController({ control, name: `${path}.pantry` });
   const textField = (key, label) => ({
     control,
@@ -82,6 +89,8 @@ export default function IngredientFields({ control, path, title }) {
     </>
   );
 }
+
+export default memo(IngredientFields);
 
 const styles = StyleSheet.create({
   pantry: { flexDirection: 'row', alignItems: 'center', gap: space.md },

@@ -93,7 +93,7 @@ const nutritionValues = z
   });
 
 /** The numbers, from 1, of the steps with these keys. A removed step has none. */
-export const stepNumbers = (stepKeys, steps) =>
+const stepNumbers = (stepKeys, steps) =>
   steps.flatMap(({ key }, index) => (stepKeys.includes(key) ? [index + 1] : []));
 
 function toRecipeFields({ diets, tags, ingredients, steps, ...fields }, context) {
