@@ -9,7 +9,6 @@ import PillButton from '../components/PillButton';
 import Screen from '../components/Screen';
 import DraftSpendBar from '../components/spend/DraftSpendBar';
 import { useWeek } from '../components/week/useWeek';
-import WeekSwitcher from '../components/week/WeekSwitcher';
 import {
   selectDraft,
   selectMeals,
@@ -38,7 +37,7 @@ function noDraftWords({ hasOrder, hasMeals }) {
 }
 
 export default function Basket({ navigation }) {
-  const { weekStart, error, refresh } = useWeek();
+  const { error, refresh } = useWeek();
   const shape = useSelector(selectShape, shallowEqual);
   const { build, busy } = useBuildBasket();
   const { loaded, hasDraft, hasSlot } = shape;
@@ -66,15 +65,15 @@ export default function Basket({ navigation }) {
 
   return (
     <Screen footer={loaded && actions} bar={<DraftSpendBar />}>
-      <WeekSwitcher />
-      {!loaded && (error ? <EmptyState error={error} onRetry={refresh} /> : <Loading />)}
-      {hasDraft && <BasketList key={weekStart} />}
-      {loaded && !hasDraft && (
+      {hasDraft ? (
+        <BasketList />
+      ) : (
         <>
           <View style={styles.notes}>
             <BasketNotes />
           </View>
-          <EmptyState icon="basket-outline" {...noDraftWords(shape)} />
+          {loaded && <EmptyState icon="basket-outline" {...noDraftWords(shape)} />}
+          {!loaded && (error ? <EmptyState error={error} onRetry={refresh} /> : <Loading />)}
         </>
       )}
     </Screen>

@@ -84,8 +84,8 @@ export default function WeekPlan({ navigation }) {
         )
       }
     >
-      <WeekSwitcher />
       <ScrollView contentContainerStyle={styles.content}>
+        <WeekSwitcher />
         <View style={styles.notes}>
           {error && online && (
             <Banner

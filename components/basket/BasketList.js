@@ -1,8 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import isEqual from 'fast-deep-equal';
 import { useCallback, useRef, useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { FlatList, StyleSheet, Text, View } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 import { selectDraft } from '../../store/basket/selectors';
 import { colors, radius, space, TOUCH, type } from '../../styles/theme';
@@ -15,11 +14,6 @@ import BasketNotes from './BasketNotes';
 import { basketRows } from './basketRows';
 
 const LAYOUT_WAIT_MS = 100;
-
-const rowKey = (row) => row.key;
-const rowType = (row) => `${row.type} ${Boolean(row.fold)}`;
-// A note that appears above the lines must push them down, not hide above the top edge.
-const FOLLOW_THE_TOP = { disabled: true };
 
 function FoldBar({ title, count, grownCount, open, onPress }) {
   return (
@@ -44,26 +38,23 @@ const NothingYet = () => (
 /** Extras are at the foot of a long list, so one added from the search is brought into view. */
 function useShowNewExtra(listRef) {
   const store = useStore();
-  const seen = useRef(null);
+  const seen = useRef(Infinity);
   useFocusEffect(
     useCallback(() => {
-      const extraIds = () =>
-        selectDraft(store.getState())
-          ?.lines.filter((l) => !l.recipeId)
-          .map(({ id }) => id) ?? [];
-      const added = seen.current && extraIds().findLast((id) => !seen.current.includes(id));
-      const index = listRef.current?.props.data.findIndex((row) => row.key === added);
+      const countExtras = () =>
+        selectDraft(store.getState())?.lines.filter((line) => !line.recipeId).length ?? 0;
       // The list can scroll only once it has been laid out again.
-      const show = () => listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
-      const timer = index >= 0 && setTimeout(show, LAYOUT_WAIT_MS);
+      const show = () => listRef.current?.getScrollResponder().scrollToEnd();
+      const timer = countExtras() > seen.current && setTimeout(show, LAYOUT_WAIT_MS);
       return () => {
         clearTimeout(timer);
-        seen.current = extraIds();
+        seen.current = countExtras();
       };
     }, [listRef, store]),
   );
 }
 
+/** Rows aren't recycled as the recipe lists' are, so the user's place survives a trip to Swap. */
 export default function BasketList() {
   const listRef = useRef(null);
   const [openFolds, setOpenFolds] = useState({});
@@ -79,13 +70,11 @@ export default function BasketList() {
   }, []);
 
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       data={rows}
       renderItem={renderRow}
-      keyExtractor={rowKey}
-      getItemType={rowType}
-      maintainVisibleContentPosition={FOLLOW_THE_TOP}
+      initialNumToRender={8}
       ListHeaderComponent={BasketNotes}
       ListEmptyComponent={NothingYet}
       contentContainerStyle={styles.content}

@@ -8,6 +8,7 @@ import { selectDraft } from '../../store/basket/selectors';
 import { space } from '../../styles/theme';
 import Banner from '../Banner';
 import { useOnline } from '../hooks/useOnline';
+import WeekSwitcher from '../week/WeekSwitcher';
 import { slotText } from './basketText';
 import OrderBanners from './OrderBanners';
 import StaleBanner from './StaleBanner';
@@ -17,7 +18,7 @@ function selectNotes(state) {
   return { status, slot, slotNotice, leftOut, isTopUp: orderedPence > 0 };
 }
 
-/** What the user should know about the week's basket before reading its lines. */
+/** The head of the Basket: which week it is, and what to know before reading its lines. */
 export default function BasketNotes() {
   const navigation = useNavigation();
   const online = useOnline();
@@ -26,6 +27,7 @@ export default function BasketNotes() {
 
   return (
     <View style={styles.notes}>
+      <WeekSwitcher />
       {!online && <Banner icon="cloud-off-outline" message={BASKET_OFFLINE.message} />}
       {status === 'failed' && (
         <Banner

@@ -37,10 +37,12 @@ function LimitButton({ limitPence }) {
         style={styles.limit}
       >
         <View style={styles.row}>
-          <BarText style={styles.note}>{limit ? 'Limit' : 'Set a'}</BarText>
+          <BarText style={limit ? styles.note : styles.invitation}>
+            {limit ? 'Limit' : 'Set a limit'}
+          </BarText>
           <Icon name="pencil" size={13} color={colors.green} />
         </View>
-        <BarText style={styles.limitAmount}>{limit ?? 'limit'}</BarText>
+        {limit && <BarText style={styles.limitAmount}>{limit}</BarText>}
       </Touchable>
       <LimitDialog visible={editing} onDismiss={() => setEditing(false)} />
     </>
@@ -139,5 +141,6 @@ const styles = StyleSheet.create({
     paddingLeft: space.md,
     paddingRight: space.lg,
   },
+  invitation: { ...type.strong, fontSize: 14, color: colors.green },
   limitAmount: { ...type.strong, ...type.figures, fontSize: 14, color: colors.white },
 });

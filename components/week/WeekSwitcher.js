@@ -32,6 +32,6 @@ export default function WeekSwitcher() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
+  row: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -space.md },
   title: { ...type.strong, flex: 1, textAlign: 'center' },
 });
