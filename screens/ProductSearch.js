@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { randomUUID } from 'expo-crypto';
+import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -26,7 +26,7 @@ import { space, type } from '../styles/theme';
 function ExtraResult({ product, draft, edit }) {
   const held = boughtLines(draft.lines).filter((line) => line.productId === product.productId);
   const price = [product.packSize, formatPence(product.unitPricePence), rangeText(product)];
-  const extra = () => ({ extraId: randomUUID(), product, qty: 1 });
+  const extra = () => ({ extraId: nanoid(), product, qty: 1 });
   return (
     <ChoiceRow
       title={product.productName}

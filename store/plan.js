@@ -1,5 +1,4 @@
-import { createSelector, createSlice } from '@reduxjs/toolkit';
-import { randomUUID } from 'expo-crypto';
+import { createSelector, createSlice, nanoid } from '@reduxjs/toolkit';
 import { client, fetchAll } from '../api/client';
 import { SIGNED_OUT } from '../api/errors';
 import { createQueue } from '../api/queue';
@@ -94,7 +93,7 @@ export const syncPlan = (weekStart) => (dispatch) =>
 
 /** Shows an edit at once, then sends it. A failure rolls it back and rejects. */
 const makeEdit = (change, send) => (dispatch, getState) => {
-  const edit = { ...change, editId: randomUUID() };
+  const edit = { ...change, editId: nanoid() };
   dispatch(editMade(edit));
   return inOrder(async () => {
     const { edits, entries } = getState().plan;
@@ -112,7 +111,7 @@ const makeEdit = (change, send) => (dispatch, getState) => {
 };
 
 /** A retry that passes the same `key` can't plan the meal twice. */
-export function addPlanEntry({ recipe, date, servings, key = randomUUID() }) {
+export function addPlanEntry({ recipe, date, servings, key = nanoid() }) {
   const body = { recipeId: recipe.id, date, servings };
   return makeEdit(
     { kind: 'add', id: key, fields: { ...body, recipe: summaryOf(recipe) } },

@@ -12,7 +12,6 @@ jest.mock(
 jest.mock('@react-native-community/netinfo', () => require('./device').netInfo);
 jest.mock('expo-secure-store', () => require('./device').secureStore);
 jest.mock('expo-file-system', () => require('./device').fileSystem);
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('expo-linking', () => ({ createURL: (path) => `recipegrocery://${path}` }));
 jest.mock('expo-web-browser', () => ({

@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { nanoid } from '@reduxjs/toolkit';
 import { useDispatch } from 'react-redux';
 import { isTemporary } from '../../api/errors';
 import { addPlanEntry, changePlanEntry, removePlanEntry } from '../../store/plan';
@@ -13,7 +13,7 @@ export function usePlanEdit() {
       notifyError({ ...error, message }, isTemporary(error) && (() => attempt(action)));
     });
   const add = ({ recipe, date, servings }) =>
-    attempt(addPlanEntry({ recipe, date, servings, key: randomUUID() }));
+    attempt(addPlanEntry({ recipe, date, servings, key: nanoid() }));
 
   return {
     add,

@@ -56,11 +56,13 @@ export const taps = fc.array(
   { maxLength: 8 },
 );
 
+let extrasMade = 0;
+
 export function editFor({ kind, at, value }, basket, stock) {
   const everything = Object.values(stock).flat();
   const any = everything[value % everything.length];
   if (kind === 'extra') {
-    return any && { extraId: `extra-${basket.items.length}`, product: any, qty: 1 + (at % 3) };
+    return any && { extraId: `extra-${++extrasMade}`, product: any, qty: 1 + (at % 3) };
   }
   const lines = [...basket.lines, ...basket.removedLines];
   const line = lines[at % lines.length];

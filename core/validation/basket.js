@@ -34,9 +34,12 @@ const itemChanges = z
   .partial()
   .extend({ itemIds: z.array(key).min(1).max(50) });
 
+// The caller names a new extra, so that it can be edited before the reply. Needs have their own ids.
+const extraId = z.string().regex(/^(?!need-)[\w-]{1,64}$/);
+
 export const editsSchema = z.object({
   edits: z
-    .array(z.union([itemChanges, newLineSchema.extend({ extraId: z.uuid() })]))
+    .array(z.union([itemChanges, newLineSchema.extend({ extraId })]))
     .max(MAX_EDITS, `Send at most ${MAX_EDITS} changes at once`),
 });
 

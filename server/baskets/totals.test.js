@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
 import fc from 'fast-check';
 import { applyEdits, asSent } from '../../core/basket/edits.js';
@@ -111,7 +110,7 @@ async function shopOneWeek(cook, week, index) {
     };
     for (const edit of sequence) {
       const made = editFor(edit, device, shelves);
-      if (made) tap(made.extraId ? { ...made, extraId: randomUUID() } : made);
+      if (made) tap(made);
     }
     const [saving] = cheaperSwaps(device.items, shelves);
     if (saving) {

@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { nanoid } from '@reduxjs/toolkit';
 import { client } from '../../api/client';
 import { isOnline } from '../../api/connectivity';
 import { BASKET_OFFLINE } from '../../api/errors';
@@ -107,7 +107,7 @@ export const editDraft = (edits, retryKey) => (dispatch, getState) => {
   const draft = selectDraft(getState());
   if (!draft) throw { code: 'basket_locked', message: 'This week has no basket to change' };
   const undo = undoFor(draft.items, edits);
-  const key = retryKey ?? randomUUID();
+  const key = retryKey ?? nanoid();
   dispatch(editsMade({ basketId: draft.id, edits, key, retried: Boolean(retryKey) }));
 
   const saved = inOrder(async () => {
