@@ -2,6 +2,8 @@ import sharp from 'sharp';
 import { button, field, openTab, recipeCard, text } from './support/actions.js';
 import { expect, fill, pickFile, save, sidewaysPhoto, test } from './support/editor.js';
 
+const loseReply = (route) => route.fetch().then(() => route.abort());
+
 test('a picture survives a failed upload, and other files are refused', async ({
   page,
   editDraft,
@@ -42,12 +44,34 @@ test('a failed save keeps the form, and Retry finishes it', async ({ page, editD
 test('a retry after a lost reply is no conflict', async ({ page, editDraft }) => {
   const { path, stored } = await editDraft();
   await fill(page, { Title: 'Better rice' });
-  const loseReply = (route) => route.fetch().then(() => route.abort());
   await page.route(`**${path}`, loseReply, { times: 1 });
   await button(page, 'Publish').click();
   await button(page, 'Retry').click();
   await expect(button(page, /^Better rice, .*Published/)).toBeVisible();
   expect((await stored()).status).toBe('published');
+});
+
+test('a first save whose reply is lost makes one recipe', async ({ page, editor, openEditor }) => {
+  await openEditor('Recipes');
+  await button(page, 'New recipe').click();
+  await fill(page, { Title: 'Rice' });
+  await page.route('**/recipes', loseReply, { times: 1 });
+  await button(page, 'Save').click();
+  await expect(button(page, 'Retry')).toBeVisible();
+  await save(page, 'Retry');
+  expect((await editor.get('/recipes?status=all')).body.items).toMatchObject([{ title: 'Rice' }]);
+});
+
+test('a chef changed after a lost first save is one chef', async ({ page, editor, openEditor }) => {
+  await openEditor('Chefs');
+  await button(page, 'New chef').click();
+  await fill(page, { Name: 'Ada' });
+  await page.route('**/chefs', loseReply, { times: 1 });
+  await button(page, 'Save').click();
+  await button(page, 'Keep editing').click();
+  await fill(page, { Name: 'Ada Plum' });
+  await save(page);
+  expect((await editor.get('/chefs')).body.items).toMatchObject([{ displayName: 'Ada Plum' }]);
 });
 
 test('what is typed during a save stays unsaved', async ({ page, editDraft }) => {

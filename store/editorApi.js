@@ -2,10 +2,10 @@ import { serverApi } from './serverApi';
 
 const saveTo =
   (collection) =>
-  ({ id, ...data }) =>
+  ({ id, key, ...data }) =>
     id
       ? { method: 'PUT', url: `${collection}/${id}`, data }
-      : { method: 'POST', url: collection, data };
+      : { method: 'POST', url: collection, data, headers: { 'Idempotency-Key': key } };
 
 // A form starts from the server's newest copy, never from a cached one.
 const freshCopyFrom = (collection) => ({

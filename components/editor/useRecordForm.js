@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { nanoid } from '@reduxjs/toolkit';
 import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -20,12 +21,20 @@ export function useRecordForm({ initial, toValues, schema, send }) {
   const [defaultValues] = useState(() => toValues(initial));
   const form = useForm({ defaultValues, resolver: zodResolver(schema) });
   const [lastOnSaved, setLastOnSaved] = useState(null);
+  // Sent with a new record, so that saving again after a lost reply makes no second one.
+  const [key] = useState(() => nanoid());
   const sameContent = (a, b) => isEqual(toValues(a), toValues(b));
 
-  async function store(fields, updatedAt) {
+  async function store(fields, id, updatedAt) {
     try {
-      return await send({ ...fields, id: record.id, updatedAt });
+      return await send({ ...fields, id, updatedAt, key });
     } catch (error) {
+      // That lost save did arrive, and the form has changed since.
+      if (error.code === 'key_reused') {
+        const { made } = error.details;
+        setRecord(made);
+        return store(fields, made.id, made.updatedAt);
+      }
       // After a lost reply, the retry collides with the very edit that it repeats.
       if (isConflict(error) && sameContent(error.details.current, fields)) {
         return error.details.current;
@@ -39,7 +48,7 @@ export function useRecordForm({ initial, toValues, schema, send }) {
     const values = structuredClone(form.getValues());
     return form.handleSubmit(
       async (fields) => {
-        const saved = await store(fields, updatedAt);
+        const saved = await store(fields, record.id, updatedAt);
         setRecord(saved);
         // Whatever was typed during the save stays, and still counts as unsaved.
         form.reset(values, { keepValues: true });

@@ -1,6 +1,7 @@
 import { chefSchema } from '../../core/validation/recipe.js';
-import { forEditors, idParams, wholeList } from '../http/schemas.js';
+import { forEditors, idParams, idempotencyHeaders, wholeList } from '../http/schemas.js';
 import { createChef, deleteChef, findChef, listChefs, updateChef } from './chefs.js';
+import { createOnce } from './createOnce.js';
 
 export default async function chefRoutes(app) {
   const { db } = app;
@@ -15,8 +16,8 @@ export default async function chefRoutes(app) {
 
   app.post(
     '/chefs',
-    forEditors({ summary: 'Add a chef', body: chefSchema }),
-    async (request, reply) => reply.code(201).send(await createChef(db, request.body)),
+    forEditors({ summary: 'Add a chef', headers: idempotencyHeaders, body: chefSchema }),
+    async (request, reply) => reply.code(201).send(await createOnce(db, createChef, request)),
   );
 
   app.put(

@@ -4,9 +4,10 @@ import { textUpTo, wholeNumber } from '../../core/validation/fields.js';
 import { recipeSchema } from '../../core/validation/recipe.js';
 import { assertEditor } from '../accounts/guard.js';
 import { cursorSchema } from '../http/cursors.js';
-import { forEditors, idParams } from '../http/schemas.js';
+import { forEditors, idParams, idempotencyHeaders } from '../http/schemas.js';
 import { createBrowser } from './browse.js';
 import chefRoutes from './chefRoutes.js';
+import { createOnce } from './createOnce.js';
 import favouriteRoutes from './favouriteRoutes.js';
 import {
   createRecipe,
@@ -74,8 +75,8 @@ export default async function recipeRoutes(app) {
 
   app.post(
     '/recipes',
-    forEditors({ summary: 'Start a draft', body: recipeSchema }),
-    async (request, reply) => reply.code(201).send(await createRecipe(db, request.body)),
+    forEditors({ summary: 'Start a draft', headers: idempotencyHeaders, body: recipeSchema }),
+    async (request, reply) => reply.code(201).send(await createOnce(db, createRecipe, request)),
   );
 
   app.put(

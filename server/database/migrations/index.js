@@ -5,6 +5,7 @@ import * as media from './004-media.js';
 import * as retailers from './005-retailers.js';
 import * as baskets from './006-baskets.js';
 import * as orders from './007-orders.js';
+import * as creationKeys from './008-creation-keys.js';
 
 /** Run in name order. A released migration never changes: add another. */
 export const migrations = {
@@ -15,4 +16,5 @@ export const migrations = {
   '005-retailers': retailers,
   '006-baskets': baskets,
   '007-orders': orders,
+  '008-creation-keys': creationKeys,
 };
