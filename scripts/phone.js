@@ -15,6 +15,7 @@ await runScript(async () => {
   const { serve } = await import('../server/commands/serve.js');
   const { port, stop } = await serve({
     forTrying: true,
+    forExpoGo: true,
     env: { ...process.env, HOST: process.env.HOST || '0.0.0.0' },
   });
 

@@ -1,6 +1,8 @@
 import { newPasswordSchema, profileChangesSchema } from '../../core/validation/account.js';
 import { dropSlots } from '../baskets/follow.js';
 import { ApiError } from '../errors.js';
+import { revokeToken } from '../retailers/linking.js';
+import { currentLink } from '../retailers/links.js';
 import { limitGuesses } from './guessLimits.js';
 import { changePassword } from './passwords.js';
 import signInRoutes from './signInRoutes.js';
@@ -46,7 +48,9 @@ export default async function accountRoutes(app) {
     { schema: { summary: 'Delete the account and everything it owns' } },
     async (request, reply) => {
       await dropSlots(app, request.user, null);
+      const link = await currentLink(app, request.user);
       await deleteUser(db, request.user);
+      if (link) await revokeToken(app, link);
       return reply.code(204).send();
     },
   );

@@ -53,10 +53,11 @@ const showCode = (email, code) => console.log(`One-time code for ${email}: ${cod
 
 /**
  * Serves until SIGINT, SIGTERM or `stop()`. With `forTrying`, a new database gets the sample
- * recipes, and codes that can't be mailed are printed.
+ * recipes, and codes that can't be mailed are printed. With `forExpoGo`, a partner's sign-in may
+ * return to an exp:// address.
  */
-export async function serve({ forTrying = false, env = process.env } = {}) {
-  const config = { ...readConfig(env), showCode: forTrying ? showCode : undefined };
+export async function serve({ forTrying = false, forExpoGo = false, env = process.env } = {}) {
+  const config = { ...readConfig(env), forExpoGo, showCode: forTrying ? showCode : undefined };
   const db = await openDatabase(config);
   try {
     const app = await buildApp({ db, config });

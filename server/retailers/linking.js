@@ -4,12 +4,11 @@ import { minutesFromNow, now, randomKey } from './keys.js';
 import { assertServes, currentLink } from './links.js';
 
 const STATE_MINUTES = 15;
-const APP_SCHEMES = ['recipegrocery:', 'exp:'];
 
 /** The partner's sign-in address. The sign-in can only be finished by this user, once. */
 export async function startLinking(app, user, partner, { redirectUri, origin }) {
   assertServes(partner, user);
-  const returnTo = allowedRedirect(redirectUri ?? `${origin}/?linked=1`, origin);
+  const returnTo = allowedRedirect(app.config, redirectUri ?? `${origin}/?linked=1`, origin);
   const state = randomKey();
   const states = owned(app.db, 'linkStates', user.id);
   await states.delete().where('expiresAt', '<=', now()).execute();
@@ -24,9 +23,11 @@ export async function startLinking(app, user, partner, { redirectUri, origin }) 
   return new URL(signInUrl, origin).href;
 }
 
-function allowedRedirect(uri, origin) {
+function allowedRedirect({ forExpoGo }, uri, origin) {
+  // Expo Go runs whichever project an exp:// address names, and that project would get the code.
+  const schemes = forExpoGo ? ['recipegrocery:', 'exp:'] : ['recipegrocery:'];
   const url = URL.parse(uri);
-  if (url && (APP_SCHEMES.includes(url.protocol) || url.href.startsWith(`${origin}/`))) {
+  if (url && (schemes.includes(url.protocol) || url.href.startsWith(`${origin}/`))) {
     return url.href;
   }
   throw new ApiError(400, 'redirect_not_allowed', 'redirectUri must lead back to this app');
@@ -72,7 +73,7 @@ export async function unlink(app, user, retailerId) {
 }
 
 // Our copy of the token is gone either way, so a partner's outage doesn't stop the user.
-function revokeToken(app, { retailerId, token }) {
+export function revokeToken(app, { retailerId, token }) {
   return app.partners
     .get(retailerId)
     .within(0.25)

@@ -8,6 +8,7 @@ import { switchesFor } from '../testing/switches.js';
 const EVERYWHERE = 'tumblewick';
 const SOUTH_ONLY = 'fernwhistle';
 const INVERNESS = 'IV1 1AA';
+const EXPO_GO = 'exp://phone.invalid:8081/--/linked';
 
 let server;
 before(async () => (server = await startTestServer({ logLevel: 'silent' })));
@@ -59,12 +60,7 @@ it('returns to the app with no code when the user denies', async () => {
 
 it('redirects only to this server and the app', async () => {
   const user = await server.signUp();
-  const ours = [
-    `${server.url}/back`,
-    'recipegrocery://linked',
-    'exp://phone.invalid:8081/--/linked',
-  ];
-  for (const redirectUri of ours) {
+  for (const redirectUri of [`${server.url}/back`, 'recipegrocery://linked']) {
     const { headers } = await decide((await start(user, { redirectUri })).body.signInUrl, 'allow');
     assert.ok(headers.get('location').startsWith(`${redirectUri}?code=`));
   }
@@ -74,10 +70,19 @@ it('redirects only to this server and the app', async () => {
     `${server.url}@other.invalid/`,
     `blob:${server.url}/x`,
     'javascript:alert(1)',
+    EXPO_GO,
   ];
   for (const redirectUri of others) {
     assert.deepEqual(refusalOf(await start(user, { redirectUri })), [400, 'redirect_not_allowed']);
   }
+});
+
+it('redirects to Expo Go when it serves for that', async (t) => {
+  const development = await startTestServer({ forExpoGo: true });
+  t.after(development.close);
+  const { signInUrl } = (await start(await development.signUp(), { redirectUri: EXPO_GO })).body;
+  const { headers } = await decide(signInUrl, 'allow');
+  assert.ok(headers.get('location').startsWith(`${EXPO_GO}?code=`));
 });
 
 it('accepts a state once, from its own user, for its own partner', async () => {
@@ -118,6 +123,22 @@ it('keeps one link, and gives up the token of one that is replaced or removed', 
   assert.deepEqual(await linksOf(user), []);
   assert.deepEqual(await rowsOf(server, 'standInTokens', user), []);
   assert.deepEqual(refusalOf(await user.get('/products?q=milk')), [409, 'link_required']);
+});
+
+it("revokes a deleted account's token, and deletes even if the partner fails", async (t) => {
+  const user = await signUpShopper(server, EVERYWHERE);
+  const [{ token }] = await rowsOf(server, 'retailerLinks', user);
+  const switches = switchesFor(server, EVERYWHERE);
+  t.after(switches.reset);
+  const revoked = [];
+  switches.intercept('revoke', (given) => {
+    revoked.push(given);
+    throw new Error('down');
+  });
+
+  assert.equal((await user.delete('/account')).status, 204);
+  assert.deepEqual(revoked, [token]);
+  assert.deepEqual(await rowsOf(server, 'retailerLinks', user), []);
 });
 
 it("says when a partner doesn't serve the user's postcode", async () => {
