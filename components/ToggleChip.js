@@ -17,10 +17,8 @@ export default function ToggleChip({ label, selected, onPress }) {
         <Chip
           mode="outlined"
           accessibilityRole="none"
-          icon={selected ? 'check' : undefined}
-          theme={{ colors: { primary: colors.ink } }}
           style={[styles.chip, selected && styles.selected]}
-          textStyle={[styles.label, !selected && styles.alone]}
+          textStyle={styles.label}
         >
           {label}
         </Chip>
@@ -33,7 +31,7 @@ const styles = StyleSheet.create({
   target: { minHeight: TOUCH, justifyContent: 'center' },
   inert: { pointerEvents: 'none' },
   chip: { borderRadius: radius.pill, borderColor: colors.faint, backgroundColor: colors.white },
-  selected: { borderColor: colors.green, backgroundColor: colors.green },
-  label: { color: colors.ink, fontWeight: '600', marginRight: 12 },
-  alone: { marginLeft: 12 },
+  // The width stays the same, so that the other chips never move under a thumb.
+  selected: { borderColor: colors.ink, backgroundColor: colors.green },
+  label: { color: colors.ink, fontWeight: '600', marginLeft: 12, marginRight: 12 },
 });
