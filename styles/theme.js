@@ -1,5 +1,5 @@
-import { DefaultTheme } from '@react-navigation/native';
-import { configureFonts, MD3LightTheme } from 'react-native-paper';
+import { DefaultTheme as NavigationDefaults } from '@react-navigation/native';
+import { configureFonts, DefaultTheme as PaperDefaults } from 'react-native-paper';
 
 export const colors = {
   green: '#36C464', // a ground for ink text; too pale under white
@@ -51,10 +51,10 @@ export const type = {
 };
 
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...PaperDefaults,
   fonts: configureFonts({ config: { fontFamily: 'System', letterSpacing: 0 } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...PaperDefaults.colors,
     primary: colors.deepGreen,
     onPrimary: colors.white,
     primaryContainer: colors.green,
@@ -73,15 +73,15 @@ export const paperTheme = {
     error: colors.danger,
     backdrop: colors.backdrop,
     elevation: Object.fromEntries(
-      Object.keys(MD3LightTheme.colors.elevation).map((level) => [level, colors.white]),
+      Object.keys(PaperDefaults.colors.elevation).map((level) => [level, colors.white]),
     ),
   },
 };
 
 export const navigationTheme = {
-  ...DefaultTheme,
+  ...NavigationDefaults,
   colors: {
-    ...DefaultTheme.colors,
+    ...NavigationDefaults.colors,
     primary: colors.deepGreen,
     background: colors.white,
     card: colors.white,
