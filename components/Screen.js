@@ -1,9 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../styles/theme';
 import KeyboardSafeView from './KeyboardSafeView';
+
+// In a browser, a page of plain text can be scrolled by keyboard only if it takes focus.
+const SCROLL_TAB_INDEX = Platform.OS === 'web' ? 0 : undefined;
 
 /**
  * A screen's frame, clear of the notch, the home bar and the keyboard.
@@ -25,6 +28,7 @@ export default function Screen({ scroll, footer, bar, headerless, contentStyle, 
         {scroll ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            tabIndex={SCROLL_TAB_INDEX}
             contentContainerStyle={[styles.scrolled, contentStyle]}
           >
             {children}
