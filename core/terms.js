@@ -40,7 +40,8 @@ export function foldText(text) {
 
 /** The form under which search terms are compared: "Onions " and "onion" share a key. */
 export function termKey(text) {
-  const words = foldText(text).match(/[\p{L}\p{N}]+/gu);
+  // The marks that folding leaves are vowels and voicing, which tell words apart in other scripts.
+  const words = foldText(text).match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu);
   if (words) return words.map(singular).join(' ');
   // A term of symbols alone, such as an emoji, still needs a key of its own.
   return Array.from(text.trim(), (symbol) => `u${symbol.codePointAt(0).toString(16)}`).join('');

@@ -30,7 +30,19 @@ test('singulars that end in s stay whole', () => {
 });
 
 test('different things keep different keys', () => {
-  const terms = ['pea', 'pear', 'item 1', 'item 2', '豆腐', '🥕', '🧅'];
+  const terms = [
+    'pea',
+    'pear',
+    'item 1',
+    'item 2',
+    '豆腐',
+    'दाल',
+    'दिल',
+    'パン',
+    'バン',
+    '🥕',
+    '🧅',
+  ];
   assert.equal(new Set(terms.map(termKey)).size, terms.length);
 });
 
@@ -40,7 +52,7 @@ test('any text has a key of plain words, which is its own key', () => {
     fc.property(text, (term) => {
       fc.pre(term.trim() !== '');
       const key = termKey(term);
-      assert.match(key, /^[\p{L}\p{N}]+(?: [\p{L}\p{N}]+)*$/u);
+      assert.match(key, /^[\p{L}\p{N}\p{M}]+(?: [\p{L}\p{N}\p{M}]+)*$/u);
       assert.equal(termKey(key), key);
     }),
     { seed: 1, numRuns: 3000 },

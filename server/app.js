@@ -2,6 +2,7 @@ import rateLimit from '@fastify/rate-limit';
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
+import { MAX_ID_LENGTH } from '../core/validation/basket.js';
 import { guardRoutes } from './accounts/guard.js';
 import accountRoutes from './accounts/routes.js';
 import { registerTokens } from './accounts/tokens.js';
@@ -28,7 +29,7 @@ export async function buildApp({ db, config }) {
     trustProxy: config.trustProxy,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 120_000,
-    routerOptions: { maxParamLength: 300 },
+    routerOptions: { maxParamLength: MAX_ID_LENGTH },
     // Requests already on their way are answered during shutdown.
     return503OnClosing: false,
     frameworkErrors: replyWithError,

@@ -13,7 +13,10 @@ export const weekSchema = z.object({
     .refine((date) => isCalendarDate(date) && weekStartOf(date) === date, WEEK_MESSAGE),
 });
 
-const key = z.string().min(1).max(300);
+/** A line's id holds its term, and folding can turn each of a term's 120 characters into 18. */
+export const MAX_ID_LENGTH = 2200;
+
+const key = z.string().min(1).max(MAX_ID_LENGTH);
 const qty = wholeNumber('The quantity', 1, MAX_HAND_QTY);
 
 export const newLineSchema = z.object({ productId: key, qty: qty.default(1) });

@@ -23,7 +23,12 @@ export default async function favouriteRoutes(app) {
         .orderBy('favourites.createdAt', 'desc')
         .execute();
       return wholeList(
-        rows.map((row) => ({ recipeId: row.id, createdAt: row.createdAt, recipe: toSummary(row) })),
+        rows.map((row) => ({
+          userId: request.user.id,
+          recipeId: row.id,
+          createdAt: row.createdAt,
+          recipe: toSummary(row),
+        })),
       );
     },
   );

@@ -11,9 +11,12 @@ const savedTitles = async (cook) =>
 
 test('saving and unsaving can both be repeated', async () => {
   const cook = await server.signUp();
-  const path = `/favourites/${(await server.publishRecipe({ title: 'Dhal' })).id}`;
+  const { id } = await server.publishRecipe({ title: 'Dhal' });
+  const path = `/favourites/${id}`;
   assert.deepEqual(statusesOf(await Promise.all([cook.put(path), cook.put(path)])), [204, 204]);
   assert.deepEqual(await savedTitles(cook), ['Dhal']);
+  const [{ userId, recipeId }] = (await cook.get('/favourites')).body.items;
+  assert.deepEqual([userId, recipeId], [cook.id, id]);
   assert.deepEqual(statusesOf([await cook.delete(path), await cook.delete(path)]), [204, 204]);
   assert.deepEqual(await savedTitles(cook), []);
 });

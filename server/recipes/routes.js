@@ -36,7 +36,7 @@ const browseQuery = z.object({
   q: textUpTo('A search', 200).default(''),
   limit: z
     .preprocess(
-      (limit) => Number(limit || DEFAULT_PAGE_SIZE),
+      (limit) => Math.min(Number(limit || DEFAULT_PAGE_SIZE), MAX_PAGE_SIZE),
       wholeNumber('The page size', 1, MAX_PAGE_SIZE),
     )
     .default(DEFAULT_PAGE_SIZE),

@@ -17,7 +17,7 @@ export async function up(db) {
     .addColumn('reason', 'text')
     .addColumn('retailerOrderRef', 'text')
     .addColumn('checkoutUrl', 'text')
-    .addColumn('totalPence', 'integer', required)
+    .addColumn('totalPence', 'bigint', required)
     .addColumn('lines', 'text', required)
     .addColumn('slot', 'text', required)
     .addColumn('createdAt', 'text', required)
