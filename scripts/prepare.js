@@ -6,4 +6,6 @@ import { ROOT } from './lib/run.js';
 const { npm_command: command, npm_config_local_prefix: project = ROOT } = process.env;
 const isOwnInstall = path.relative(ROOT, project) === '' && !['pack', 'publish'].includes(command);
 
+// The package takes the build from its default place.
+delete process.env.WEB_DIR;
 if (!isOwnInstall) await import('./buildWeb.js');
