@@ -1,3 +1,5 @@
+import { remembering } from './remember.js';
+
 /**
  * Pack sizes as shops print them.
  *
@@ -149,17 +151,11 @@ function read(original) {
   return one ? { pack: { count: 1 }, printed: [one[0]] } : { pack: null, printed };
 }
 
-const remembered = new Map();
-
 /** The pack that `text` describes, or null when it states no size. */
-export function parsePackSize(text) {
-  if (!text) return null;
-  if (!remembered.has(text)) {
-    if (remembered.size >= MAX_REMEMBERED) remembered.clear();
-    remembered.set(text, Object.freeze(read(text).pack));
-  }
-  return remembered.get(text);
-}
+export const parsePackSize = remembering(
+  (text) => (text ? Object.freeze(read(text).pack) : null),
+  MAX_REMEMBERED,
+);
 
 /** The size inside a product name, such as "12 Pack 71g", or '' when there is none. */
 export function sizeInName(name) {

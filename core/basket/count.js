@@ -1,4 +1,15 @@
 import { packsFor, wholePacks } from '../packs.js';
+import { remembering } from '../remember.js';
+
+// Enough for every product on every shelf of a very long week. Each tap counts them all again.
+const MAX_REMEMBERED = 20_000;
+
+const packsForAmount = remembering(
+  (term, amount, product) => packsFor({ term, amounts: [amount] }, product),
+  MAX_REMEMBERED,
+  (term, { quantity, unit }, { packSize, productName }) =>
+    `${term}\n${quantity}${unit}\n${packSize}\n${productName}`,
+);
 
 /**
  * How much of a product some needs use up, in fractions of a pack. `honest` is false when an
@@ -9,7 +20,7 @@ export function packsUsed(needs, product) {
   let honest = true;
   for (const { term, amounts, outstanding = 1 } of needs) {
     for (const amount of amounts) {
-      const part = packsFor({ term, amounts: [amount] }, product);
+      const part = packsForAmount(term, amount, product);
       if (part === null) honest = false;
       else packs += part * outstanding;
     }
