@@ -2,7 +2,7 @@ import { applyEdits, EditRefused } from '../../core/basket/edits.js';
 import { linesOf } from '../../core/basket/lines.js';
 import { planKeyOf } from '../../core/basket/needs.js';
 import { ApiError, notFound } from '../errors.js';
-import { loadWeekMeals } from '../plans/weekMeals.js';
+import { loadWeekOutline } from '../plans/weekMeals.js';
 import { linkedPartner } from '../retailers/links.js';
 import { productsFor } from '../retailers/shelves.js';
 import { assertPricedBy } from '../slots/reserve.js';
@@ -69,7 +69,7 @@ export function keepBasket(app, user, basketId) {
   return retrying(async () => {
     const record = await findBasket(app.db, user.id, basketId);
     assertEditable(record);
-    const planKey = planKeyOf(await loadWeekMeals(app.db, user.id, record.weekStart));
+    const planKey = planKeyOf(await loadWeekOutline(app.db, user.id, record.weekStart));
     return saveBasket(app.db, { ...record, contents: { ...record.contents, planKey } });
   });
 }

@@ -1,7 +1,7 @@
 import { linesOf } from '../../core/basket/lines.js';
 import { planKeyOf } from '../../core/basket/needs.js';
 import { totalOf } from '../../core/spend/total.js';
-import { loadWeekMeals } from '../plans/weekMeals.js';
+import { loadWeekOutline } from '../plans/weekMeals.js';
 
 export function presentSlot({ holdRef, ...slot }) {
   return slot;
@@ -26,6 +26,6 @@ export function basketJson({ contents, slot, ...record }, meals) {
 }
 
 export async function presentBasket(db, record) {
-  const meals = record.open ? await loadWeekMeals(db, record.userId, record.weekStart) : [];
+  const meals = record.open ? await loadWeekOutline(db, record.userId, record.weekStart) : [];
   return basketJson(record, meals);
 }

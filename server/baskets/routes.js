@@ -9,7 +9,7 @@ import {
 } from '../../core/validation/basket.js';
 import { idempotencyHeaders as headers, idParams, wholeList } from '../http/schemas.js';
 import { settleOrders } from '../orders/settle.js';
-import { loadWeekMeals } from '../plans/weekMeals.js';
+import { loadWeekOutline } from '../plans/weekMeals.js';
 import { linkedPartner } from '../retailers/links.js';
 import { buildBasket } from './build.js';
 import { editBasket, editLine, keepBasket } from './edit.js';
@@ -46,7 +46,7 @@ export default async function basketRoutes(app) {
     async ({ user, query: { weekStart } }) => {
       await settleOrders(app, user, weekStart);
       const records = await findWeekBaskets(app.db, user.id, weekStart);
-      const meals = await loadWeekMeals(app.db, user.id, weekStart);
+      const meals = await loadWeekOutline(app.db, user.id, weekStart);
       return wholeList(records.map((record) => basketJson(record, meals)));
     },
   );

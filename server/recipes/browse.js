@@ -49,6 +49,7 @@ export function createBrowser(db) {
     const [afterRank, afterKey] = after;
     const rankOf = rankerFor(query);
     const hits = [];
+    let unbeatable = 0;
     let catalogueEmpty = true;
 
     for (const { summary, sortKey, searchText } of await currentSummaries()) {
@@ -58,6 +59,8 @@ export function createBrowser(db) {
       const rank = rankOf(searchText);
       if (rank > afterRank || (rank === afterRank && sortKey > afterKey)) {
         hits.push({ rank, sortKey, summary });
+        // Nothing later can come before a hit of the best rank left, so a page of those is enough.
+        if (rank === afterRank && (unbeatable += 1) > limit) break;
       }
     }
 
