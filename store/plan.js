@@ -1,4 +1,5 @@
 import { createSelector, createSlice, nanoid } from '@reduxjs/toolkit';
+import isEqual from 'fast-deep-equal';
 import { client, fetchAll } from '../api/client';
 import { SIGNED_OUT } from '../api/errors';
 import { createQueue } from '../api/queue';
@@ -76,6 +77,8 @@ export const selectWeekEntries = createSelector(
       .map((entry) => ({ ...entry, recipe: recipes[entry.recipeId] ?? entry.recipe }))
       .sort((a, b) => a.date.localeCompare(b.date));
   },
+  // A reply that only confirms what is shown must not have the week priced again.
+  { memoizeOptions: { resultEqualityCheck: isEqual } },
 );
 
 // One call at a time, in the order of the taps, so the latest intent wins.

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatPence } from '../../core/money.js';
@@ -26,7 +26,7 @@ function Meter({ totalPence, orderedPence, limitPence, over }) {
   );
 }
 
-function LimitButton({ limitPence }) {
+const LimitButton = memo(function LimitButton({ limitPence }) {
   const [editing, setEditing] = useState(false);
   const limit = limitPence === null ? null : formatPence(limitPence);
   return (
@@ -47,7 +47,7 @@ function LimitButton({ limitPence }) {
       <LimitDialog visible={editing} onDismiss={() => setEditing(false)} />
     </>
   );
-}
+});
 
 /** The total against the limit. `figures` is a draft or an estimate from core's `summarise`. */
 export default function SpendBar({ figures, estimated = false, onPress }) {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { isAvailable } from '../../core/basket/needs.js';
@@ -55,7 +56,8 @@ function MealCard({ meal, pence, perServingPence, onMove }) {
   );
 }
 
-export default memo(MealCard);
+// Any change to the plan gives every meal a new object.
+export default memo(MealCard, isEqual);
 
 const styles = StyleSheet.create({
   meal: { gap: space.sm, paddingBottom: space.sm },

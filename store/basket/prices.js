@@ -1,4 +1,5 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { client } from '../../api/client';
 import { createQueue } from '../../api/queue';
 import { MAX_PRICE_LOOKUPS } from '../../core/validation/basket.js';
@@ -10,9 +11,13 @@ export const pricesSlice = createSlice({
   reducers: {
     pricesLoaded(state, { payload }) {
       if (state.retailerId !== payload.retailerId) return payload;
-      Object.assign(state.shelves, payload.shelves);
-      Object.assign(state.products, payload.products);
-      return state;
+      // Prices that haven't moved leave the state as it is, so nothing is estimated again.
+      const held = original(state);
+      return copyWithStructuralSharing(held, {
+        ...held,
+        shelves: { ...held.shelves, ...payload.shelves },
+        products: { ...held.products, ...payload.products },
+      });
     },
   },
 });

@@ -1,4 +1,5 @@
-import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice, original } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { keptDays } from '../plan';
 
 // The device derives lines from items, so that they can include edits the server hasn't seen yet.
@@ -22,7 +23,9 @@ export const basketsSlice = createSlice({
       state.viewed = payload;
     },
     weekLoaded(state, { payload: { weekStart, baskets } }) {
-      state.weeks[weekStart] = baskets.map(withoutLines);
+      // Each screen reads the week again, and an unchanged one must not be priced and drawn again.
+      const held = original(state).weeks[weekStart];
+      state.weeks[weekStart] = copyWithStructuralSharing(held, baskets.map(withoutLines));
     },
     basketLoaded(state, { payload }) {
       put(state, payload);
