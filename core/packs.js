@@ -10,9 +10,6 @@ const LARGEST_TIN = 600;
 const STOCK_PER_CUBE = 500;
 const STOCK_PER_SMALL_CUBE = 190;
 const STOCK_PER_GRAM_OF_POWDER = 50;
-const MOST_GRAMS_OF_SEASONING = 40;
-
-const isWhole = (number) => number > 0.5 && Math.abs(number - Math.round(number)) < 0.03;
 
 /** The printed size, with the count from the name where only the name has it ("8 Sausages"). */
 function packOf({ packSize, productName = '' }) {
@@ -47,19 +44,16 @@ function piecesIn(pack, thing) {
 }
 
 /** How much of an amount's unit one pack holds; 0 or null when that can't be said. */
-function heldBy(pack, { quantity, unit }, thing) {
+function heldBy(pack, unit, thing) {
   if (unit === 'piece') return piecesIn(pack, thing);
   if (unit in SPOONS) return (pack.millilitres ?? gramsIn(pack, thing)) / SPOONS[unit];
   if (unit === 'ml') {
     const density = densityOf(thing.key);
     return pack.millilitres ?? (density && gramsIn(pack, thing) / density);
   }
-  // "400 g of chickpeas" names the tin. Any other weight means what is left after draining.
-  const namesTins =
-    pack.drainedGrams &&
-    !thing.key.includes('drained') &&
-    isWhole(quantity / (pack.grams / (pack.count ?? 1)));
-  return namesTins ? pack.grams : gramsIn(pack, thing);
+  // Recipes give beans and tuna by the tin's printed weight, but olives and mozzarella as eaten.
+  const isByTheTin = thing.weight?.container && !thing.key.includes('drained');
+  return (isByTheTin && pack.grams) || gramsIn(pack, thing);
 }
 
 /** Cubes, pots and powder, as the cubes they stand for and the stock they make. */
@@ -102,13 +96,6 @@ function asUsed(pack, key, name) {
   return null;
 }
 
-/** "Pepper" alone is the seasoning by the spoon and the vegetable by the piece. */
-function isOtherPepper({ quantity, unit }, pack, name) {
-  const wantsSeasoning = unit !== 'piece' && (unit !== 'g' || quantity <= MOST_GRAMS_OF_SEASONING);
-  const isSeasoning = /\b(?:black|white|ground|cracked|peppercorn)\b/.test(name) || pack.grams < 80;
-  return wantsSeasoning !== isSeasoning;
-}
-
 /**
  * The exact number of packs of `product` that `amounts` of `term` fill, as a fraction, or null
  * when there is no honest conversion.
@@ -116,7 +103,8 @@ function isOtherPepper({ quantity, unit }, pack, name) {
 export function packsFor({ term, amounts }, product) {
   const printed = packOf(product);
   if (!printed) return null;
-  const key = termKey(term);
+  // "Tuna in brine" weighs what tuna does.
+  const key = termKey(term).replace(/ in .*/, '');
   const name = termKey(product.productName ?? '');
   const restated = asUsed(printed, key, name);
   const pack = restated ?? printed;
@@ -130,8 +118,7 @@ export function packsFor({ term, amounts }, product) {
 
   let packs = 0;
   for (const amount of amounts) {
-    if (key === 'pepper' && isOtherPepper(amount, pack, name)) return null;
-    const held = heldBy(pack, amount, thing);
+    const held = heldBy(pack, amount.unit, thing);
     if (!(held > 0)) return null;
     packs += amount.quantity / held;
   }

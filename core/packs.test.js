@@ -50,9 +50,13 @@ const CASES = {
     ['chopped tomatoes', '2 piece', '390g', 2], ['chopped tomatoes', '4 piece', '4 x 400g', 1], ['chopped tomatoes', '1 piece', '227g', 2],
     ['coconut milk', '1 piece', '400ml', 1], ['tin of peaches', '2 piece', '410g', 2], ['tuna', '2 piece', '145g (102g*)', 2],
   ],
-  'uses the drained weight, unless the amount names whole tins': [
-    ['chickpeas', '300 g', '400g (240g*)', 2], ['chickpeas', '480 g', '400g (240g*)', 2],
-    ['chickpeas', '800 g', '400g (240g*)', 2], ['drained chickpeas', '400 g', '400g (240g*)', 2],
+  'weighs tinned food by the tin, unless the term says drained': [
+    ['chickpeas', '300 g', '400g (240g*)', 1], ['chickpeas', '400 g', '400g (240g*)', 1],
+    ['chickpeas', '401 g', '400g (240g*)', 2], ['drained chickpeas', '400 g', '400g (240g*)', 2],
+    ['tinned peaches', '410 g', '410g (250g*)', 1], ['tuna in brine', '145 g', '145g (102g*)', 1],
+  ],
+  'weighs other food in liquid as it is eaten': [
+    ['olives', '200 g', '330g (160g*)', 2], ['mozzarella', '200 g', '210g (125g drained)', 2],
   ],
   'crosses between ml and g only where the density is known': [
     ['double cream', '300 g', '300ml', 1], ['greek yoghurt', '600 ml', '500g', 2], ['honey', '300 ml', '340g', 2],
@@ -71,11 +75,6 @@ const CASES = {
   'takes one egg for a yolk or a white': [
     ['egg yolks', '7 piece', '6 Pack', 2, 'Eggs'], ['egg whites', '6 piece', '10 Pack 540g', 1, 'Eggs'],
     ['egg yolks', '120 g', '6 Pack', 2, 'Eggs'], ['egg whites', '4 piece', '500g', 1],
-  ],
-  'tells the two peppers apart by the amount': [
-    ['pepper', '1 tsp', '25g', 1, 'Ground Black Pepper'], ['pepper', '1 tsp', 'Each', null, 'Red Pepper'],
-    ['peppers', '2 piece', 'Each', 2, 'Red Pepper'], ['peppers', '2 piece', '25g', null, 'Ground Black Pepper'],
-    ['peppers', '2 piece', '3 Pack', 1, 'Peppers'], ['pepper', '1 pinch', '50g', 1, 'Pepper 50g'],
   ],
   'gives no count without an honest conversion': [
     ['gloop', '400 g', '6 pack', null], ['gloop', '2 piece', '500g', null], ['onion', '400 g', '', null],
@@ -102,6 +101,25 @@ test('the packs always cover the need, and one fewer would not', () => {
       assert.ok(packs * grams * 100 >= exact && (packs - 1) * grams * 100 < exact);
     }),
     { seed: 4, numRuns: 1000 },
+  );
+});
+
+test('more of a need never takes fewer packs', () => {
+  const rows = Object.values(CASES).flat();
+  const unit = fc.constantFrom('g', 'ml', 'tsp', 'tbsp', 'pinch', 'piece');
+  // Round numbers, because a rule that went wrong would do so at the sizes of packs.
+  const quantity = fc.integer({ min: 1, max: 100 }).map((tens) => tens * 10);
+  fc.assert(
+    fc.property(unit, quantity, quantity, (measure, some, extra) => {
+      for (const [term, , size, , name] of rows) {
+        const [less, more] = [some, some + extra].map((n) =>
+          count(term, `${n} ${measure}`, size, name),
+        );
+        assert.equal(less === null, more === null);
+        assert.ok(more >= less, `${some} and ${some + extra} ${measure} of ${term} in ${size}`);
+      }
+    }),
+    { seed: 4, numRuns: 500, examples: [['g', 300, 100]] },
   );
 });
 

@@ -62,7 +62,8 @@ const SPRIG_AND_BUNCH = [1.5, 30];
 const TINS = {
   'chopped tomato': 400, chickpea: 400, 'chick pea': 400, 'kidney bean': 400, 'black bean': 400,
   'butter bean': 400, 'cannellini bean': 400, 'borlotti bean': 400, 'haricot bean': 400,
-  'baked bean': 400, 'mixed bean': 400, lentil: 400, 'coconut milk': 400, 'condensed milk': 397,
+  'baked bean': 400, 'mixed bean': 400, 'white bean': 400, 'pinto bean': 400, butterbean: 400,
+  'black eyed bean': 400, 'sweet corn': 200, jackfruit: 400, lentil: 400, 'coconut milk': 400, 'condensed milk': 397,
   'evaporated milk': 410, sweetcorn: 200, tuna: 145, sardine: 120,
 };
 const USUAL_TIN = { piece: 400, sold: 400, container: true };

@@ -1,5 +1,5 @@
 import { scaleIngredient, sumAmounts } from '../amounts.js';
-import { termKey } from '../terms.js';
+import { needTerm } from '../needTerm.js';
 import { compareText } from './choose.js';
 import { strictestDiet } from './diet.js';
 
@@ -17,7 +17,7 @@ export const planKeyOf = (meals) =>
     .map((meal) => [meal.id, meal.date, meal.servings, meal.recipe.updatedAt].join(','))
     .join(';');
 
-const termOf = (ingredient) => termKey(ingredient.searchTerm || ingredient.name);
+const termOf = (ingredient) => needTerm(ingredient.searchTerm || ingredient.name, ingredient);
 
 export const termsOf = (recipes) => [
   ...new Set(recipes.flatMap((recipe) => recipe.ingredients.map(termOf))),

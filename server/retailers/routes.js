@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { UNITS, scaleIngredient } from '../../core/amounts.js';
 import { chooseProduct } from '../../core/basket/choose.js';
-import { termKey } from '../../core/terms.js';
+import { needTerm } from '../../core/needTerm.js';
 import { postcodeSchema } from '../../core/validation/account.js';
 import { requiredText } from '../../core/validation/fields.js';
 import { ApiError } from '../errors.js';
@@ -45,7 +45,7 @@ export default async function retailerRoutes(app) {
     '/retailers/:id/match',
     { schema: { summary: 'The product to buy for a need', params: idParams, body: matchBody } },
     async ({ params, body }) => {
-      const term = termKey(body.searchTerm);
+      const term = needTerm(body.searchTerm, body);
       const shelves = await shelvesFor(findPartner(app, params.id), [term]);
       const need = { term, amounts: [scaleIngredient(body, 1, 1)] };
       const product = chooseProduct(need, shelves[term]);
