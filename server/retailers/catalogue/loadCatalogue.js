@@ -1,4 +1,5 @@
 import { searchPhrases } from '../matching/searchPhrases.js';
+import { markMakerTrades } from './makerTrades.js';
 import { productSearch } from './productSearch.js';
 import { readCatalogueFile } from './readCatalogueFile.js';
 import { indexWords } from './wordIndex.js';
@@ -10,6 +11,7 @@ import { indexWords } from './wordIndex.js';
 export async function loadCatalogue(file) {
   const byId = await readCatalogueFile(file);
   const products = [...byId.values()];
+  markMakerTrades(products);
   const index = indexWords(products);
   const candidates = (term) => [
     ...new Set(searchPhrases(term).flatMap((phrase) => index.withAll(phrase.split(' ')))),

@@ -6,6 +6,8 @@ import { AISLES } from './vocabulary/aisles.js';
 // Fresh herbs come in 20 g and up; anything lighter is dried.
 const MOST_GRAMS_OF_DRIED_HERB = 18;
 
+const BOTTLE_OF_DRINK = /\b(?:35|70) ?cl\b/i;
+
 const aisles = new LRUCache({
   max: 2000,
   memoMethod(category) {
@@ -23,8 +25,10 @@ export function factsOf(product, name) {
   const pack = parsePackSize(product.packSize) ?? {};
   if (pack.millilitres) facts.add('<liquid>');
   if (pack.grams) facts.add('<solid>');
+  if (BOTTLE_OF_DRINK.test(product.packSize)) facts.add('<drinks>');
   if (pack.drainedGrams) facts.add('tinned');
   if (pack.grams <= MOST_GRAMS_OF_DRIED_HERB && !facts.has('<fresh>')) facts.add('<cupboard>');
   if (name.words.includes('fresh')) facts.delete('<cupboard>');
-  return { facts: [...facts], size: pack.grams ?? pack.millilitres, count: pack.count ?? 1 };
+  const size = pack.grams ?? pack.millilitres;
+  return { facts: [...facts], pack: { size, count: pack.count ?? 1 } };
 }

@@ -1,5 +1,5 @@
-import { foldText } from '../../../core/terms.js';
 import { aisleFacts, factsOf } from './factsOf.js';
+import { isAColour, isAFlavour, isInTheSingular, mayBeAFlavour } from './flavours.js';
 import { readName } from './readName.js';
 import { PACKING } from './vocabulary/descriptions.js';
 import { wordsOf } from './vocabulary/lists.js';
@@ -9,6 +9,7 @@ import { classOf } from './words.js';
 const UNSURE = [2, 0.25];
 const SECOND_BEST = [3, 1.5];
 const FALLBACK = 4;
+const UNPROVEN = 5;
 const LACKS_A_PREFERENCE = 1;
 const MOST_MARKS = 6.5;
 const WRONG = Infinity;
@@ -116,11 +117,23 @@ function namesAnotherThing({ words, parts }, want) {
   );
 }
 
+/** True when the words fit, but the pack or maker shows that the product is something else. */
+function isLookAlike(product, want, pack, says) {
+  if (want.provisos?.some(([word, proofs]) => says(word) && !proofs.some(says))) return true;
+  if (says('<ownlabel>')) return false;
+  return (
+    pack.size <= want.tooSmall ||
+    isInTheSingular(product, want, pack) ||
+    isAFlavour(product, want, pack) ||
+    isAColour(product, want, pack)
+  );
+}
+
 /** The marks against buying `product` for a want: 0 for the very thing, Infinity for a wrong one. */
 export function judge(want, product) {
   const name = readName(product.productName);
   if (namesAnotherThing(name, want)) return WRONG;
-  const { facts, size, count } = factsOf(product, name);
+  const { facts, pack } = factsOf(product, name);
   const says = (word) => name.words.includes(word) || facts.includes(word);
   const shown = { name, facts, says, aisles: aisleFacts(product.category) };
 
@@ -132,11 +145,13 @@ export function judge(want, product) {
   if (marks === WRONG || (want.isVegan && product.animal)) return WRONG;
   // Unless the name is no more than the term itself, doubts add up to a wrong product.
   const isBare = want.names?.some((words) => words.join() === name.words.join());
-  const isSingular =
-    want.isPlural && foldText(product.productName).split(/\W+/).includes(want.names[0].at(-1));
-  if (!isBare && (marks > MOST_MARKS || (isSingular && !says('<ownlabel>')))) return WRONG;
+  if (!isBare && (marks > MOST_MARKS || isLookAlike(product, want, pack, says))) return WRONG;
+  // With no size and no aisle to vouch for it, "Zorba Sage" may as well be a colour.
+  const isUnproven = !product.packSize && shown.aisles.length === 0 && want.bareWords.size === 1;
+  if (isUnproven && mayBeAFlavour(product, want)) marks += UNPROVEN;
 
-  const isOddSize = size < want.least || (size / count > want.most && !says('tinned'));
+  const isOddSize =
+    pack.size < want.least || (pack.size / pack.count > want.most && !says('tinned'));
   const lacking = want.preferred.filter((word) => !says(word)).length;
   return marks + lacking * LACKS_A_PREFERENCE + marksOf(Number(isOddSize), SECOND_BEST);
 }

@@ -14,7 +14,7 @@ import { classOf, isThing, tokenise } from './words.js';
 const brands = (list, fact) => phrasesOf(list).map((words) => [respell(words), fact]);
 const brandAt = phraseTable([
   ...brands(SHOP_LABELS, '<ownlabel>'),
-  ...brands(MISLEADING_BRANDS, null),
+  ...brands(MISLEADING_BRANDS, '<otherbrand>'),
   ...Object.entries(TELLING_BRANDS).flatMap(([fact, list]) => brands(list, fact)),
 ]);
 const ENDS_A_BRAND = new Set(wordsOf(BRAND_ENDINGS));
@@ -53,8 +53,9 @@ function guessedMakerLength(words) {
   return isUnknown(first) ? start + 1 : 0;
 }
 
+/** "Sweet & Crunchy", "Aromatic & Punchy": a pair with one sure word of praise is all praise. */
 function isPraise(words, at) {
-  if (!PRAISING.has(words[at])) return false;
+  if (!PRAISING.has(words[at]) && !isUnknown(words[at])) return false;
   const partner =
     words[at + 1] === 'and' ? words[at + 2] : words[at - 1] === 'and' && words[at - 2];
   return Boolean(partner) && (classOf(partner) === 'plain' || PRAISING.has(partner));
@@ -74,7 +75,7 @@ function read(name) {
   const hasBrand = Boolean(brandAt(tokens, 0));
   const named = hasBrand ? 0 : namedMakerLength(tokens);
   const makerLength = hasBrand ? 0 : named || guessedMakerLength(tokens);
-  if (makerLength > 0 && !named) facts.add('<unknownbrand>');
+  if (makerLength > 0 && !named) facts.add('<otherbrand>');
 
   let part = 'main';
   let hasThing = false;
@@ -82,7 +83,7 @@ function read(name) {
     const word = tokens[at];
     const brand = brandAt(tokens, at);
     if (brand) {
-      if (brand.value) facts.add(brand.value);
+      facts.add(brand.value);
       tokens.slice(at, at + brand.length).forEach((brandWord) => add(brandWord, 'brand'));
       at += brand.length - 1;
     } else if (!OPENERS.has(word)) {

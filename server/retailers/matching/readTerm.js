@@ -1,4 +1,5 @@
 import { LRUCache } from 'lru-cache';
+import { plainTerm } from '../../../core/needTerm.js';
 import { ingredientNamed } from './ingredients/index.js';
 import { respell } from './respell.js';
 import { PIECES } from './vocabulary/descriptions.js';
@@ -11,9 +12,9 @@ const PIECE = new Set(wordsOf(PIECES));
 const HOUSEHOLD = new Set(wordsOf(NOT_FOOD));
 // A term's key has lost its % sign.
 const PERCENTAGE = /\b[1-9]\d? ?%? (?:fat|cocoa(?: solids?)?)\b/gi;
-const OPENS_A_REMARK = new Set(['for', 'to', 'plus', 'or', 'in', 'such']);
+const OPENS_A_REMARK = new Set(['to', 'in']);
 
-// "Pepper" alone has two meanings. The amount tells them apart when packs are counted.
+// A search for "pepper" has two meanings. A recipe's amount settles which (see core/needTerm.js).
 const PEPPERS = [wordsOf('black pepper'), wordsOf('bell pepper')];
 
 /** The words that name the ingredient, and what it comes in: "tuna" and "brine", but not "to serve". */
@@ -28,15 +29,35 @@ function splitRemark(words) {
   const before = named
     .slice(0, of)
     .filter((word) => !isOptional(word) && classOf(word) !== 'number');
+  // "Zest and juice of a lime" needs the lime itself.
+  if (before.includes('zest')) return { named: after, remarks };
   return { named: [...after, ...before], remarks };
+}
+
+/** The first of two choices, made whole: "chicken or vegetable stock" is chicken stock. */
+function firstChoice(words) {
+  const or = words.indexOf('or');
+  if (or < 1 || or === words.length - 1) return words;
+  const [first, second] = [words.slice(0, or), words.slice(or + 1)];
+  for (let start = 1; start < second.length; start += 1) {
+    const completed = [...first, ...second.slice(start)];
+    if (lookUp(completed)?.name.length > second.length - start) return completed;
+  }
+  return first.some(isThing) ? first : second;
 }
 
 /** The listed ingredient that the words end with, and the words before it. */
 function lookUp(words) {
   for (let start = 0; start < words.length; start += 1) {
-    const ingredient = ingredientNamed(words.slice(start));
-    if (ingredient)
-      return { ingredient, name: words.slice(start), modifiers: words.slice(0, start) };
+    const [modifiers, name] = [words.slice(0, start), words.slice(start)];
+    const ingredient = ingredientNamed(name);
+    if (!ingredient) continue;
+    // "Boneless skinless thighs" are boneless thighs, which have an entry of their own.
+    const kind = modifiers.find(
+      (word) => classOf(word) === 'plain' && ingredientNamed([word, ...name]),
+    );
+    if (!kind) return { ingredient, name, modifiers };
+    return lookUp([...modifiers.filter((word) => word !== kind), kind, ...name]);
   }
   return null;
 }
@@ -63,12 +84,14 @@ function describedFirst(words) {
 }
 
 function read(term) {
-  const words = respell(tokenise(term.replace(PERCENTAGE, ' ')));
+  const words = firstChoice(respell(tokenise(plainTerm(term.replace(PERCENTAGE, ' ')))));
   const opensWithQuantity = words.length > 1 && /^[1-9]\d*$/.test(words[0]);
   const { named, remarks } = splitRemark(words.slice(opensWithQuantity ? 1 : 0));
   // No one product is both of "salt and pepper".
   if (named.length === 0 || /^(?:sea )?salt and .*pepper$/.test(named.join(' '))) return [];
   const found = identify(named, remarks) ?? identify(describedFirst(named), remarks);
+  if (found?.ingredient.or)
+    return [wantOf(found), wantOf({ ...lookUp(found.ingredient.or), remarks })];
   if (found) return [wantOf(found)];
 
   const modifiers = named.slice(0, -1);

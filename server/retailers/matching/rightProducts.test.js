@@ -74,6 +74,38 @@ const SHELVES = [
   ['coconut milk', 'Zorba Coconut Milk 400ml', 'Zorba Coconut Dairy Alternative Milk 750ml'],
   ['lemons', 'Zorba Unwaxed Lemons x4', 'Zorba Greek Style Lemon 450g | Zorba Dairy Free Lemon 400g'],
   ['strawberries', 'Zorba Strawberries 400g | Strawberry 400g', 'Light & Lovely Strawberry 4 x 115g'],
+  // Praise, advice and packaging
+  ['mango', 'ASDA Tropical & Juicy Mango | Zorba Mango Each | ASDA Quorbly & Ripe Mango (Shape and size may vary)', ''],
+  ['floury potatoes', 'Zorba Maris Piper Potatoes (Great for Roasting) 2kg', ''],
+  ['mozzarella', 'Zorba Mozzarella 210g (125g drained)', ''],
+  ['golden syrup', 'Zorba Golden Syrup Tin 454g', ''],
+  ['peanut butter', 'Pure Roasted Peanut Butter 340g', 'Zorba Peanut Butter Cups 80g'],
+  ['red peppers', 'Sweet Pointed Red Peppers 2 Pack', ''],
+  ['sea salt', 'Zorba Sea Salt Flakes 250g', 'Zorba Dead Sea Salt 1kg'],
+  // Only the pack or the aisle tells these apart
+  ['mayonnaise', 'Free Range Egg Mayonnaise 470ml | Zorba Egg Mayonnaise 400g @ Condiments | Zorba Mayonnaise Made With Free Range Eggs 500ml',
+    'Free Range Egg Mayonnaise 220g | Zorba Egg Mayonnaise 220g @ Chilled'],
+  ['lime juice', 'Zorba Lime Juice 250ml | Zorba Limes x5', 'Zorba Lime 750ml | Zorba Lime 135g'],
+  ['honey', 'Zorba Clear Honey 340g', 'Zorba Honey 70cl'],
+  ['turmeric', 'Zorba Ground Turmeric 45g', 'Turmeric 500mg | Zorba Turmeric 30 Pack'],
+  ['salmon', 'Zorba Salmon Fillets 240g', 'Zorba Salmon 85g'],
+  ['eggs', 'The Happy Egg Co. 6 Large Eggs', 'Zorba Eggs 80g | Zorba Egg | Fillable Eggs 12 Pack'],
+  ['milk', 'Zorba Whole Milk 4 Pints', 'Zorba Smooth Milk 42g'],
+  // Flavours, scents and colours
+  ['pistachios', 'Zorba Pistachios 100g | Zorba Pistachio Kernels 100g', 'Zorba Zing Pistachio 100g | Zorba Zing - Pistachio 100g'],
+  ['walnuts', 'Zorba Walnut Halves 200g', 'Zorba Quorble Zing Set - Walnut | Zorba Cushion Walnut'],
+  ['tomatoes', 'Zorba Tomatoes x6 @ Fruit, Veg & Flowers', 'Grow Your Own Tomatoes | Zorba Tomatoes @ Garden & Outdoor'],
+  ['sweet potato', 'Zorba Sweet Potatoes 1kg @ Sweet Potatoes', ''],
+  // Terms as editors type them
+  ['large free-range eggs', 'Zorba Large Free Range Eggs x6', ''],
+  ['fresh flat-leaf parsley leaves', 'Zorba Flat Leaf Parsley 30g', 'Zorba Dried Parsley 11g'],
+  ['unsalted butter (softened)', 'Zorba Unsalted Butter 250g', 'Zorba Salted Butter 250g'],
+  ['chicken thigh fillets', 'Zorba Chicken Thigh Fillets 600g | Zorba Boneless Chicken Thighs 600g', 'Zorba Chicken Thighs 1kg | Zorba Bone In Chicken Thighs 1kg'],
+  ['boneless, skinless chicken thighs', 'Zorba Chicken Thigh Fillets 600g', 'Zorba Chicken Thighs 1kg'],
+  ['chicken or vegetable stock', 'Zorba Chicken Stock Cubes 100g', 'Zorba Whole Chicken 1.5kg'],
+  ['fresh or frozen peas', 'Zorba Garden Peas 900g @ Frozen', ''],
+  ['zest and juice of 1 lime', 'Zorba Limes x5', 'Zorba Lime Juice 250ml'],
+  ['thumb-sized piece of ginger', 'Zorba Root Ginger 100g', ''],
   // Bare names, in whatever aisle
   ['cheese', 'Cheese 200g @ cupboard | Cheese 50g @ drinks', 'Cheese 200g @ pets'],
   ['rice', 'Rice 250g @ fresh | Rice 1kg @ misc', ''],
@@ -102,8 +134,13 @@ describe('rightProducts', () => {
     ['salmon', 'Zorba Salmon Fillets x2 240g', 'Zorba Wild Salmon 213g @ Tins & Cans'],
     ['chickpeas', 'Zorba Chickpeas in Water 400g', 'Zorba Chickpeas 2kg'],
     ['tomatoes', "Morrisons Salad Tomatoes x6", 'Morrisons Quorble Tomatoes 200g'],
-    ['pistachios', "Morrisons Pistachios 150g", 'Zorba Zing Pistachio 100g'],
-    ['pistachios', 'Pistachios 150g', 'Zorba Zing - Pistachio 100g'],
+    ['honey', 'Morrisons Honey 340g', 'Zorba Zing Honey 150g'],
+    ['sage', 'Morrisons Dried Sage 12g', 'Zorba Sage'],
+    ['soy sauce', 'Zorba Light Soy Sauce 150ml', 'Zorba Dark Soy Sauce 150ml'],
+    ['curry powder', 'Zorba Medium Curry Powder 80g', 'Zorba Hot Curry Powder 80g'],
+    ['chorizo', 'Zorba Chorizo Ring 225g', 'Zorba Chorizo Slices 150g'],
+    ['chorizo slices', 'Zorba Sliced Chorizo 80g', 'Zorba Chorizo 225g'],
+    ['black pepper', 'Zorba Ground Black Pepper 25g', 'Zorba Whole Black Pepper 100g'],
     ['free-range eggs', 'Zorba Free Range Eggs x6', 'Zorba Barn Eggs x6'],
   ];
   for (const [term, best, second] of SECOND_BEST) {
@@ -120,7 +157,12 @@ describe('rightProducts', () => {
     assert.deepEqual(accepted('onion', shelf), shelf);
   });
 
-  test('offers both meanings of "pepper"', () => {
+  test("beside the shop's own, a brand stays only if it shows that it is the food", () => {
+    const shelf = split('Morrisons Mango | Zorba Mango Loose');
+    assert.deepEqual(accepted('mango', [...shelf, 'Zorba Mango @ Chilled & Fresh']), shelf);
+  });
+
+  test('a search offers both meanings of "pepper"', () => {
     const shelf = split('Ground Black Pepper 25g | Red Peppers Each');
     assert.deepEqual(accepted('pepper', [...shelf, 'Pepper Sauce 200g']), shelf);
   });

@@ -79,17 +79,20 @@ export function wantOf({ ingredient, name, modifiers, remarks }) {
 
   const phrases = [...literal, ...known.phrases].map(withRequired);
   const fallbacks = [...known.fallbacks.map(withRequired), ...unsaid];
+  const shortest = Math.min(...phrases.map(({ length }) => length));
+  const barest = [...phrases.filter(({ length }) => length === shortest), ...fallbacks];
 
   return {
     ...known,
     phrases,
     fallbacks,
     words: new Set([...phrases, ...fallbacks].flat()),
+    bareWords: new Set(barest.flat().filter((word) => classOf(word) !== 'changed')),
     preferred: [...modifiers, ...remarks].filter(
       (word) => PREFERRED.has(word) || (remarks[0] === 'tinned' && remarks.includes(word)),
     ),
     // "Cooked rice" comes in packs that would be too small for rice.
-    least: required.some((word) => classOf(word) === 'changed') ? undefined : known.least,
+    ...(required.some((word) => classOf(word) === 'changed') && { least: 0, tooSmall: 0 }),
     verdicts: verdictsFor(known, words),
     isVegan: words.includes('vegan'),
   };

@@ -10,6 +10,9 @@ const MAX_TEXT = 300;
 const AGE_OF_A_BABY =
   /\d ?\+ ?m(?:onths?|ths?)?\b|\d ?m(?:onths?|ths?)? ?\+|\d-\d+ ?months|from \d+ months|\bstage \d/;
 const PERCENTAGE = /(?:less than |<)?(\d+(?:\.\d+)?) ?%( ?fat\b| vol\b| abv\b)?/g;
+const DOSE = /\d ?(?:mg|mcg|μg|iu)\b|\bspf ?\d/;
+// "(Size may vary)", "(Great for roasting)": advice to the shopper, not part of the name.
+const ADVICE = /\([^()]*\b(?:may vary|(?:great|ideal|perfect|suitable) for)\b[^()]*\)/g;
 const COCOA_SOLIDS = /\b\d\d ?% cocoa(?: solids)?/;
 const INITIALS = /\b(?:[a-z]\.){2,}/g;
 const WORD_OR_BREAK = /[\p{L}\p{N}]+|[,()]/gu;
@@ -18,6 +21,8 @@ const WORD_OR_BREAK = /[\p{L}\p{N}]+|[,()]/gu;
 export function tokenise(text) {
   const folded = foldText(withoutSize(text.slice(0, MAX_TEXT)))
     .replace(AGE_OF_A_BABY, ' infant ')
+    .replace(ADVICE, ' ')
+    .replace(DOSE, ' supplement ')
     .replace(COCOA_SOLIDS, ' ')
     .replace(PERCENTAGE, (_, share, of) => {
       if (of?.endsWith('fat')) return share === '0' ? ' lowfat ' : ' ';

@@ -5,7 +5,7 @@ const SHAPES =
 
 // prettier-ignore
 export const BAKING = {
-  allow: 'baking',
+  allow: 'baking tinned',
   second: '<snacks>',
   each: `cornflour, bicarbonate, creamoftartar, golden syrup, rye flour, spelt flour, rice flour,
     xanthan gum, rose water, orange blossom water, meringue nest`,
@@ -25,14 +25,14 @@ export const BAKING = {
     'dark brown sugar, dark soft brown sugar, soft dark brown sugar': { instead: 'dark muscovado sugar', allow: 'soft cane' },
     'muscovado sugar, muscovado': { allow: 'light dark brown cane sugar' },
     'demerara sugar, demerara': { allow: 'cane sugar brown' },
-    honey: { allow: 'clear runny set blossom acacia wildflower', refuse: 'hot' },
+    honey: { allow: 'clear runny set blossom acacia wildflower blend', refuse: 'hot', isAlsoAFlavour: true },
     'maple syrup': { allow: 'amber dark golden' },
     'agave syrup, agave nectar, agave': { allow: 'syrup nectar light' },
     'treacle, black treacle, molasses': { allow: 'black tinned' },
     'yeast, dried yeast, fastaction yeast, instant yeast, fastaction dried yeast': { sold: 'fastaction', allow: 'dried fastaction active instant sachet tinned bread', refuse: 'nutritional' },
     'nutritional yeast': { allow: 'flake b12' },
     'yeast extract, marmite': { allow: 'yeast extract spread' },
-    'vanilla extract, vanilla essence, vanilla': { only: 'vanilla extract', instead: 'vanilla essence, vanilla paste, vanilla flavouring', allow: 'bean bourbon' },
+    'vanilla extract, vanilla essence, vanilla': { only: 'vanilla extract', instead: 'vanilla essence, vanilla paste, vanilla flavouring', allow: 'bean bourbon seed' },
     'vanilla pod, vanilla bean': { allow: 'bourbon' },
     'vanilla paste, vanilla bean paste': {},
     'almond extract, almond essence': { instead: 'almond flavouring' },
@@ -48,7 +48,7 @@ export const BAKING = {
     'panko breadcrumb, panko': { allow: 'breadcrumb japanese style' },
     jam: { only: 'strawberry jam, raspberry jam', instead: 'jam' },
     marmalade: { allow: 'orange seville shred' },
-    'peanut butter': {},
+    'peanut butter': { allow: 'roast roasted dark deep salted unsalted lowsugar' },
     marshmallow: { allow: '<snacks> pink white mini' },
     crouton: { allow: 'sea salt black pepper salted baked', second: 'garlic herb' },
     'stem ginger': { allow: 'tinned' },
@@ -59,7 +59,7 @@ export const BAKING = {
 // prettier-ignore
 export const CHOCOLATE = {
   allow: '<snacks> bar baking cocoa solid',
-  refuse: 'hot mini slice',
+  refuse: 'hot mini slice <liquid>',
   second: '<fresh> <bakery> pouch bag',
   isAlsoAFlavour: true,
   least: 80,
@@ -80,6 +80,7 @@ export const NUTS_AND_DRIED_FRUIT = {
   allow: '<snacks> nut unsalted',
   second: 'roasted toasted',
   refuse: '<liquid> hot',
+  plural: 'byWeight',
   isAlsoAFlavour: true,
   each: 'ground almond, pine nut, brazil nut, mixed nut, pumpkin seed, sunflower seed, poppy seed, chia seed, mixed seed',
   entries: {
@@ -93,9 +94,9 @@ export const NUTS_AND_DRIED_FRUIT = {
     'macadamia, macadamia nut': {},
     peanut: { allow: 'blanched kernel roasted redskin red skin' },
     chestnut: { allow: 'cooked peeled roasted' },
-    'sesame seed, sesame': { only: 'sesame seed', allow: 'white toasted hulled' },
-    flaxseed: { allow: 'milled ground golden brown seed' },
-    'coconut, desiccated coconut': { only: 'desiccated coconut', instead: 'coconut', allow: 'unsweetened', refuse: '<drinks>', second: 'flake' },
+    'sesame seed, sesame': { only: 'sesame seed', plural: false, allow: 'white toasted hulled' },
+    flaxseed: { plural: false, allow: 'milled ground golden brown seed' },
+    'coconut, desiccated coconut': { only: 'desiccated coconut', instead: 'coconut', plural: false, allow: 'unsweetened', refuse: '<drinks>', second: 'flake' },
     raisin: { allow: 'dried' },
     sultana: { allow: 'dried golden' },
     currant: { allow: 'dried', refuse: 'red black' },
@@ -104,7 +105,7 @@ export const NUTS_AND_DRIED_FRUIT = {
     'dried apricot': { sold: 'soft apricot, readytoeat apricot', allow: 'soft dried' },
     'dried fig': { sold: 'soft fig', allow: 'soft dried' },
     'dried cranberry': { allow: 'sweetened' },
-    'dried fruit, mixed dried fruit': { allow: 'mixed mix' },
+    'dried fruit, mixed dried fruit': { allow: 'mixed mix', plural: false },
     'glace cherry': { allow: 'red' },
   },
 };
@@ -128,7 +129,7 @@ export const GRAINS = {
     'bulgur wheat, bulgur': { allow: 'wheat' },
     'polenta, cornmeal': { allow: 'cornmeal coarse' },
     semolina: { allow: 'coarse', second: 'flour' },
-    'oat, porridge oat, rolled oat': { allow: 'porridge porage rolled wholegrain', refuse: 'sachet', isPlural: true },
+    'oat, porridge oat, rolled oat': { allow: 'porridge porage rolled wholegrain', refuse: 'sachet', plural: 'always' },
   },
 };
 
@@ -140,7 +141,7 @@ export const PASTA = {
   anyOrder: true,
   each: `${SHAPES}, pappardelle, fettuccine, orzo, orecchiette, bucatini`,
   entries: {
-    pasta: { sold: SHAPES, least: 250 },
+    pasta: { sold: SHAPES, allow: 'shape', least: 250 },
     'lasagne sheet, lasagne': { only: 'lasagne sheet, lasagne pasta', allow: 'sheet' },
     gnocchi: { allow: 'potato <fresh>' },
     noodle: { allow: 'egg nest', second: 'rice udon wok straight to', least: 150 },
@@ -189,7 +190,7 @@ export const BREAD = {
   each: 'crumpet, croissant, english muffin, poppadom, taco shell, pizza base',
   entries: {
     'bread, sliced bread': { sold: 'white loaf, wholemeal loaf', allow: `${LOAF} wholemeal`, least: 350 },
-    'white bread, white loaf': { allow: LOAF, least: 350 },
+    'white bread, white loaf': { sold: 'sliced white, toastie white', allow: LOAF, least: 350 },
     'wholemeal bread, brown bread, wholemeal loaf': { allow: LOAF, least: 350 },
     'crusty bread': { sold: 'baguette, bloomer, crusty loaf', allow: `${LOAF} crusty` },
     'sourdough, sourdough bread, sourdough loaf': { allow: LOAF },

@@ -1,21 +1,25 @@
 /** Dairy, eggs and what stands in for them. See index.js for what the fields mean. */
 
-const EGGS = 'white brown golden blue yolk hen';
-const NOT_EGGS = 'mini sliced pot protein';
+const BOX_OF_EGGS = {
+  allow: 'white brown golden blue yolk hen',
+  refuse: 'mini sliced pot protein',
+  plural: 'always',
+  tooSmall: 250,
+};
 
 // prettier-ignore
 export const DAIRY = {
   second: '<cupboard>',
   each: 'buttermilk, clotted cream, fromage frais, quark, kefir, skyr, quail egg, duck egg',
   entries: {
-    milk: { allow: 'semiskimmed cow <drinks>', second: '<solid>', refuse: 'pod', least: 500 },
+    milk: { allow: 'semiskimmed cow <drinks>', refuse: 'pod', least: 500, onlyIf: { '<solid>': 'semiskimmed whole skimmed' } },
     'whole milk, fullfat milk': { allow: 'cow <drinks>', refuse: 'semiskimmed skimmed' },
     'semiskimmed milk': { allow: '<drinks>' },
     'skimmed milk': { allow: '<drinks>' },
     butter: { allow: 'salted unsalted slightly lightly', second: 'spreadable', least: 150 },
     'unsalted butter': { second: 'spreadable' },
     'salted butter': { allow: 'slightly lightly sea', second: 'spreadable' },
-    cream: { only: 'double cream, single cream, whipping cream', instead: 'cream' },
+    cream: { only: 'double cream, single cream, whipping cream', instead: 'cream', onlyIf: { cream: 'double single whipping fresh <fresh>' } },
     'double cream': { instead: 'whipping cream' },
     'single cream': { sold: 'pouring cream' },
     'whipping cream': { instead: 'double cream' },
@@ -23,10 +27,10 @@ export const DAIRY = {
     'creme fraiche': {},
     'yoghurt, natural yoghurt, plain yoghurt': { only: 'natural yoghurt, plain yoghurt, greek yoghurt', instead: 'yoghurt', allow: 'set lowfat pot recipe style', second: 'milk' },
     'greek yoghurt, greek style yoghurt': { only: 'greek yoghurt', allow: 'strained pot recipe style', second: 'milk' },
-    egg: { allow: EGGS, refuse: NOT_EGGS },
-    'large egg': { instead: 'egg', allow: EGGS, refuse: NOT_EGGS },
-    'egg yolk': { only: 'egg', allow: EGGS, refuse: `${NOT_EGGS} <liquid>` },
-    'egg white': { sold: 'egg', allow: `${EGGS} liquid`, refuse: NOT_EGGS },
+    egg: BOX_OF_EGGS,
+    'large egg': { ...BOX_OF_EGGS, instead: 'egg' },
+    'egg yolk': { ...BOX_OF_EGGS, only: 'egg', refuse: `${BOX_OF_EGGS.refuse} <liquid>` },
+    'egg white': { or: 'egg', allow: 'liquid' },
     custard: { allow: '<cupboard> vanilla tinned', refuse: 'slice' },
     'margarine, baking spread': { sold: 'sunflower spread, baking block', allow: 'imitation vegan' },
   },
@@ -34,7 +38,8 @@ export const DAIRY = {
 
 // prettier-ignore
 export const CHEESE = {
-  allow: 'cheese',
+  // Cheese in brine states a drained weight, as tins do.
+  allow: 'cheese tinned',
   second: 'smoked <cupboard>',
   refuse: 'snack mini <liquid>',
   anyOrder: true,
@@ -47,7 +52,7 @@ export const CHEESE = {
     'parmesan, parmigiano reggiano, parmigiano': { instead: 'grana padano', allow: 'parmesan parmigiano reggiano grated' },
     'pecorino, pecorino romano': { allow: 'romano' },
     mozzarella: { allow: 'ball buffalo bufala', second: 'pearl' },
-    feta: { instead: 'greek style salad cheese' },
+    feta: { allow: 'sheep goat milk', instead: 'greek style salad cheese' },
     'cream cheese, soft cheese': { sold: 'philadelphia', allow: 'soft cream white', refuse: 'french blue' },
     'goat cheese': { allow: 'soft log' },
     'blue cheese': { sold: 'stilton, gorgonzola, danish blue', allow: 'blue', refuse: 'white' },

@@ -9,8 +9,11 @@
  *   only     the phrases, in place of the names     second  words that make it second best
  *   instead  phrases to fall back on                refuse  words that rule a product out
  *   least, most  the usual range of pack sizes, in g or ml; outside it a product is second best
+ *   tooSmall  the size at or below which a brand's pack is a pet food, sweet or snack
+ *   onlyIf   for a word that may mislead, the words or facts of which one must bear it out
+ *   or       another ingredient that does as well, as lemons do for lemon juice
  *   isAlsoAFlavour  other products are named after it, as yoghurts are after raspberries
- *   isPlural  it is sold in the plural, so a name in the singular is a flavour
+ *   plural   it is sold in the plural, 'always' or 'byWeight', so the singular is a flavour
  *   anyOrder  its words come in any order ("Stock Cubes Chicken")
  *
  * A group's `each` lists ingredients that need nothing of their own.
@@ -46,7 +49,10 @@ function ingredientsOf(group) {
       least: entry.least ?? group.least,
       most: entry.most ?? group.most,
       isAlsoAFlavour: entry.isAlsoAFlavour ?? group.isAlsoAFlavour,
-      isPlural: entry.isPlural,
+      plural: entry.plural ?? group.plural,
+      tooSmall: entry.tooSmall ?? group.tooSmall,
+      provisos: Object.entries(entry.onlyIf ?? {}).map(([word, list]) => [word, wordsOf(list)]),
+      or: entry.or && wordsOf(entry.or),
       anyOrder: group.anyOrder,
       openNames: group.openNames,
     };

@@ -3,6 +3,7 @@
 const RAW = {
   second: '<cupboard>',
   refuse: 'slice sliced sweet hot snack readytoeat <liquid>',
+  tooSmall: 100,
 };
 
 // prettier-ignore
@@ -63,10 +64,11 @@ export const CURED_MEAT = {
   refuse: 'snack mini strip <liquid>',
   each: 'pepperoni, pastrami, nduja, mortadella, bresaola',
   entries: {
-    bacon: { allow: 'back streaky rasher rindless', second: 'medallion lardon cooking', least: 120 },
+    bacon: { allow: 'back streaky rasher rindless', second: 'medallion lardon cooking', least: 160 },
     'lardon, bacon lardon': { instead: 'diced pancetta', allow: 'bacon' },
     pancetta: { allow: 'diced cubetti cube cubed lardon rasher' },
-    chorizo: { allow: 'ring sausage diced iberico spicy sweet hot', least: 60 },
+    chorizo: { allow: 'ring sausage diced iberico spicy sweet hot', second: 'slice sliced', least: 125 },
+    'chorizo slice': { sold: 'sliced chorizo', instead: 'chorizo', allow: 'iberico spicy' },
     ham: { allow: 'cooked wafer roast wiltshire', second: 'honey breaded', refuse: 'chopped parma serrano' },
     'parma ham, prosciutto, prosciutto crudo': { sold: 'prosciutto parma', instead: 'serrano ham', allow: 'ham crudo parma', refuse: 'cotto' },
     'serrano ham, jamon serrano': { allow: 'ham jamon' },
@@ -84,17 +86,17 @@ export const FISH = {
     swordfish, mackerel, kipper, lobster, clam, oyster, octopus`,
   entries: {
     salmon: { allow: 'sockeye', second: 'side', refuse: 'red pink' },
-    'smoked salmon': { allow: 'slice sliced readytoeat', second: 'trimming hot fillet' },
+    'smoked salmon': { allow: 'slice sliced readytoeat', second: 'trimming hot fillet', tooSmall: 0 },
     trout: { allow: 'rainbow loch sea' },
     'white fish, fish': { sold: 'cod, haddock, pollock, hake, coley, basa', only: 'white fish', allow: 'frozen white fish' },
     'tuna steak, fresh tuna': { only: 'tuna steak', allow: 'yellowfin', refuse: '<cupboard>' },
     'prawn, shrimp': { only: 'prawn', allow: 'king tiger cooked peeled coldwater frozen readytoeat' },
     'king prawn, tiger prawn': { allow: 'king tiger cooked peeled frozen readytoeat', second: 'black' },
-    mussel: { allow: 'rope inshell', second: 'cooked meat' },
+    mussel: { allow: 'rope inshell', second: 'cooked meat', tooSmall: 0 },
     scallop: { allow: 'king queen frozen roeless' },
     'squid, calamari': { allow: 'ring tube frozen' },
     'fish finger': { allow: 'cod haddock pollock frozen breaded omega' },
-    crab: { allow: 'white brown', second: 'tinned dressed lump' },
+    crab: { allow: 'white brown', second: 'tinned dressed lump', tooSmall: 0 },
     'seafood, mixed seafood': { allow: 'mix selection mixed cooked frozen' },
   },
 };

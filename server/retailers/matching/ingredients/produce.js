@@ -7,7 +7,12 @@ const FRESH = {
   isAlsoAFlavour: true,
 };
 
-const BERRIES = { isPlural: true };
+const BOTTLED_JUICE = {
+  allow: '<liquid> <cupboard> concentrate',
+  isAlsoAFlavour: false,
+  plural: false,
+};
+const BERRIES = { plural: 'always' };
 
 // prettier-ignore
 export const VEGETABLES = {
@@ -25,10 +30,10 @@ export const VEGETABLES = {
     'shallot, banana shallot, echalion shallot': { allow: 'onion round banana echalion' },
     garlic: { allow: 'bulb', refuse: 'wild black slice', second: 'clove crushed' },
     'ginger, root ginger': { allow: 'root fiery', refuse: 'stem', second: 'crushed' },
-    chilli: { allow: 'red green mixed finger birdeye fiery hot', second: 'jalapeno', refuse: 'sweet <cupboard>', most: 300 },
-    'red chilli': { instead: 'chilli', allow: 'mixed finger birdeye fiery hot', refuse: 'sweet <cupboard>', most: 300 },
-    'green chilli': { instead: 'chilli', allow: 'mixed finger birdeye fiery hot', refuse: 'sweet <cupboard>', most: 300 },
-    'birdeye chilli': { allow: 'red green mixed thai' },
+    chilli: { allow: 'red green mixed finger birdeye fiery hot spicy', second: 'jalapeno', refuse: 'sweet <cupboard>', most: 300 },
+    'red chilli': { instead: 'chilli', allow: 'mixed finger birdeye fiery hot spicy', refuse: 'sweet <cupboard>', most: 300 },
+    'green chilli': { instead: 'chilli', allow: 'mixed finger birdeye fiery hot spicy', refuse: 'sweet <cupboard>', most: 300 },
+    'birdeye chilli': { allow: 'red green mixed thai fiery hot spicy' },
     'scotch bonnet, scotch bonnet chilli': { allow: 'chilli pepper' },
     'bell pepper, sweet pepper, capsicum, mixed pepper': { sold: 'pepper', allow: 'red yellow green orange mixed bell', refuse: 'black white pink', least: 80 },
     'red pepper, red bell pepper': { instead: 'pepper', allow: 'bell mixed', refuse: 'black white green yellow pink', least: 80 },
@@ -38,7 +43,7 @@ export const VEGETABLES = {
     'cherry tomato': { instead: 'baby plum tomato', allow: 'red piccolo' },
     'baby plum tomato': { instead: 'cherry tomato' },
     'beefsteak tomato': {},
-    potato: { allow: 'white red baking maris piper king edward rooster desiree', second: 'jacket', refuse: 'sweet slice' },
+    potato: { allow: 'white red baking maris piper king edward rooster desiree', second: 'jacket', refuse: 'sweet slice snack' },
     'floury potato, maris piper potato, king edward potato, roasting potato': { sold: 'maris piper, rooster potato', instead: 'potato', allow: 'white baking', refuse: 'sweet baby new mini slice frozen' },
     'baking potato, jacket potato': { instead: 'potato', allow: 'white', refuse: 'sweet baby new mini frozen' },
     'new potato, baby potato, salad potato, waxy potato': { sold: 'charlotte potato, jersey royal, miniature potato', allow: 'new baby potato buttery', refuse: 'sweet' },
@@ -50,7 +55,7 @@ export const VEGETABLES = {
     'button mushroom': { instead: 'mushroom', allow: 'baby white closed cup' },
     'portobello mushroom, flat mushroom, field mushroom': { allow: 'white' },
     'wild mushroom': { sold: 'exotic mushroom, woodland mushroom', allow: 'mixed mix selection' },
-    broccoli: { second: 'tenderstem sprouting' },
+    broccoli: { allow: 'crown head', second: 'tenderstem sprouting' },
     'tenderstem broccoli, tenderstem, long stem broccoli': { allow: 'broccoli tip spear' },
     cabbage: { allow: 'white green savoy sweetheart pointed' },
     'hispi cabbage, sweetheart cabbage, pointed cabbage': { allow: 'pointed' },
@@ -73,8 +78,8 @@ export const VEGETABLES = {
     celery: { allow: 'stick heart' },
     fennel: { allow: 'bulb', least: 100 },
     asparagus: { allow: 'spear tip bundle green' },
-    beetroot: { allow: 'cooked', refuse: 'baby sliced' },
-    'green bean, french bean, fine bean': { allow: 'green', refuse: 'sweet' },
+    beetroot: { allow: 'cooked tinned', refuse: 'baby sliced', onlyIf: { tinned: 'juice' } },
+    'green bean, french bean, fine bean': { sold: 'round bean, dwarf bean', allow: 'green', refuse: 'sweet' },
     'pea, garden pea': { sold: 'petit pois', allow: 'frozen green', second: 'tinned', refuse: 'split marrowfat yellow black blackeye' },
     'petit pois': { instead: 'pea', allow: 'frozen pea', refuse: 'split marrowfat yellow' },
     'broad bean': { allow: 'frozen baby' },
@@ -87,8 +92,9 @@ export const VEGETABLES = {
 // prettier-ignore
 export const FRUIT = {
   ...FRESH,
-  each: `lemon, banana, mango, pineapple, peach, nectarine, apricot, fig,
-    rhubarb, passion fruit, papaya, watermelon, quince, gooseberry,
+  plural: 'byWeight',
+  each: `banana, mango, pineapple, peach, nectarine, apricot, fig,
+    papaya, quince, gooseberry,
     blackcurrant, redcurrant, lychee`,
   entries: {
     'apple, eating apple, dessert apple': { allow: 'red green gala braeburn cox granny smith pink lady golden jazz royal', second: 'bramley cooking' },
@@ -98,7 +104,11 @@ export const FRUIT = {
     blueberry: BERRIES,
     blackberry: BERRIES,
     cherry: BERRIES,
-    lime: { refuse: 'leaf' },
+    rhubarb: { plural: false },
+    'passion fruit': { plural: false },
+    watermelon: { plural: false },
+    lemon: { refuse: 'slice' },
+    lime: { refuse: 'leaf slice' },
     pear: { allow: 'conference' },
     plum: { allow: 'red', refuse: 'peeled baby' },
     orange: { allow: 'navel', second: 'blood' },
@@ -106,20 +116,20 @@ export const FRUIT = {
     grapefruit: { allow: 'red pink white ruby' },
     grape: { allow: 'red green white black mixed' },
     melon: { allow: 'honeydew galia cantaloupe' },
-    'kiwi, kiwi fruit': { allow: 'fruit green' },
-    avocado: { allow: 'hass baby' },
+    'kiwi, kiwi fruit': { allow: 'fruit green', plural: false },
+    avocado: { allow: 'hass baby', plural: false },
     pomegranate: { second: 'seed' },
     'pomegranate seed': { instead: 'pomegranate' },
     'mixed berry, berry, summer fruit, summer berry': { allow: 'frozen mixed mix medley summer' },
     cranberry: { allow: 'frozen', second: 'dried <snacks>' },
-    'lemon juice': { sold: 'lemon', allow: '<liquid> <cupboard> concentrate', refuse: 'slice', isAlsoAFlavour: false },
-    'lime juice': { sold: 'lime', allow: '<liquid> <cupboard> concentrate', refuse: 'slice leaf', isAlsoAFlavour: false },
+    'lemon juice': { ...BOTTLED_JUICE, or: 'lemon' },
+    'lime juice': { ...BOTTLED_JUICE, or: 'lime' },
   },
 };
 
 // prettier-ignore
 export const HERBS = {
-  allow: 'leaf pot potted growing living plant sweet',
+  allow: 'leaf pot potted growing living plant sweet herb',
   second: 'dried jar <cupboard>',
   refuse: '<liquid> soft',
   isAlsoAFlavour: true,

@@ -1,5 +1,5 @@
 const NOT_FOOD =
-  /\b(?:pet|cat|(?<!hot )dog|toddler|infant|household|cleaning|laundry|beauty|toiletry|pharmacy|medicine|homeware|toy|clothing|stationery|home(?! ?(?:bak|cook|made)))\b|\bbaby(?:$| (?:and |food|care|child|meal|milk|product))|^health(?:$| and)/;
+  /\b(?:pet|cat|(?<!hot )dog|toddler|infant|household|cleaning|laundry|beauty|toiletry|pharmacy|medicine|homeware|toy|clothing|stationery|cosmetic|skincare|haircare|wellness|wellbeing|vitamin|candle|cookware|kitchenware|electrical|diy|outdoor|gardening|garden(?! (?:pea|veg|salad|herb))|home(?! ?(?:bak|cook|made)))\b|\bbaby(?:$| (?:and |food|care|child|meal|milk|product))|^health(?:$| and)/;
 const CUPBOARD =
   /\b(?:cupboard|pantry|larder|ambient|tin|tinned|can|canned|jar|dried|condiment|baking)\b|^(?!.*fresh).*\bspice\b/;
 
@@ -15,6 +15,12 @@ export const AISLES = [
   [/\b(?:fresh|produce|veg|vegetable|salad|fruit$)\b/, ['<fresh>']],
   [/\b(?:chilled|fridge|dairy|meat|fish|poultry|deli)\b/, ['<fresh>', '<chilled>']],
   [/\b(?:bakery|bread)\b/, ['<bakery>']],
-  [/\b(?:snack|treat|sweet|confectionery|crisp|biscuit)\b/, ['<snacks>']],
-  [/^(?!.*\bfood\b).*\b(?:drink|beverage|beer|wine|spirit|alcohol|licence)\b/, ['<drinks>']],
+  [
+    /\b(?:snack|treat|sweet(?! (?:potato|pepper|corn))|confectionery|crisp|biscuit)\b/,
+    ['<snacks>'],
+  ],
+  [
+    /^(?!.*\bfood\b).*\b(?:drink|beverage|beer|wine(?! vinegar)|spirit|alcohol|licence|bws)\b/,
+    ['<drinks>'],
+  ],
 ];

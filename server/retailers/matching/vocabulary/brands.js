@@ -12,7 +12,11 @@ export const SHOP_LABELS = `tesco, sainsbury, by sainsbury, js, asda, by asda, m
   the pantry, the fishmonger, ready set cook, four season, duchy, duchy organic, no 1, cook ingredient,
   cook with, love life, grower harvest, hearty food, root and soul, go cook, simply m and s,
   our best ever, remarksable value, select farm, honest value, bay fishmonger, sweet harvest,
-  the foodie market, village bakery, oakhurst, ashfield, worldwide food, baresa, batt`;
+  the foodie market, village bakery, oakhurst, ashfield, worldwide food, baresa, batt,
+  morrison for farmer, for farmer, exceptional by asda, greengrocer, the bakery, the deli, stonemill,
+  solesta, bramwell, cowbelle, emporium, merevale, quixo, cucina, grandessa, harvest morn, oakland,
+  birchwood, dairy manor, valley spire, belbake, kania, freshona, primadonna, golden sun, woodcote,
+  lighthouse bay, rowan hill, vita dor`;
 
 export const MISLEADING_BRANDS = `blue dragon, silver spoon, green giant, green and black, red tractor,
   black farmer, happy egg, jolly hog, ginger pig, old el paso, thai taste, thai dragon, flying goose,
@@ -38,20 +42,23 @@ export const TELLING_BRANDS = {
     heinz by nature, annabel karmel, little freddie, mamia, little angel, little one, nutmeg baby`,
   pet: `whiskas, felix, pedigree, sheba, applaws, encore, webbox, lily kitchen, wagg, harrington, purina,
     good boy, dreamies, cesar, winalot, iams, go cat, gourmet perle, gourmet gold, hilife, forthglade,
-    pooch and mutt, kitten, puppy, cat, dog food, dog treat, for dog, adult dog, peckish`,
+    pooch and mutt, kitten, puppy, cat, dog food, dog treat, for dog, adult dog, peckish, nature menu, pet munchy, thrive, vitacat, langham, coshida, burgess`,
   cosmetic:
-    'original source, radox, nivea, palmolive, garnier, carex, air wick, febreze, fairy, cif, flash',
+    'original source, radox, nivea, palmolive, garnier, carex, air wick, febreze, fairy, cif, flash, dri pak, harpic, finish, ogx, lacura, colgate, aquafresh, loreal, rimmel, maybelline, e45, sudocrem, george home, habitat, play doh, lego',
+  gardening: 'mr fothergill, sutton, unwin, thompson and morgan',
   imitation: 'elmlea, flora, stork, clover, i cant believe, utterly butterly, benecol, frylight',
   jar: 'schwartz, bart, steenberg',
   preserved: 'very lazy',
   alcoholfree: 'eisberg, nozeco, seedlip',
-  flavour: 'malibu, boursin, activia, actimel, yazoo, frijj, nesquik, ryvita, kettle, tyrrell',
-  confectionery: `haribo, rowntree, maynard, swizzel, kinder, cadbury creme, malteser, m and m, aero,
+  flavour:
+    'malibu, boursin, activia, actimel, yazoo, frijj, nesquik, ryvita, kettle, tyrrell, popchip, propercorn, maggi so juicy',
+  confectionery: `haribo, rowntree, maynard, swizzel, kinder, cadbury creme, malteser, m and ms, aero,
     kitkat, kit kat, twix, snicker, wispa, twirl, polo, trebor, tic tac, walker, pringle, dorito,
     mr kipling, nakd, ferrero, reese, toblerone, lindor, oreo, muller, petit filou, pot noodle,
-    ritter sport, toffifee, daim, peperami, fridge raider, kellogg, nature valley, go ahead, cornetto, magnum`,
+    ritter sport, toffifee, daim, peperami, fridge raider, kellogg, nature valley, go ahead, cornetto, magnum,
+    cheerio, hobnob, weetabix, mcvitie, mento, barratt, hatchimal`,
 };
 
 /** Words that close a brand of any spelling: "Orange Hill Farms", "The Olive Tree Co". */
 export const BRAND_ENDINGS = `co company farm estate dairy creamery bakery kitchen food ltd brother bros
-  son grower fishmonger butcher mill smokehouse`;
+  son grower fishmonger butcher mill smokehouse brand`;

@@ -1,4 +1,5 @@
 /** Words that describe a product, by how much they change what it is. */
+import { PREPARED } from '../../../../core/needTerm.js';
 
 /** No change: origin, grade, size, packaging and sales talk. */
 export const PLAIN = `the a an and of de di du la le el by from on at per our my n s x approx
@@ -33,7 +34,13 @@ export const PLAIN = `the a an and of de di du la le el by from on at per our my
   intense butcher fishmonger grower baker loosely approx serve serving count item unit vary
   handpicked sweetest mountain coastal island highland isle wight ecuador peru ghana china india
   spain italy greece france scotland ireland britain england wales <chilled> <solid> <ownlabel>
-  <unknownbrand> cheap bulk catering mega maxi`;
+  <otherbrand> cheap bulk catering mega maxi punchy pungent fresher freshness glossy silky sharp mildest
+  wholesome hearty nutritious moreish scrumptious flaky waxy floury naturals woodland welfare
+  rainforest alliance certified approved sustainable farmers imperfectly wonderful fabulous
+  fantastic amazing beautifully gently carefully expertly specially traditionally slowly wonderfully
+  deliciously fully evenly individually individual skinned boned deboned filleted deveined rindless
+  bumper handy midi originale recipe grand reserva riserva heat culinary dispenser pouring
+  flowing taste longer lasting`;
 
 /** The same thing in another variety or shape: bought only when there is no plainer one. */
 export const VARIANT = `red white black green brown yellow pink purple blue golden gold silver dark
@@ -67,18 +74,19 @@ export const CHANGED = `dried sundried sunblush semi freeze dehydrated ground cr
   dinner takeaway express quick <drinks> <snacks> <prepared> <nonfood> plant smashed dipped fruited
   basted chocolatey oaty meaty tomatoey lemony melting melty rolled shaped decaff
   decaffeinated sugarfree firecracker firepit chargrill gooey chewy twisted cheeky ranch
-  peshwari singapore brined soaked pastel frying`;
+  peshwari singapore brined soaked pastel frying sugared drinking artificial wooden plastic
+  ceramic rubber polystyrene foam felt knitted fillable decorative glitter squeaky inflatable
+  odourless effervescent chewable medicated antibacterial moisturising nourishing hydrating
+  exfoliating whitening matt gloss satin fitted adult senior gardening`;
 
 /** Cuts of meat and fish. Like foods they change the product, but they may stand on either side. */
 export const CUTS = `mince breast thigh drumstick wing leg shoulder belly rib chop cutlet steak joint shank
   neck rack crown brisket shin cheek liver kidney giblet carcass bone skin escalope medallion rasher lardon
   rump sirloin ribeye topside silverside oxtail trotter hock knuckle roe meat`;
 
-/** How a cook prepares an ingredient, which says nothing about what to buy. */
-export const PREPARATION = `chopped sliced diced grated shredded peeled halved quartered crushed beaten
-  melted softened sifted drained rinsed torn cubed deseeded toasted roughly finely thinly freshly lightly
-  cold warm lukewarm boiling chilled room temperature good quality some few handful knob pinch dash splash
-  drizzle squeezed optional a the`;
+/** Words of a term that say nothing about what to buy. */
+export const PREPARATION = `${PREPARED} cold warm lukewarm boiling chilled room temperature good quality
+  some few handful knob pinch dash splash drizzle squeezed thumb sized a the`;
 
 /** Worth having when a term asks for it, but no reason to go without. */
 export const PREFERENCES = `organic freerange unwaxed fairtrade halal lowfat lowsalt lowsugar fullfat frozen
@@ -96,7 +104,7 @@ export const PACKING = `water brine spring salted salt juice syrup light oil oli
 
 /** Flavours that are only praise when paired with a plain word: "Sweet & Crunchy Carrots". */
 export const PRAISE =
-  'sweet golden soft hot light strong nutty buttery fiery tangy crispy fruity dark';
+  'sweet golden soft hot light strong nutty buttery fiery tangy crispy fruity dark tropical meaty savoury citrusy herby';
 
 /** Adjectives that name a made-up product when they are plural: "Ginger Thins", "Potato Wedges". */
 export const MADE_IN_THE_PLURAL =

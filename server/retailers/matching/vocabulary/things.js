@@ -64,6 +64,17 @@ export const NOT_FOOD = `shampoo conditioner shower bath soap wash lotion moistu
   toothpaste mouthwash deodorant candle diffuser freshener fragrance tablet capsule supplement
   lozenge epsom mug plate spoon knife pan press peeler grater slicer cutter mould shaker holder
   timer case liner paper foil toy plush book card gift hamper bouquet compost feed paint sock toilet
-  tissue nappy bin battery cling washing nutrition`;
+  tissue nappy bin battery cling washing nutrition toothbrush floss
+  perfume toilette aftershave lipstick lipgloss mascara concealer foundation eyeshadow nail varnish
+  polish dye colourant ointment emollient cleanser toner sanitiser handwash bodywash multivitamin softgel
+  caplet remedy disinfectant descaler softener rimblock tealight incense potpourri reed towel cushion
+  duvet pillowcase curtain rug jumper shirt dress legging hat scarf slipper stroller pushchair highchair
+  bib teether rattle emulsion pen pencil crayon marker balloon napkin candleholder vase bauble ornament
+  wreath garland puzzle doll figure playset squishy slime firework shrub seedling planter fertiliser
+  litter kibble masher squeezer crusher cooker maker baster brush whisk tong lamp engine`;
+
+/** Goods that come in flavours and scents, which are often all that their names state. */
+export const FLAVOURED_GOODS = `${SWEET_THINGS} ${DRINKS} ${NOT_FOOD} yoghurt chocolate crisp snack
+  sauce soup gravy noodle jam jelly conserve pet infant`;
 
 export const THINGS = [DISHES, SWEET_THINGS, DRINKS, FOODS, NOT_FOOD].join(' ');
