@@ -1,4 +1,5 @@
 import { toBaseUnit } from './amounts.js';
+import { remembering } from './remember.js';
 import { foldText, termKey } from './terms.js';
 
 /** What a cook does to an ingredient, which says nothing about what to buy. */
@@ -22,6 +23,7 @@ const ONLY_DESCRIBES =
 const LONE_PEPPER =
   /^(?:(?:\d+|a|of|pinch|some|fresh|large|medium|small|whole|chopped|sliced|diced) )*pepper$/;
 const MOST_GRAMS_OF_SEASONING = 40;
+const MAX_REMEMBERED = 5000;
 
 const keyOf = (text) => (/[\p{L}\p{N}]/u.test(text) ? termKey(text) : '');
 
@@ -40,7 +42,7 @@ function saysWhatToBuy(remark, thing) {
  * A term's key without its instructions, and with its other remarks put first: "onion, finely
  * chopped" is "onion", and "mince (lamb)" is "lamb mince".
  */
-export function plainTerm(text) {
+export const plainTerm = remembering((text) => {
   const parts = text
     .replaceAll('&', ' and ')
     .split(/[,;()]|\s[-–—]\s/)
@@ -54,7 +56,7 @@ export function plainTerm(text) {
   const packing = remarks.filter((remark) => remark.startsWith('in '));
   const kinds = remarks.filter((remark) => !packing.includes(remark)).map(withoutInstructions);
   return [...kinds, thing, ...packing].join(' ');
-}
+}, MAX_REMEMBERED);
 
 /**
  * The term that a recipe line is summed, matched and counted under. "Pepper" alone is the seasoning
