@@ -13,6 +13,7 @@ import { MAX_BODY_BYTES, limitInput } from './http/inputLimits.js';
 import { loggerOptions } from './http/logging.js';
 import { describeApi } from './http/openapi.js';
 import { secureResponses } from './http/security.js';
+import { takeTurns } from './http/turns.js';
 import webAppRoutes from './http/webApp.js';
 import mediaRoutes from './media/routes.js';
 import orderRoutes from './orders/routes.js';
@@ -49,6 +50,7 @@ export async function buildApp({ db, config }) {
     throw notFound('page');
   });
 
+  takeTurns(app);
   await secureResponses(app);
   await app.register(rateLimit, { global: false });
   await registerTokens(app);
