@@ -1,13 +1,10 @@
-import { useEffect } from 'react';
 import { Text } from 'react-native';
 import { type } from '../styles/theme';
-import { announce } from './announce';
+import { useAnnouncement } from './hooks/useAnnouncement';
 
 /** A problem shown in place and read out. It draws nothing when there is none. */
 export default function ErrorText({ children: message, style, ...props }) {
-  useEffect(() => {
-    if (message) announce(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) return null;
   return (

@@ -1,4 +1,4 @@
-import { button, text } from './support/actions.js';
+import { button, openTab, text } from './support/actions.js';
 import { cutOffApi, storedOn } from './support/device.js';
 import {
   AMBER,
@@ -56,7 +56,7 @@ test('an edit whose reply is lost rolls back, and Retry does not make it twice',
   await searchFor(page, 'loo roll');
   await page.route('**/edits', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await button(page, /^Toilet Roll/).click();
-  await expect(text(page, /^That change was undone/)).toBeVisible();
+  await expect(text(page, /^That change may not have been saved/)).toBeVisible();
   const retried = page.waitForResponse('**/edits');
   await button(page, 'Retry').click();
   await retried;
@@ -145,4 +145,23 @@ test('the last basket and its total can be read after a cold start with no serve
   await button(page, 'Increase quantity of Onions').click();
   await expect(page.getByRole('alert')).toHaveText("You're offline — basket needs a connection");
   await expectTotal(page, '£34.50');
+});
+
+test('Undo returns to the week that it was for, and a change of week closes its screens', async ({
+  page,
+  shop,
+}) => {
+  await shop.stewBasket();
+  await shop.open('Basket');
+  await button(page, 'Remove: Onions').click();
+  await button(page, 'Next week').click();
+  await expect(text(page, 'No basket for this week yet')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expectTotal(page, '£34.50');
+
+  await button(page, 'Choose slot').click();
+  await openTab(page, 'Week');
+  await button(page, 'Next week').click();
+  await openTab(page, 'Basket');
+  await expect(button(page, 'Add groceries')).toBeVisible();
 });

@@ -2,6 +2,7 @@ import { useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { counted } from '../components/basket/basketText';
+import { useAnnouncement } from '../components/hooks/useAnnouncement';
 import { useOnline } from '../components/hooks/useOnline';
 import { notify } from '../components/notices';
 import Screen from '../components/Screen';
@@ -26,6 +27,7 @@ function MealCost({ cost: { before, after, changePence, unpricedCount } }) {
   const { warning } = effectOf(changePence, before, limitPence);
   const weekPence = after.totalPence + after.orderedPence;
   const left = !warning && standingOf(weekPence, limitPence).message;
+  useAnnouncement(warning && `Warning: ${warning}`);
   const notes = omissionsOf({ hasSlot: after.hasSlot, unpricedCount });
 
   return (

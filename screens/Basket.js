@@ -8,6 +8,7 @@ import Loading from '../components/Loading';
 import PillButton from '../components/PillButton';
 import Screen from '../components/Screen';
 import DraftSpendBar from '../components/spend/DraftSpendBar';
+import { useCloseOnWeekChange } from '../components/week/useCloseOnWeekChange';
 import { useWeek } from '../components/week/useWeek';
 import {
   selectDraft,
@@ -37,7 +38,8 @@ function noDraftWords({ hasOrder, hasMeals }) {
 }
 
 export default function Basket({ navigation }) {
-  const { error, refresh } = useWeek();
+  const { weekStart, error, refresh } = useWeek();
+  useCloseOnWeekChange(weekStart);
   const shape = useSelector(selectShape, shallowEqual);
   const { build, busy } = useBuildBasket();
   const { loaded, hasDraft, hasSlot } = shape;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import Banner from '../components/Banner';
@@ -15,10 +15,11 @@ import PillButton from '../components/PillButton';
 import Screen from '../components/Screen';
 import DraftSpendBar from '../components/spend/DraftSpendBar';
 import { useWeek } from '../components/week/useWeek';
+import { formatWeek } from '../core/calendar.js';
 import { londonTime } from '../core/london.js';
 import { mealsWaiting } from '../core/spend/delivery.js';
 import { unpricedLines } from '../core/spend/total.js';
-import { keepBasket, submitBasket } from '../store/basket/actions';
+import { submitBasket } from '../store/basket/actions';
 import { selectDraft, selectIsStale } from '../store/basket/selectors';
 import { selectLink } from '../store/me';
 import { space, type } from '../styles/theme';
@@ -27,11 +28,15 @@ function Cautions({ draft }) {
   const names = (lines) => lines.map(lineName).join(', ');
   const unpriced = unpricedLines(draft.lines);
   const unsure = draft.lines.filter((line) => line.checkAmount && !line.haveAlready);
+  const grown = [...draft.lines, ...draft.removedLines].filter((line) => line.needGrew);
   const late = draft.slot && latenessText(draft.slot, mealsWaiting(draft));
   return (
     <>
       {unpriced.length > 0 && <Banner message={`Not priced, so not ordered: ${names(unpriced)}`} />}
       {unsure.length > 0 && <Banner message={`Check the amount of: ${names(unsure)}`} />}
+      {grown.length > 0 && (
+        <Banner message={`Not being bought, but the week now needs more: ${names(grown)}`} />
+      )}
       {late && <Banner icon="clock-alert-outline" message={late} />}
       {!draft.slot && draft.slotNotice && (
         <Banner icon="clock-alert-outline" message={draft.slotNotice} />
@@ -51,8 +56,7 @@ export default function Handoff({ navigation }) {
 
   const send = useTask(async () => {
     try {
-      if (stale) await dispatch(keepBasket(draft.id));
-      const { orderId, checkoutUrl } = await dispatch(submitBasket(draft));
+      const { orderId, checkoutUrl } = await dispatch(submitBasket(draft, stale));
       navigation.reset({
         index: 1,
         routes: [{ name: 'Basket' }, { name: 'Order', params: { orderId } }],
@@ -65,6 +69,13 @@ export default function Handoff({ navigation }) {
       else throw error;
     }
   });
+
+  // What went wrong last time no longer holds once the user has gone to put it right.
+  const forget = useEffectEvent(() => {
+    setChanges(null);
+    send.reset();
+  });
+  useEffect(() => navigation.addListener('blur', () => forget()), [navigation]);
 
   // When the reply to a submit is lost, the order turns up here as the week is read again.
   if (!draft) {
@@ -104,6 +115,7 @@ export default function Handoff({ navigation }) {
       <Text role="heading" style={type.title}>
         Your order from {shop}
       </Text>
+      <Text style={type.subtitle}>For the week of {formatWeek(draft.weekStart)}</Text>
       <Bill lines={draft.lines} slot={draft.slot} totalLabel="Total" />
       <Cautions draft={draft} />
       <Text style={type.hint}>

@@ -7,6 +7,7 @@ import { packText } from '../components/basket/basketText';
 import Bill from '../components/basket/Bill';
 import { openCheckout } from '../components/basket/openCheckout';
 import EmptyState from '../components/EmptyState';
+import { useAnnouncement } from '../components/hooks/useAnnouncement';
 import Icon from '../components/Icon';
 import Loading from '../components/Loading';
 import PillButton from '../components/PillButton';
@@ -52,6 +53,7 @@ function useOrder(orderId) {
     if (settled) dispatch(syncWeek(weekStart)).catch(() => {});
   }, [dispatch, settled, weekStart]);
 
+  useAnnouncement(STATUSES[order?.status]?.title);
   return { order, error, refetch };
 }
 
@@ -72,6 +74,9 @@ export default function Order({ navigation, route }) {
   function nextStep() {
     if (order?.checkoutUrl) {
       return { label: 'Resume checkout', onPress: () => openCheckout(order.checkoutUrl) };
+    }
+    if (order?.needsLink) {
+      return { label: 'Link supermarket', onPress: () => navigation.navigate('SupermarketSetup') };
     }
     if (status !== 'cancelled') return null;
     if (!basket.open) return { label: 'Open the basket', onPress: () => inBasketTab('Basket') };

@@ -64,7 +64,7 @@ export default function Slots({ navigation }) {
     setChosenId(slotId);
     try {
       await dispatch(reserveSlot(draft.id, slotId));
-      navigation.navigate('Handoff', undefined, { pop: true });
+      if (navigation.isFocused()) navigation.navigate('Handoff', undefined, { pop: true });
     } catch (failure) {
       fail(failure, again);
       if (failure.code === 'slot_taken') refetch();

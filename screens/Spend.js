@@ -1,15 +1,14 @@
 import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, Text } from 'react-native';
 import { useSelector } from 'react-redux';
-import { BASKET_OFFLINE } from '../api/errors';
 import Banner from '../components/Banner';
 import NoDraft from '../components/basket/NoDraft';
 import StaleBanner from '../components/basket/StaleBanner';
 import { useFocusedSelector } from '../components/hooks/useFocusedSelector';
 import { useOnline } from '../components/hooks/useOnline';
-import Loading from '../components/Loading';
 import Screen from '../components/Screen';
 import Breakdown from '../components/spend/Breakdown';
+import PricesMissing from '../components/spend/PricesMissing';
 import SavingOffers from '../components/spend/SavingOffers';
 import SpendBar from '../components/spend/SpendBar';
 import { usePrices } from '../components/spend/usePrices';
@@ -17,7 +16,6 @@ import { useSavings } from '../components/spend/useSavings';
 import { useWeek } from '../components/week/useWeek';
 import { standingOf } from '../core/spend/standing.js';
 import {
-  selectCanShop,
   selectDraft,
   selectEstimate,
   selectIsStale,
@@ -28,18 +26,11 @@ import { space, type } from '../styles/theme';
 
 function WayBack({ figures, overPence, estimated, savings, prices }) {
   const online = useOnline();
-  const canShop = useSelector(selectCanShop);
   // The estimate exists once every price that the week needs is here.
   const week = useFocusedSelector((state) => selectEstimate(state) && selectPricedWeek(state));
   const stale = useSelector(selectIsStale);
 
-  if (!online) return <Banner icon="cloud-off-outline" message={BASKET_OFFLINE.message} />;
-  if (!canShop) return <Banner message="Link a supermarket to see ways to save." />;
-  if (!week && prices.error) {
-    const action = { label: 'Retry', onPress: prices.retry };
-    return <Banner tone="error" message={prices.error.message} action={action} />;
-  }
-  if (!week) return <Loading label="Finding savings" />;
+  if (!online || !week) return <PricesMissing prices={prices} />;
   return (
     <SavingOffers
       {...{ figures, week, overPence }}
@@ -53,11 +44,11 @@ function WayBack({ figures, overPence, estimated, savings, prices }) {
 /** Where the draft's total goes (or, from Week Plan, the estimate's), and how to get back under. */
 export default function Spend({ route }) {
   const estimated = Boolean(route.params?.estimated);
-  useWeek();
+  const { weekStart } = useWeek();
   const prices = usePrices();
   const figures = useFocusedSelector(estimated ? selectEstimate : selectDraft);
   const limitPence = useSelector(selectLimit);
-  const savings = useSavings(estimated);
+  const savings = useSavings(weekStart, estimated);
 
   // What was just done, and its Undo, are at the top.
   const scroller = useRef(null);
@@ -65,7 +56,15 @@ export default function Spend({ route }) {
     scroller.current?.scrollTo({ y: 0 });
   }, [savings.taken.length]);
 
-  if (!figures) return estimated ? <Loading label="Pricing the week" /> : <NoDraft />;
+  if (!figures) {
+    return estimated ? (
+      <Screen scroll>
+        <PricesMissing prices={prices} />
+      </Screen>
+    ) : (
+      <NoDraft />
+    );
+  }
   const { over, overPence } = standingOf(figures.totalPence + figures.orderedPence, limitPence);
 
   return (

@@ -5,32 +5,31 @@ import { packText, rangeText } from '../components/basket/basketText';
 import LineSummary from '../components/basket/LineSummary';
 import NoDraft from '../components/basket/NoDraft';
 import { useDraftEdit } from '../components/basket/useDraftEdit';
-import EmptyState from '../components/EmptyState';
-import Loading from '../components/Loading';
 import PillButton from '../components/PillButton';
 import Screen from '../components/Screen';
 import SectionBar from '../components/SectionBar';
 import ChoiceRow from '../components/spend/ChoiceRow';
 import DraftSpendBar from '../components/spend/DraftSpendBar';
+import PricesMissing from '../components/spend/PricesMissing';
 import { usePrices } from '../components/spend/usePrices';
 import { itemFinder } from '../core/basket/lines.js';
 import { formatPence } from '../core/money.js';
 import { alternativesFor } from '../core/spend/swaps.js';
-import { selectDraft, selectLine } from '../store/basket/selectors';
+import { selectDraft, selectLine, selectPrices } from '../store/basket/selectors';
 import { space, type } from '../styles/theme';
 
 export default function Swap({ navigation, route }) {
   const { lineId } = route.params;
   const draft = useSelector(selectDraft);
   const line = useSelector((state) => selectLine(state, lineId));
-  const prices = useSelector((state) => state.prices);
-  const { error, retry } = usePrices();
+  const prices = useSelector(selectPrices);
+  const loading = usePrices();
   const edit = useDraftEdit();
 
   const alternatives = useMemo(() => {
     const known =
       line &&
-      prices.retailerId === draft.retailerId &&
+      prices?.retailerId === draft.retailerId &&
       itemFinder(draft.items)(line).every(({ term }) => prices.shelves[term]);
     return known ? alternativesFor(draft.items, line, prices.shelves) : null;
   }, [draft, line, prices]);
@@ -48,9 +47,15 @@ export default function Swap({ navigation, route }) {
       </View>
       <View>
         <SectionBar title="Alternatives" />
-        {!alternatives && (error ? <EmptyState error={error} onRetry={retry} /> : <Loading />)}
+        {!alternatives && (
+          <View style={styles.none}>
+            <PricesMissing prices={loading} />
+          </View>
+        )}
         {alternatives?.length === 0 && (
-          <Text style={styles.none}>This supermarket has nothing else that is right for it.</Text>
+          <Text style={[type.body, styles.none]}>
+            This supermarket has nothing else that is right for it.
+          </Text>
         )}
         {alternatives?.map((option) => (
           <ChoiceRow
@@ -79,5 +84,5 @@ export default function Swap({ navigation, route }) {
 
 const styles = StyleSheet.create({
   content: { paddingTop: space.xs },
-  none: { ...type.body, paddingTop: space.md },
+  none: { paddingTop: space.md },
 });

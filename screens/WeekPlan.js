@@ -17,6 +17,7 @@ import DayHeading from '../components/week/DayHeading';
 import DayPicker from '../components/week/DayPicker';
 import MealCard from '../components/week/MealCard';
 import RebuildQuestion from '../components/week/RebuildQuestion';
+import { useCloseOnWeekChange } from '../components/week/useCloseOnWeekChange';
 import { usePlanEdit } from '../components/week/usePlanEdit';
 import { useWeek } from '../components/week/useWeek';
 import WeekSwitcher from '../components/week/WeekSwitcher';
@@ -46,6 +47,7 @@ function Days({ weekStart, estimate, onMove }) {
 
 export default function WeekPlan({ navigation }) {
   const { weekStart, error, refresh } = useWeek();
+  useCloseOnWeekChange(weekStart);
   const online = useOnline();
   const loaded = useSelector(selectPlanLoaded);
   usePrices();

@@ -23,13 +23,11 @@ function Controls({ line, change }) {
   const navigation = useNavigation();
   const name = lineName(line);
   const open = (screen) => () => navigation.navigate(screen, { lineId: line.id });
+  // Back at the counted quantity, a line follows the recipes again.
+  const setQty = (qty) =>
+    change({ qty: line.recipeId && qty === line.countedQty ? null : Math.min(qty, MAX_HAND_QTY) });
   const main = line.productId ? (
-    <Stepper
-      label={`quantity of ${name}`}
-      value={line.qty}
-      max={MAX_HAND_QTY}
-      onChange={(qty) => change({ qty: Math.min(qty, MAX_HAND_QTY) })}
-    />
+    <Stepper label={`quantity of ${name}`} value={line.qty} max={MAX_HAND_QTY} onChange={setQty} />
   ) : (
     <PillButton
       compact

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { useDispatch, useStore } from 'react-redux';
-import { buildBasket } from '../../store/basket/actions';
+import { buildBasket, viewWeek } from '../../store/basket/actions';
 import { selectCanShop, selectWeekStart } from '../../store/basket/selectors';
 import { useTask } from '../hooks/useTask';
 import { dismissNotice } from '../notices';
@@ -19,7 +19,8 @@ export function useBuildBasket() {
 
   const task = useTask(async (onBuilt, again) => {
     try {
-      await dispatch(buildBasket(selectWeekStart(store.getState())));
+      const { weekStart } = await dispatch(buildBasket(selectWeekStart(store.getState())));
+      dispatch(viewWeek(weekStart));
       dismissNotice();
       onBuilt?.();
     } catch (error) {

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 import { editDraft } from '../../store/basket/actions';
+import { selectWeekStart } from '../../store/basket/selectors';
 import { notify, notifyError } from '../notices';
 import { useShopFailure } from './useShopFailure';
 
@@ -10,19 +11,21 @@ import { useShopFailure } from './useShopFailure';
  */
 export function useDraftEdit() {
   const dispatch = useDispatch();
+  const store = useStore();
   const fail = useShopFailure();
 
   return useMemo(() => {
-    function rolledBack({ unsent, ...error }) {
-      const message = `That change was undone. ${error.message}`;
-      fail({ ...error, message }, () => edit(unsent.edits, null, unsent.key));
-    }
-
-    function edit(edits, done, retryKey) {
+    function edit(weekStart, edits, done, retryKey) {
+      function rolledBack({ unsent, ...error }) {
+        // With no reply there is no knowing. The week is read again, and shows which it was.
+        const outcome = error.status ? 'was undone' : 'may not have been saved';
+        const message = `That change ${outcome}. ${error.message}`;
+        fail({ ...error, message }, () => edit(weekStart, unsent.edits, null, unsent.key));
+      }
       try {
-        const { undo, saved } = dispatch(editDraft(edits, retryKey));
+        const { undo, saved } = dispatch(editDraft(weekStart, edits, retryKey));
         saved.catch(rolledBack);
-        if (done) notify(done, { action: { label: 'Undo', onPress: () => edit(undo) } });
+        if (done) notify(done, { action: { label: 'Undo', onPress: () => edit(weekStart, undo) } });
         return true;
       } catch (error) {
         notifyError(error);
@@ -30,6 +33,6 @@ export function useDraftEdit() {
       }
     }
 
-    return edit;
-  }, [dispatch, fail]);
+    return (edits, done) => edit(selectWeekStart(store.getState()), edits, done);
+  }, [dispatch, fail, store]);
 }

@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Platform, StyleSheet, Text } from 'react-native';
-import { announce } from '../announce';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 
 /** Tells screen readers when the total crosses the limit, either way, and not at every other tap. */
 export default function CrossingAnnouncer({ over, message }) {
@@ -9,9 +9,7 @@ export default function CrossingAnnouncer({ over, message }) {
     setLast({ over, said: over ? `Warning: ${message}` : `No longer over your limit. ${message}` });
   }
 
-  useEffect(() => {
-    if (last.said) announce(last.said);
-  }, [last]);
+  useAnnouncement(last.said);
 
   if (Platform.OS !== 'web') return null;
   return (

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { formatDay } from '../../core/calendar.js';
+import { formatDay, today } from '../../core/calendar.js';
 import { formatPence } from '../../core/money.js';
 import { cheaperSlot } from '../../core/spend/delivery.js';
 import { savingsFromDropping } from '../../core/spend/meals.js';
@@ -105,14 +105,18 @@ const mealOffer = ({ meal, changePence }) => ({
  * rebuilding would bring other changes with it.
  */
 export default function SavingOffers({ figures, week, overPence, canDropMeals, busy, onTake }) {
-  const { data: slots = [] } = useSlotsQuery(undefined, { skip: !figures.slot });
+  // Slots are fetched again after each attempt, since the one on offer may just have been taken.
+  const { data: slots = [] } = useSlotsQuery(undefined, {
+    skip: !figures.slot || busy,
+    refetchOnMountOrArgChange: true,
+  });
   const slot = cheaperSlot(figures, slots);
   const { swaps, plan, drops } = useMemo(() => {
-    const cheaper = cheaperSwaps(figures.items, week.prices.shelves);
+    const { shelves } = week.prices;
     return {
-      swaps: cheaper,
-      plan: fewestSwaps(figures.items, cheaper, overPence),
-      drops: canDropMeals ? savingsFromDropping(week, figures.totalPence) : [],
+      swaps: cheaperSwaps(figures.items, shelves),
+      plan: fewestSwaps(figures.items, shelves, overPence),
+      drops: canDropMeals ? savingsFromDropping(week, figures.totalPence, today()) : [],
     };
   }, [figures, week, overPence, canDropMeals]);
   const extras = boughtLines(figures.lines).filter((line) => !line.recipeId);

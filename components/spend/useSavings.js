@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { afterBuilding } from '../../store/basket/savings';
+import { buildBasket, viewWeek } from '../../store/basket/actions';
 import { useShopFailure } from '../basket/useShopFailure';
 import { useTask } from '../hooks/useTask';
 
 /** Takes savings one at a time, since each changes the others, and remembers how to undo each. */
-export function useSavings(estimated) {
+export function useSavings(weekStart, estimated) {
   const dispatch = useDispatch();
   const fail = useShopFailure();
   const [taken, setTaken] = useState([]);
@@ -13,7 +13,10 @@ export function useSavings(estimated) {
 
   const take = (message, saving) =>
     task.run(async () => {
-      const undo = await dispatch(estimated ? afterBuilding(saving) : saving);
+      // A saving offered on an estimate needs the basket that the estimate stands for.
+      if (estimated) await dispatch(buildBasket(weekStart));
+      dispatch(viewWeek(weekStart));
+      const undo = await dispatch(saving(weekStart));
       setTaken((now) => [...now, { message, undo }]);
     });
 

@@ -1,5 +1,5 @@
 import { sameAmounts } from '../amounts.js';
-import { chooseProduct } from './choose.js';
+import { chooseForAll, chooseProduct, commonShelf } from './choose.js';
 import { isDormant, isExtra, isPinned, newNeedItem, withoutProduct } from './items.js';
 import { groupBy, itemFinder, linesOf, sharingKey } from './lines.js';
 import { isAvailable, mealsToShopFor, needsOf, planKeyOf } from './needs.js';
@@ -17,8 +17,28 @@ function itemFor(need, earlier, shelf) {
   if (!earlier) return { ...newNeedItem(need), product: chooseProduct(need, shelf) };
   const sameNeed =
     sameAmounts(need.amounts, earlier.amounts) && need.outstanding === earlier.outstanding;
-  const item = { ...earlier, ...need, handQty: sameNeed ? earlier.handQty : null };
+  // What was put aside for one recipe counts as a grown need when another recipe calls for it.
+  const newlyWanted = need.recipeIds.some((id) => !earlier.recipeIds.includes(id));
+  const item = {
+    ...earlier,
+    ...need,
+    handQty: sameNeed ? earlier.handQty : null,
+    baseline: newlyWanted && (earlier.have || earlier.removed) ? [] : earlier.baseline,
+  };
   return isPinned(item) ? item : { ...item, product: chooseProduct(need, shelf) };
+}
+
+/** Needs that picked the same product apart may be cheaper together in another size. */
+function chooseTogether(items, shelves) {
+  const groups = groupBy(
+    items.filter((item) => !isPinned(item)),
+    sharingKey,
+  );
+  return items.map((item) => {
+    const group = isPinned(item) ? [item] : groups.get(sharingKey(item));
+    if (group.length === 1) return item;
+    return { ...item, product: chooseForAll(group, commonShelf(group, shelves)) };
+  });
 }
 
 /** A new need that lands on a line the user put aside joins it there, and the line says so. */
@@ -55,7 +75,10 @@ export function buildContents({ meals, carried, baskets, prices: { shelves, prod
   const earlier = new Map(previous.filter((i) => !isExtra(i)).map((item) => [item.term, item]));
   const needs = afterOrders(needsOf(meals), baskets.filter(isOrdered), shelves);
   const matched = needs.map((need) => itemFor(need, earlier.get(need.term), shelves[need.term]));
-  const joined = joinDecidedLines(matched, (item) => !earlier.has(item.term));
+  const joined = joinDecidedLines(
+    chooseTogether(matched, shelves),
+    (item) => !earlier.has(item.term),
+  );
 
   const needed = new Set(needs.map((need) => need.term));
   const dormant = [...earlier.values()]

@@ -114,3 +114,9 @@ test('a vegan meal gets no animal product, and says so when the user chose one',
     'vegan',
   );
 });
+
+test('terms that share a line get the best size for both together', () => {
+  const shelf = [product('Onions', '500g', 70), product('Onions', '1kg', 120)];
+  const both = meal('A', [uses('onion', 400), uses('brown onion', 400)]);
+  assert.equal(build([both], { onion: shelf, 'brown onion': shelf }).totalPence, 120);
+});

@@ -4,10 +4,10 @@ import { suitsDiet } from './diet.js';
 /** Orders text by code unit, which unlike `localeCompare` is the same on phone and server. */
 export const compareText = (a, b) => Number(a > b) - Number(a < b);
 
-/** Products that suit the diet, each with its count and cost for the needs, best buy first. */
-export const optionsFor = (needs, diet, products) =>
+/** Products that suit the needs' diets, each with its count and cost for the needs, best buy first. */
+export const optionsFor = (needs, products) =>
   products
-    .filter((product) => suitsDiet(product, diet))
+    .filter((product) => needs.every((need) => suitsDiet(product, need.diet)))
     .map((product) => ({ product, ...countPacks(needs, product) }))
     .sort(
       (a, b) =>
@@ -17,9 +17,19 @@ export const optionsFor = (needs, diet, products) =>
         compareText(a.product.productId, b.product.productId),
     );
 
+/** The products that are right for every one of some needs. */
+export function commonShelf(needs, shelves) {
+  const [shelf, ...others] = needs.map((need) => shelves[need.term] ?? []);
+  return shelf.filter(({ productId }) =>
+    others.every((other) => other.some((product) => product.productId === productId)),
+  );
+}
+
 /** The build's pick among right products. Value ranges are left to be offered as savings. */
-export function chooseProduct(need, products) {
-  const options = optionsFor([need], need.diet, products);
+export function chooseForAll(needs, products) {
+  const options = optionsFor(needs, products);
   const best = options.find(({ product }) => product.range === 'standard') ?? options[0];
   return best?.product ?? null;
 }
+
+export const chooseProduct = (need, products) => chooseForAll([need], products);

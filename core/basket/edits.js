@@ -33,7 +33,7 @@ function addExtra(items, { extraId, product, qty }) {
   return [...items.filter((i) => !forgotten.includes(i)), newExtraItem(extraId, product, qty)];
 }
 
-function changed(item, { product, picked = true, qty, haveAlready, removed }) {
+function changed(item, { product, picked = true, qty, haveAlready, removed, undoing }) {
   const next = { ...item };
   if (product !== undefined) {
     next.product = product;
@@ -49,7 +49,7 @@ function changed(item, { product, picked = true, qty, haveAlready, removed }) {
   }
   if (haveAlready !== undefined) next.have = haveAlready;
   if (removed !== undefined) next.removed = removed;
-  if (haveAlready !== undefined || removed !== undefined) next.baseline = item.amounts;
+  if ((haveAlready || removed) && !undoing) next.baseline = item.amounts;
   return next;
 }
 
@@ -74,6 +74,7 @@ function undoOne(before, after) {
     before.product?.productId !== after.product?.productId || before.picked !== after.picked;
   return {
     itemIds: [after.id],
+    undoing: true,
     ...(swapped && { product: before.product, picked: before.picked }),
     ...((swapped || before.handQty !== after.handQty) && { qty: before.handQty }),
     ...(before.have !== after.have && { haveAlready: before.have }),

@@ -7,6 +7,7 @@
  * - `have`, the user's word on "already have", or null while the recipes' pantry flags decide;
  * - `removed`;
  * - `baseline`, the amounts when it was last put aside, to tell whether the need has grown;
+ * - `recipeIds`, the recipes that it was last needed for;
  * - `outstanding`, the part of the need (0 to 1) that earlier orders don't cover.
  *
  * Keeping decisions on items lets lines merge and part again without losing any of them.

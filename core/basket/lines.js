@@ -2,7 +2,7 @@ import { hasGrown, sumAmounts } from '../amounts.js';
 import { compareText } from './choose.js';
 import { countPacks } from './count.js';
 import { strictestDiet, suitsDiet } from './diet.js';
-import { isDormant, isExtra } from './items.js';
+import { isDormant, isExtra, withoutProduct } from './items.js';
 
 /** Items with the same key may share a line. Items with different keys never affect each other. */
 export const sharingKey = (item) =>
@@ -81,7 +81,8 @@ export function linesOf(items) {
   return {
     lines: groups('kept').flatMap(keptLines),
     removedLines: groups('removed').map((group) => lineOf(group, { removed: true })),
-    coveredLines: groups('covered').map((group) => lineOf(group, {})),
+    // Their product is what a top-up would buy, which need not be what was ordered.
+    coveredLines: groups('covered').map((group) => lineOf(group.map(withoutProduct), {})),
   };
 }
 

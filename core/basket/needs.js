@@ -14,7 +14,8 @@ export const mealsToShopFor = (meals) =>
 /** Changes whenever a change to the plan or its recipes could change the basket. */
 export const planKeyOf = (meals) =>
   mealsToShopFor(meals)
-    .map((meal) => [meal.id, meal.date, meal.servings, meal.recipe.updatedAt].join(','))
+    .map((meal) => [meal.date, meal.recipe.id, meal.servings, meal.recipe.updatedAt].join(','))
+    .sort()
     .join(';');
 
 const termOf = (ingredient) => needTerm(ingredient.searchTerm || ingredient.name, ingredient);
@@ -27,6 +28,7 @@ export const termsOf = (recipes) => [
 export function needsOf(meals) {
   const needs = new Map();
   for (const { id: entryId, date, servings, recipe } of mealsToShopFor(meals)) {
+    const diet = strictestDiet(recipe.tags);
     for (const ingredient of recipe.ingredients) {
       const term = termOf(ingredient);
       if (!needs.has(term)) {
@@ -34,15 +36,23 @@ export function needsOf(meals) {
       }
       const need = needs.get(term);
       need.pantry &&= Boolean(ingredient.pantry);
-      need.diet = strictestDiet([need.diet, ...recipe.tags]);
+      need.diet = strictestDiet([need.diet, diet]);
       if (need.uses.at(-1)?.entryId !== entryId) {
-        need.uses.push({ entryId, recipeId: recipe.id, title: recipe.title, date, amounts: [] });
+        need.uses.push({
+          entryId,
+          recipeId: recipe.id,
+          title: recipe.title,
+          date,
+          diet,
+          amounts: [],
+        });
       }
       need.uses.at(-1).amounts.push(scaleIngredient(ingredient, servings, recipe.baseServings));
     }
   }
   return [...needs.values()].map((need) => ({
     ...need,
+    recipeIds: [...new Set(need.uses.map((use) => use.recipeId))],
     amounts: sumAmounts(need.uses.flatMap((use) => use.amounts)),
   }));
 }

@@ -66,7 +66,7 @@ holds('every swap offered saves what it says and keeps the diet', ({ stock, edit
     if (moved.some((item) => item.diet === 'vegan')) assert.equal(swap.product.animal, null);
     if (moved.some((item) => item.diet)) assert.notEqual(swap.product.animal, 'meat');
   }
-  const plan = fewestSwaps(edited.items, swaps, Math.ceil(edited.totalPence / 10));
+  const plan = fewestSwaps(edited.items, stock, Math.ceil(edited.totalPence / 10));
   const applied = edit(edited, ...plan.swaps.map((swap) => swap.edit));
   assert.equal(edited.totalPence - applied.totalPence, plan.savingPence);
 });

@@ -88,3 +88,31 @@ test('a failed order covers nothing', () => {
   const failed = { ...ordered(build(stew(700), stock)), status: 'failed' };
   assert.equal(build(stew(700), stock, [failed]).totalPence, 270);
 });
+
+test('a removal says so when a different meal comes to need the same thing', () => {
+  const draft = editLine(build(stew(500), stock), 'onion', { removed: true });
+  const emptied = build([], stock, [draft]);
+  const grew = (meals) => lineFor(build(meals, stock, [emptied]), 'onion').needGrew;
+  assert.equal(grew(stew(500)), false);
+  assert.equal(grew([meal('Soup', [uses('onion', 500)])]), true);
+});
+
+test('a top-up does not buy the packs that the user took off the order', () => {
+  const order = ordered(editLine(build(stew(2000), stock), 'onion', { qty: 1 }));
+  assert.equal(build(stew(2000), stock, [order]).totalPence, 0);
+  assert.equal(build(stew(2500), stock, [order]).totalPence, 120);
+});
+
+test('what was ordered does not cover a meal whose diet it breaks', () => {
+  const pestos = {
+    pesto: [
+      product('Pesto', '190g', 100, { animal: 'dairyOrEgg' }),
+      product('Vegan Pesto', '190g', 200),
+    ],
+  };
+  const pasta = meal('Pasta', [uses('pesto', 50)]);
+  const order = ordered(build([pasta], pestos));
+  const topUp = (tags) =>
+    build([pasta, meal('Salad', [uses('pesto', 50)], { tags })], pestos, [order]);
+  assert.deepEqual([topUp([]).totalPence, topUp(['vegan']).totalPence], [0, 200]);
+});

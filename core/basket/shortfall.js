@@ -1,7 +1,7 @@
-import { hasGrown } from '../amounts.js';
+import { hasGrown, sumAmounts } from '../amounts.js';
 import { boughtLines } from '../spend/total.js';
 import { packsUsed } from './count.js';
-import { isExtra } from './items.js';
+import { suitsDiet } from './diet.js';
 import { itemFinder, linesOf } from './lines.js';
 
 const NOISE = 1e-9;
@@ -10,15 +10,30 @@ const NOISE = 1e-9;
 function suppliesOf(basket) {
   const itemsOf = itemFinder(basket.items);
   return boughtLines(linesOf(basket.items).lines)
-    .map((line) => ({ items: itemsOf(line), packsLeft: line.qty }))
-    .filter(({ items }) => !isExtra(items[0]));
+    .filter((line) => line.recipeId)
+    .map((line) => {
+      const items = itemsOf(line);
+      const { product } = items[0];
+      // Ordering fewer packs than were counted settles that need: the user chose to go without.
+      return { items, product, packsLeft: Math.max(line.qty, packsUsed(items, product).packs) };
+    });
+}
+
+/** The amounts of a need that a supply may serve: for the meals that it suits or was ordered for. */
+function amountsServed(need, { items, product }) {
+  const orderedFor = items.flatMap((item) => item.recipeIds);
+  return need.uses
+    .filter(({ diet, recipeId }) => suitsDiet(product, diet) || orderedFor.includes(recipeId))
+    .flatMap((use) => use.amounts);
 }
 
 function draw(need, supply) {
-  const { packs, honest } = packsUsed([need], supply.items[0].product);
+  const { packs, honest } = packsUsed([need], supply.product);
   if (honest) {
     if (packs === 0) return;
-    const taken = Math.min(packs, supply.packsLeft);
+    const amounts = sumAmounts(amountsServed(need, supply));
+    const served = packsUsed([{ term: need.term, amounts }], supply.product).packs;
+    const taken = Math.min(packs, served, supply.packsLeft);
     supply.packsLeft -= taken;
     need.outstanding *= 1 - taken / packs;
     if (need.outstanding < NOISE) need.outstanding = 0;
@@ -35,7 +50,8 @@ export function afterOrders(weekNeeds, orderedBaskets, shelves) {
   const supplies = orderedBaskets.flatMap(suppliesOf);
   const wasOrderedFor = (need, supply) => supply.items.some((item) => item.term === need.term);
   const wouldDo = (need, supply) =>
-    shelves[need.term].some(({ productId }) => productId === supply.items[0].product.productId);
+    !wasOrderedFor(need, supply) &&
+    shelves[need.term].some(({ productId }) => productId === supply.product.productId);
 
   // Packs serve what they were ordered for first; what is left over may serve another term.
   for (const serves of [wasOrderedFor, wouldDo]) {

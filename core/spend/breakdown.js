@@ -1,16 +1,11 @@
-import { packsUsed } from '../basket/count.js';
 import { itemFinder, linesOf } from '../basket/lines.js';
+import { waitingUses } from '../basket/uses.js';
 import { splitPence, sumOf } from '../money.js';
 import { boughtLines, costOf } from './total.js';
 
 /** Each meal's part of a line: by how much of it the meal uses, or evenly when that is unknown. */
 function sharesOf(line, items) {
-  const uses = items.flatMap(({ term, outstanding, product, uses: itemUses }) =>
-    itemUses.map(({ entryId, amounts }) => ({
-      entryId,
-      ...packsUsed([{ term, amounts, outstanding }], product),
-    })),
-  );
+  const uses = items.flatMap(waitingUses);
   const measured = uses.every((use) => use.honest);
   const weights = uses.map((use) => (measured ? use.packs : 1));
   return splitPence(costOf(line), weights).map((pence, index) => [uses[index].entryId, pence]);

@@ -1,4 +1,5 @@
 import { itemFinder } from '../basket/lines.js';
+import { waitingUses } from '../basket/uses.js';
 import { londonDate, londonTime } from '../london.js';
 import { boughtLines } from './total.js';
 
@@ -7,9 +8,7 @@ const DINNER_TIME = '19:00';
 
 /** The meals that this basket buys something for. In a top-up the others already have their food. */
 export function mealsWaiting({ items, lines, meals }) {
-  const uses = boughtLines(lines)
-    .flatMap(itemFinder(items))
-    .flatMap((item) => item.uses);
+  const uses = boughtLines(lines).flatMap(itemFinder(items)).flatMap(waitingUses);
   const waiting = new Set(uses.map((use) => use.entryId));
   return meals.filter((meal) => waiting.has(meal.entryId));
 }

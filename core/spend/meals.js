@@ -1,4 +1,5 @@
 import { isAvailable } from '../basket/needs.js';
+import { isOrdered } from '../basket/week.js';
 import { estimateWeek } from './summary.js';
 
 // `week` is what `estimateWeek` takes: `{meals, baskets, prices}`.
@@ -16,10 +17,14 @@ export function costOfAdding(week, meal) {
   };
 }
 
-/** The meals whose dropping would bring `totalPence` down, biggest saving first. */
-export function savingsFromDropping(week, totalPence) {
+/**
+ * The meals whose dropping would bring `totalPence` down, biggest saving first. Once there is an
+ * order, a meal before `today` has used its food, and dropping it would free none.
+ */
+export function savingsFromDropping(week, totalPence, today) {
+  const hasOrder = week.baskets.some(isOrdered);
   return week.meals
-    .filter(isAvailable)
+    .filter((meal) => isAvailable(meal) && !(hasOrder && meal.date < today))
     .flatMap((meal) => {
       const without = estimateWeek({
         ...week,

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
-import { build, meal, product, uses } from '../testing/kitchen.js';
+import { build, editLine, meal, ordered, product, uses } from '../testing/kitchen.js';
 import { breakdownOf } from './breakdown.js';
+import { savingsFromDropping } from './meals.js';
 import { effectOf, omissionsOf, standingOf, weekStandingOf } from './standing.js';
-import { cheaperSwaps, fewestSwaps } from './swaps.js';
+import { fewestSwaps } from './swaps.js';
 import { totalOf } from './total.js';
 
 test('a total is amber only when it is past the limit', () => {
@@ -75,10 +76,37 @@ test('the fewest swaps are chosen, or how near they get is told', () => {
     stock,
   );
   const plan = (target) => {
-    const { swaps, shortPence } = fewestSwaps(items, cheaperSwaps(items, stock), target);
+    const { swaps, shortPence } = fewestSwaps(items, stock, target);
     return [swaps.map(({ line }) => line.ingredientName), shortPence];
   };
   assert.deepEqual(plan(200), [['tofu'], 0]);
   assert.deepEqual(plan(201), [['tofu', 'barley'], 0]);
   assert.deepEqual(plan(400), [['tofu', 'barley', 'rice'], 60]);
+});
+
+test("a top-up is the later meal's, and a meal already eaten is no saving", () => {
+  const shelves = { onion: [product('Onions', '1kg', 120)] };
+  const monday = meal('Monday', [uses('onion', 900)]);
+  const meals = [monday, meal('Saturday', [uses('onion', 300)], { date: '2027-01-09' })];
+  const baskets = [ordered(build([monday], shelves))];
+  const topUp = build(meals, shelves, baskets);
+  assert.deepEqual(
+    breakdownOf(topUp).meals.map(({ pence }) => pence),
+    [0, 120],
+  );
+
+  const week = { meals, baskets, prices: { retailerId: 'shop', shelves, products: {} } };
+  const offers = savingsFromDropping(week, topUp.totalPence, '2027-01-06');
+  assert.deepEqual(
+    offers.map((offer) => [offer.meal.recipe.title, offer.changePence]),
+    [['Saturday', -120]],
+  );
+});
+
+test('joining a line that was counted by hand is not offered as a saving', () => {
+  const bag = product('Onions', '1kg', 120);
+  const stock = { onion: [bag], 'brown onion': [product('Brown Onions', '500g', 70), bag] };
+  const basket = build([meal('A', [uses('onion', 300), uses('brown onion', 300)])], stock);
+  assert.equal(fewestSwaps(basket.items, stock, 1).savingPence, 70);
+  assert.equal(fewestSwaps(editLine(basket, 'onion', { qty: 5 }).items, stock, 1).savingPence, 0);
 });

@@ -1,20 +1,13 @@
-import { optionsFor } from '../basket/choose.js';
-import { strictestDiet } from '../basket/diet.js';
+import { commonShelf, optionsFor } from '../basket/choose.js';
 import { applyEdits } from '../basket/edits.js';
 import { itemFinder, linesOf } from '../basket/lines.js';
 import { changeFrom } from './change.js';
 import { boughtLines, costOf } from './total.js';
 
-// On a shared line a product must be right for every need, and for the strictest of their diets.
-function rightOptions(needs, shelves) {
-  const [shelf, ...others] = needs.map((need) => shelves[need.term] ?? []);
-  const common = shelf.filter(({ productId }) =>
-    others.every((other) => other.some((product) => product.productId === productId)),
-  );
-  return optionsFor(needs, strictestDiet(needs.map((need) => need.diet)), common).filter(
+const rightOptions = (needs, shelves) =>
+  optionsFor(needs, commonShelf(needs, shelves)).filter(
     ({ product }) => product.productId !== needs[0].product?.productId,
   );
-}
 
 function withChange(items, line, option) {
   const edit = { itemIds: line.itemIds, product: option.product };
@@ -33,18 +26,19 @@ export const alternativesFor = (items, line, shelves) =>
   rightOptions(itemFinder(items)(line), shelves).map((option) => withChange(items, line, option));
 
 /**
- * Each line's best swap, biggest saving first. Lines counted by hand are left alone, since a swap
- * recounts packs and would pass off buying less as a saving.
+ * Each line's best swap, biggest saving first. Lines counted by hand are neither swapped nor
+ * joined, since either recounts their packs and would pass off buying less as a saving.
  */
 export function cheaperSwaps(items, shelves) {
   const itemsOf = itemFinder(items);
   const bought = boughtLines(linesOf(items).lines);
   const inBasket = new Set(bought.map((line) => line.productId));
+  const byHand = new Set(bought.filter((l) => l.recipeId && l.qtyByHand).map((l) => l.productId));
   return bought
     .filter((line) => line.recipeId && !line.qtyByHand)
     .flatMap((line) =>
       rightOptions(itemsOf(line), shelves)
-        .filter((option) => !option.checkAmount)
+        .filter((option) => !option.checkAmount && !byHand.has(option.product.productId))
         // A dearer product can still save, by sharing a pack that another line already buys.
         .filter((o) => o.costPence < costOf(line) || inBasket.has(o.product.productId))
         .map((option) => ({ line, ...withChange(items, line, option) }))
@@ -56,15 +50,18 @@ export function cheaperSwaps(items, shelves) {
 }
 
 /**
- * The fewest of `swaps` that save `targetPence`, or all that help when that is out of reach.
- * Each is measured after the ones before it, because two swaps can land on one product.
+ * The fewest swaps that save `targetPence`, or all that help when that is out of reach. Each is
+ * measured after the ones before it, because swaps can land on one product and open up others.
  */
-export function fewestSwaps(items, swaps, targetPence) {
+export function fewestSwaps(items, shelves, targetPence) {
   const chosen = [];
   let now = items;
   let savingPence = 0;
-  for (const swap of swaps) {
-    if (savingPence >= targetPence) break;
+  let waiting = [];
+  while (savingPence < targetPence) {
+    if (waiting.length === 0) waiting = cheaperSwaps(now, shelves);
+    const swap = waiting.shift();
+    if (!swap) break;
     const changePence = changeFrom(now, [swap.edit]);
     if (changePence >= 0) continue;
     chosen.push(swap);

@@ -33,6 +33,7 @@ const itemChanges = z
     picked: z.boolean(),
     haveAlready: z.boolean().nullable(),
     removed: z.boolean(),
+    undoing: z.boolean(),
   })
   .partial()
   .extend({ itemIds: z.array(key).min(1).max(50) });

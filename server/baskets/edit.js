@@ -1,8 +1,6 @@
 import { applyEdits, EditRefused } from '../../core/basket/edits.js';
 import { linesOf } from '../../core/basket/lines.js';
-import { planKeyOf } from '../../core/basket/needs.js';
 import { ApiError, notFound } from '../errors.js';
-import { loadWeekOutline } from '../plans/weekMeals.js';
 import { linkedPartner } from '../retailers/links.js';
 import { productsFor } from '../retailers/shelves.js';
 import { assertPricedBy } from '../slots/reserve.js';
@@ -61,15 +59,5 @@ export function editLine(app, user, { id, lineId }, changes) {
     const line = linesOf(contents.items).lines.find(({ itemIds }) => itemIds.includes(lineId));
     if (!line) throw notFound('line');
     return [{ itemIds: line.itemIds, ...changes }];
-  });
-}
-
-/** The user's choice to send a draft as it is, although the plan has changed. */
-export function keepBasket(app, user, basketId) {
-  return retrying(async () => {
-    const record = await findBasket(app.db, user.id, basketId);
-    assertEditable(record);
-    const planKey = planKeyOf(await loadWeekOutline(app.db, user.id, record.weekStart));
-    return saveBasket(app.db, { ...record, contents: { ...record.contents, planKey } });
   });
 }

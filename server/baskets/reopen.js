@@ -1,3 +1,4 @@
+import { withoutProduct } from '../../core/basket/items.js';
 import { openBasketOf } from '../../core/basket/week.js';
 import { loadWeekMeals } from '../plans/weekMeals.js';
 import { draftFrom } from './build.js';
@@ -7,10 +8,12 @@ import { findWeekBaskets, saveBasket } from './store.js';
 async function takeBack(app, failed, draft, others) {
   const partner = app.partners.get(draft.retailerId)?.within(1);
   const extras = await moveExtras(app, failed, partner ?? { id: failed.retailerId });
-  // Needs that the order covered in full come back as they were sent, hand quantities included.
-  const sent = failed.retailerId === draft.retailerId ? failed.contents.items : [];
-  const asSent = (item) =>
-    (item.outstanding === 0 && sent.find(({ id }) => id === item.id)) || item;
+  // What the user decided about a shortfall says nothing of the whole need, which comes back as sent.
+  function asSent(item) {
+    const sent = item.outstanding < 1 && failed.contents.items.find(({ id }) => id === item.id);
+    if (!sent) return item;
+    return failed.retailerId === draft.retailerId ? sent : withoutProduct(sent);
+  }
   const items = [...draft.contents.items.map(asSent), ...extras];
   const merged = { ...draft, contents: { ...draft.contents, items } };
   // A draft whose partner has gone can't be priced. It is rebuilt when the user links another.

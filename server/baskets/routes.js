@@ -12,7 +12,7 @@ import { settleOrders } from '../orders/settle.js';
 import { loadWeekOutline } from '../plans/weekMeals.js';
 import { linkedPartner } from '../retailers/links.js';
 import { buildBasket } from './build.js';
-import { editBasket, editLine, keepBasket } from './edit.js';
+import { editBasket, editLine } from './edit.js';
 import { basketJson, presentBasket } from './present.js';
 import { pricesFrom } from './prices.js';
 import { findBasket, findWeekBaskets } from './store.js';
@@ -66,13 +66,6 @@ export default async function basketRoutes(app) {
     await settleOrders(app, user, record.weekStart);
     return findBasket(app.db, user.id, params.id);
   });
-
-  basketRoute(
-    'POST',
-    '/baskets/:id/keep',
-    { summary: 'Keep a draft as it is after the plan has changed' },
-    ({ user, params }) => keepBasket(app, user, params.id),
-  );
 
   const editOnce = (editsIn) => (request) => {
     const key = request.headers['idempotency-key'];

@@ -14,12 +14,17 @@ const SLOT_GONE = 'Your delivery slot is no longer held. Choose another.';
  * Everything that must hold before a basket is sent, ending with the partner's current prices,
  * stock and slot. Answers with the lines to buy; a change is saved and thrown for the user to see.
  */
-export async function checkForHandoff(app, { partner, link }, record, expectedTotalPence) {
+export async function checkForHandoff(
+  app,
+  { partner, link },
+  record,
+  { expectedTotalPence, keepStale },
+) {
   assertNotExpired(link);
   assertPricedBy(partner, record);
   const basket = await presentBasket(app.db, record);
   const { lines } = linesOf(record.contents.items);
-  assertReady(record, basket, lines);
+  assertReady(record, basket, lines, keepStale);
 
   const bought = boughtLines(lines);
   const [slot, products] = await Promise.all([
@@ -46,8 +51,8 @@ export async function checkForHandoff(app, { partner, link }, record, expectedTo
   return bought;
 }
 
-function assertReady(record, basket, lines) {
-  if (basket.stale) {
+function assertReady(record, basket, lines, keepStale) {
+  if (basket.stale && !keepStale) {
     const message = 'Your plan has changed since this basket was built. Rebuild it or keep it.';
     throw new ApiError(409, 'basket_stale', message);
   }

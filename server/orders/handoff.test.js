@@ -132,8 +132,11 @@ it('holds back a draft whose plan has changed until the user keeps it', async ()
   const { user, basket } = await shop.shopperWithSlot();
   await shop.planMeal(user);
   assert.deepEqual(refusalOf(await submit(user, basket)), [409, 'basket_stale']);
-  await user.post(`/baskets/${basket.id}/keep`);
-  assert.equal((await submit(user, basket)).status, 200);
+  const keep = (expectedTotalPence) =>
+    user.post(`/baskets/${basket.id}/submit`, { expectedTotalPence, keepStale: true });
+  assert.deepEqual(refusalOf(await keep(1)), [409, 'total_changed']);
+  assert.equal((await user.get(`/baskets/${basket.id}`)).body.stale, true);
+  assert.equal((await keep(basket.totalPence)).status, 200);
 });
 
 it('keeps the draft through an outage and an expired link', async () => {

@@ -17,6 +17,7 @@ export const presentHandoff = (order, origin) => ({
 export async function presentOrder(app, order, origin) {
   const { id, userId, basketId, retailerId, retailerOrderRef, status, totalPence, updatedAt } =
     order;
+  const needsLink = status === 'unknown' && order.needsLink;
   return {
     id,
     basketId,
@@ -24,7 +25,8 @@ export async function presentOrder(app, order, origin) {
     retailerName: app.partners.get(retailerId)?.name ?? retailerId,
     retailerOrderRef,
     status,
-    reason: status === 'unknown' && order.needsLink ? RELINK : order.reason,
+    reason: needsLink ? RELINK : order.reason,
+    needsLink: Boolean(needsLink),
     checkoutUrl: checkoutUrlOf(order, origin),
     totalPence,
     lines: order.lines,

@@ -6,7 +6,10 @@ import { refreshOrder } from './settle.js';
 import { findOrder } from './store.js';
 import { submitBasket } from './submit.js';
 
-const submitBody = z.object({ expectedTotalPence: z.int().min(0) });
+const submitBody = z.object({
+  expectedTotalPence: z.int().min(0),
+  keepStale: z.boolean().optional(),
+});
 
 export default async function orderRoutes(app) {
   app.post(
@@ -15,7 +18,7 @@ export default async function orderRoutes(app) {
     async (request, reply) => {
       const { user, params, body } = request;
       const origin = originOf(request);
-      const order = await submitBasket(app, user, params.id, body.expectedTotalPence);
+      const order = await submitBasket(app, user, params.id, body);
       reply.code(order.status === 'unknown' ? 202 : 200);
       return presentHandoff(order, origin);
     },

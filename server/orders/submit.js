@@ -9,11 +9,11 @@ import { refreshOrder, sendOrder, settleOrders } from './settle.js';
 import { findOrder, insertOrder, newOrder } from './store.js';
 
 /** Hands a basket to its partner. However often it is called, the basket has one live order. */
-export async function submitBasket(app, user, basketId, expectedTotalPence) {
+export async function submitBasket(app, user, basketId, agreed) {
   const basket = await findBasket(app.db, user.id, basketId);
   const order = isOrdered(basket)
     ? await standingOrder(app, user, basket)
-    : await firstOrder(app, user, basket, expectedTotalPence);
+    : await firstOrder(app, user, basket, agreed);
 
   if (order.status === 'unknown' && order.needsLink) throw refusalError('link_expired');
   if (order.status === 'cancelled') {
@@ -29,7 +29,7 @@ async function standingOrder(app, user, basket, partner) {
   return refreshOrder(app, user, await findOrder(app.db, user.id, basket.orderId), partner);
 }
 
-async function firstOrder(app, user, { id, weekStart }, expectedTotalPence) {
+async function firstOrder(app, user, { id, weekStart }, agreed) {
   // A top-up counts on the week's earlier orders, and takes their needs back if one has failed.
   await settleOrders(app, user, weekStart);
   const linked = await linkedPartner(app, user);
@@ -38,10 +38,10 @@ async function firstOrder(app, user, { id, weekStart }, expectedTotalPence) {
     const basket = await findBasket(app.db, user.id, id);
     if (isOrdered(basket)) return standingOrder(app, user, basket, linked.partner);
     assertEditable(basket);
-    const lines = await checkForHandoff(app, linked, basket, expectedTotalPence);
+    const lines = await checkForHandoff(app, linked, basket, agreed);
 
     // Of simultaneous submits, one passes the basket's version check. The rest find its order.
-    const order = newOrder(user, basket, lines, expectedTotalPence);
+    const order = newOrder(user, basket, lines, agreed.expectedTotalPence);
     await app.db.transaction().execute(async (trx) => {
       await saveBasket(trx, { ...basket, status: 'submitted', open: false, orderId: order.id });
       await insertOrder(trx, order);

@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 import { buildContents } from '../../core/basket/build.js';
 import { linesOf } from '../../core/basket/lines.js';
 import { termsOf } from '../../core/basket/needs.js';
-import { cheaperSwaps, fewestSwaps } from '../../core/spend/swaps.js';
+import { fewestSwaps } from '../../core/spend/swaps.js';
 import { totalOf } from '../../core/spend/total.js';
 import { loadCatalogue } from '../retailers/catalogue/loadCatalogue.js';
 import { rightProducts } from '../retailers/matching/rightProducts.js';
@@ -63,7 +63,7 @@ for (const partner of SAMPLE_PARTNERS) {
       const savesEnough = (recipes, servings) => {
         const items = basketFor(recipes, servings, shelves);
         const total = totalOf(linesOf(items).lines, null);
-        return fewestSwaps(items, cheaperSwaps(items, shelves), total).savingPence > total * 0.12;
+        return fewestSwaps(items, shelves, total).savingPence > total * 0.12;
       };
       fc.assert(fc.property(week, fc.integer(SERVINGS), savesEnough), { seed: 1, numRuns: 25 });
     });

@@ -96,7 +96,6 @@ export function routeCases({ user, entry, basket, slot, orderId, checkoutUrl, si
     'GET /baskets': ['user', { query: { weekStart: WEEK } }],
     'POST /baskets/build': ['user', { body: { weekStart: WEEK } }],
     'GET /baskets/:id': onBasket(),
-    'POST /baskets/:id/keep': onBasket(),
     'POST /baskets/:id/lines': onBasket({ productId, qty: 1 }),
     'POST /baskets/:id/edits': onBasket({
       edits: [{ extraId: crypto.randomUUID(), productId, qty: 2 }],

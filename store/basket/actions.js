@@ -7,7 +7,7 @@ import { asSent, undoFor } from '../../core/basket/edits.js';
 import { today } from '../../core/calendar.js';
 
 import { planSettled } from '../plan';
-import { selectDraft } from './selectors';
+import { selectDraft, selectWeekStart } from './selectors';
 import { basketLoaded, editsMade, editsSettled, weekLoaded, weekViewed } from './slice';
 
 const MAX_BATCH = 50;
@@ -43,18 +43,16 @@ const changeBasket = (request) => (dispatch) =>
 export const buildBasket = (weekStart) =>
   changeBasket({ url: '/baskets/build', data: { weekStart } });
 
-export const keepBasket = (basketId) => changeBasket({ url: `/baskets/${basketId}/keep` });
-
 export const reserveSlot = (basketId, slotId) =>
   changeBasket({ url: `/slots/${encodeURIComponent(slotId)}/reserve`, data: { basketId } });
 
 /** Sends the total that the user saw. Whatever the answer, the week is then read again. */
 export const submitBasket =
-  ({ id, weekStart, totalPence }) =>
+  ({ id, weekStart, totalPence }, keepStale) =>
   (dispatch) =>
     whenOnline(async () => {
       try {
-        const data = { expectedTotalPence: totalPence };
+        const data = { expectedTotalPence: totalPence, keepStale };
         return await shop({ method: 'post', url: `/baskets/${id}/submit`, data });
       } catch (error) {
         if (error.details?.basket) dispatch(basketLoaded(error.details.basket));
@@ -98,12 +96,14 @@ async function sendPending(dispatch, pending, weekStart) {
 }
 
 /**
- * Shows edits to the draft at once, then sends them. Answers `{undo, saved}`: the edits that take
+ * Shows edits to a week's draft at once, then sends them. Answers `{undo, saved}`: the edits that take
  * these back, and a promise that rejects if they were rolled back. Its error's `unsent` holds the
  * `edits` and `key` to try again with. Throws, changing nothing, if they can't be made.
  */
-export const editDraft = (edits, retryKey) => (dispatch, getState) => {
+export const editDraft = (weekStart, edits, retryKey) => (dispatch, getState) => {
   if (!isOnline()) throw BASKET_OFFLINE;
+  // Undo and Retry can come after the user has moved on, and take them back to see the change.
+  if (weekStart !== selectWeekStart(getState())) dispatch(viewWeek(weekStart));
   const draft = selectDraft(getState());
   if (!draft) throw { code: 'basket_locked', message: 'This week has no basket to change' };
   const undo = undoFor(draft.items, edits);
@@ -112,7 +112,7 @@ export const editDraft = (edits, retryKey) => (dispatch, getState) => {
 
   const saved = inOrder(async () => {
     const { pending } = getState().baskets;
-    if (pending[0]?.key === key) await sendPending(dispatch, pending, draft.weekStart);
+    if (pending[0]?.key === key) await sendPending(dispatch, pending, weekStart);
   });
   return { undo, saved };
 };

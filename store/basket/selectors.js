@@ -13,11 +13,10 @@ import { selectPlanLoaded, selectWeekEntries } from '../plan';
 const NONE = [];
 const openingWeekOn = lruMemoize(openingWeek);
 
-/** A later week stays in view across restarts. An earlier one does so only for that day. */
+/** A week that the user moved to stays in view for the rest of that day. */
 export const selectWeekStart = createSelector([(state) => state], ({ baskets: { viewed } }) => {
   const date = today();
-  const opening = openingWeekOn(date);
-  return viewed && (viewed.on === date || viewed.weekStart > opening) ? viewed.weekStart : opening;
+  return viewed?.on === date ? viewed.weekStart : openingWeekOn(date);
 });
 
 export const selectLimit = (state) => selectUser(state)?.spendLimitPence ?? null;
@@ -79,6 +78,14 @@ export const selectOutdatedBasket = createSelector(
 export const selectIsStale = (state) => Boolean(selectOutdatedBasket(state)?.open);
 
 export const selectCanShop = (state) => Boolean(selectLink(state)?.servesPostcode);
+
+/** Whether the draft was priced at a supermarket other than the linked one. */
+export function selectShopChanged(state) {
+  const draft = openBasketOf(selectSaved(state) ?? NONE);
+  return (
+    draft !== null && selectCanShop(state) && draft.retailerId !== selectLink(state).retailerId
+  );
+}
 
 /** The linked supermarket's prices, or null while there are none. */
 export const selectPrices = (state) =>
