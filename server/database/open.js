@@ -15,7 +15,9 @@ export async function openDatabase({ databaseUrl, dataDir }) {
 
   await db.destroy().catch(() => {});
   const where = databaseUrl ? 'at DATABASE_URL' : `in ${dataDir}`;
-  throw new StartupError(`Can't open the database ${where}: ${error.message || error.code}`, {
-    cause: error,
-  });
+  // Kysely calls a database with a migration that it doesn't know "corrupted".
+  const reason = /previously executed migration .* is missing/.test(error.message)
+    ? 'a later release has upgraded it. Run that release, or restore a backup.'
+    : error.message || error.code;
+  throw new StartupError(`Can't open the database ${where}: ${reason}`, { cause: error });
 }
