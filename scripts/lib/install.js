@@ -31,7 +31,9 @@ export async function installMissing({ dev = true } = {}) {
 
   progress('Installing dependencies. The first time, this takes a few minutes…');
   const command = existsSync(path.join(ROOT, 'node_modules')) ? ['install', '--no-save'] : ['ci'];
-  await run('npm', 'npm', [...command, '--include=dev', '--no-audit', '--no-fund'], {
+  // Under `npm install -g` from a git URL, this npm would inherit that one's destination.
+  const here = ['--global=false', '--prefix=.'];
+  await run('npm', 'npm', [...command, ...here, '--include=dev', '--no-audit', '--no-fund'], {
     stdio: ['ignore', process.stderr, process.stderr],
     shell: process.platform === 'win32',
   });
