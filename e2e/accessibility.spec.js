@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { button, openTab, recipeCard, text } from './support/actions.js';
 import { checkoutFrom, expect, openSpend, searchFor, test } from './support/shop.js';
 
