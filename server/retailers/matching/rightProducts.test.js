@@ -138,6 +138,7 @@ describe('rightProducts', () => {
     ['sage', 'Morrisons Dried Sage 12g', 'Zorba Sage'],
     ['soy sauce', 'Zorba Light Soy Sauce 150ml', 'Zorba Dark Soy Sauce 150ml'],
     ['curry powder', 'Zorba Medium Curry Powder 80g', 'Zorba Hot Curry Powder 80g'],
+    ['medium curry powder', 'Zorba Medium Curry Powder 80g', 'Zorba Mild Curry Powder 80g'],
     ['chorizo', 'Zorba Chorizo Ring 225g', 'Zorba Chorizo Slices 150g'],
     ['chorizo slices', 'Zorba Sliced Chorizo 80g', 'Zorba Chorizo 225g'],
     ['black pepper', 'Zorba Ground Black Pepper 25g', 'Zorba Whole Black Pepper 100g'],

@@ -41,6 +41,8 @@ export const SPICES = {
     'fivespice, chinese fivespice, fivespice powder': { allow: `${MILLED} chinese seasoning blend` },
     'garam masala': { allow: `${MILLED} blend mix`, second: 'whole' },
     'curry powder': { allow: 'blend', second: 'hot madras' },
+    'medium curry powder': { allow: 'blend', instead: 'curry powder' },
+    'mild curry powder': { allow: 'blend', instead: 'medium curry powder' },
     'fennel seed': {},
     'mustard seed': { allow: 'black yellow brown' },
     fenugreek: { allow: `${MILLED} seed methi` },
