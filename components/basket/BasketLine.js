@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { MAX_HAND_QTY } from '../../core/basket/edits.js';
-import { selectLine } from '../../store/basket/selectors';
+import { selectDraft, selectLine } from '../../store/basket/selectors';
 import { colors, space } from '../../styles/theme';
 import PillButton from '../PillButton';
 import RowAction from '../RowAction';
 import RowControls from '../RowControls';
 import Stepper from '../Stepper';
+import { foldOf } from './basketRows';
 import { lineName } from './basketText';
 import LineSummary from './LineSummary';
 import { useDraftEdit } from './useDraftEdit';
@@ -64,9 +65,15 @@ function Controls({ line, change }) {
   );
 }
 
+// A line that has moved to another group goes at once, without waiting for the list to catch up.
+function selectLineIn(state, lineId, fold) {
+  const line = selectLine(state, lineId);
+  return line && foldOf(selectDraft(state), line) === fold ? line : null;
+}
+
 /** A line reads itself from the store, so that a tap redraws only it and the spend bar. */
 function BasketLine({ lineId, fold }) {
-  const line = useSelector((state) => selectLine(state, lineId), isEqual);
+  const line = useSelector((state) => selectLineIn(state, lineId, fold), isEqual);
   const edit = useDraftEdit();
   if (!line) return null;
   const change = (fields, done) => edit([{ itemIds: line.itemIds, ...fields }], done);
@@ -97,6 +104,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
+    // Otherwise a browser lays out, paints and hit-tests every line off the screen, on every tap.
+    ...Platform.select({ web: { contentVisibility: 'auto', containIntrinsicSize: 'auto 105px' } }),
   },
   folded: { flexDirection: 'row', alignItems: 'center', gap: space.md },
 });

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useRef, useState } from 'react';
 import { FlatList, StyleSheet, Text, View } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 import { selectDraft } from '../../store/basket/selectors';
@@ -58,7 +58,9 @@ function useShowNewExtra(listRef) {
 export default function BasketList() {
   const listRef = useRef(null);
   const [openFolds, setOpenFolds] = useState({});
-  const rows = useSelector((state) => basketRows(selectDraft(state), openFolds), isEqual);
+  const latestRows = useSelector((state) => basketRows(selectDraft(state), openFolds), isEqual);
+  // A change to the rows redraws every row's frame, which the new total must not wait for.
+  const rows = useDeferredValue(latestRows);
   useShowNewExtra(listRef);
 
   const renderRow = useCallback(({ item: { key, ...row } }) => {

@@ -13,6 +13,13 @@ function folded(fold, title, lines, openFolds) {
   return open ? [head, ...lineRows(lines, fold)] : [head];
 }
 
+/** The folded group that one of a draft's lines belongs in, if any. */
+export function foldOf(draft, line) {
+  if (draft.removedLines.includes(line)) return 'removed';
+  if (draft.coveredLines.includes(line)) return 'ordered';
+  return line.haveAlready ? 'have' : undefined;
+}
+
 /**
  * The Basket's list: lines by recipe, then extras, then the folded groups. Rows name their lines
  * and hold no figures, so a change of quantity leaves the list as it is.

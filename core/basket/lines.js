@@ -68,6 +68,19 @@ function keptLines(items) {
   return claimed.length > 0 ? [toBuy, lineOf(claimed, { haveAlready: true })] : [toBuy];
 }
 
+const lastWorkedOut = new WeakMap();
+
+/** Items never change and an edit replaces only those it touches, so other lines stay as they are. */
+function keptLinesOnce(items) {
+  const last = lastWorkedOut.get(items[0]);
+  const isSame =
+    last?.items.length === items.length && last.items.every((i, at) => i === items[at]);
+  if (isSame) return last.lines;
+  const lines = keptLines(items);
+  lastWorkedOut.set(items[0], { items, lines });
+  return lines;
+}
+
 function placeOf(item) {
   if (isDormant(item)) return 'unseen';
   if (item.removed) return isExtra(item) ? 'unseen' : 'removed';
@@ -79,7 +92,7 @@ export function linesOf(items) {
   const places = groupBy(items, placeOf);
   const groups = (place) => [...groupBy(places.get(place) ?? [], sharingKey).values()];
   return {
-    lines: groups('kept').flatMap(keptLines),
+    lines: groups('kept').flatMap(keptLinesOnce),
     removedLines: groups('removed').map((group) => lineOf(group, { removed: true })),
     // Their product is what a top-up would buy, which need not be what was ordered.
     coveredLines: groups('covered').map((group) => lineOf(group.map(withoutProduct), {})),

@@ -5,10 +5,17 @@ import { keptDays } from '../plan';
 // The device derives lines from items, so that they can include edits the server hasn't seen yet.
 const withoutLines = ({ lines, removedLines, coveredLines, ...basket }) => basket;
 
+/** Whatever is unchanged keeps its identity, so that it isn't priced and drawn again. */
+function setWeek(state, weekStart, baskets) {
+  const held = original(state).weeks[weekStart];
+  state.weeks[weekStart] = copyWithStructuralSharing(held, baskets.map(withoutLines));
+}
+
 function put(state, basket) {
-  const week = (state.weeks[basket.weekStart] ??= []);
+  const week = [...(original(state).weeks[basket.weekStart] ?? [])];
   const index = week.findIndex(({ id }) => id === basket.id);
-  week[index < 0 ? week.length : index] = withoutLines(basket);
+  week[index < 0 ? week.length : index] = basket;
+  setWeek(state, basket.weekStart, week);
 }
 
 /**
@@ -23,9 +30,7 @@ export const basketsSlice = createSlice({
       state.viewed = payload;
     },
     weekLoaded(state, { payload: { weekStart, baskets } }) {
-      // Each screen reads the week again, and an unchanged one must not be priced and drawn again.
-      const held = original(state).weeks[weekStart];
-      state.weeks[weekStart] = copyWithStructuralSharing(held, baskets.map(withoutLines));
+      setWeek(state, weekStart, baskets);
     },
     basketLoaded(state, { payload }) {
       put(state, payload);
