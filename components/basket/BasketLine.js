@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { MAX_HAND_QTY } from '../../core/basket/edits.js';
 import { selectDraft, selectLine } from '../../store/basket/selectors';
@@ -13,6 +13,7 @@ import Stepper from '../Stepper';
 import { foldOf } from './basketRows';
 import { lineName } from './basketText';
 import LineSummary from './LineSummary';
+import { skipOffScreen } from './skipOffScreen';
 import { useDraftEdit } from './useDraftEdit';
 
 const WAYS_BACK = {
@@ -104,8 +105,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
-    // Otherwise a browser lays out, paints and hit-tests every line off the screen, on every tap.
-    ...Platform.select({ web: { contentVisibility: 'auto', containIntrinsicSize: 'auto 105px' } }),
+    ...skipOffScreen(105),
   },
   folded: { flexDirection: 'row', alignItems: 'center', gap: space.md },
 });
