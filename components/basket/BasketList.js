@@ -14,6 +14,9 @@ import BasketNotes from './BasketNotes';
 import { basketRows } from './basketRows';
 
 const LAYOUT_WAIT_MS = 100;
+const FOLLOW_END_MS = 1500;
+// One screen of rows either side of the one in view. Every row that is mounted slows a tap.
+const SCREENS_MOUNTED = 3;
 
 function FoldBar({ title, count, grownCount, open, onPress }) {
   return (
@@ -35,23 +38,35 @@ const NothingYet = () => (
   />
 );
 
-/** Extras are at the foot of a long list, so one added from the search is brought into view. */
+/**
+ * Extras are at the foot of a long list, so one added from the search is brought into view. The
+ * list grows as its rows are first drawn, so this gives the props that follow it until a touch.
+ */
 function useShowNewExtra(listRef) {
   const store = useStore();
   const seen = useRef(Infinity);
+  const followUntil = useRef(0);
+  const show = useCallback(() => {
+    followUntil.current = Date.now() + FOLLOW_END_MS;
+    listRef.current?.getScrollResponder().scrollToEnd({ animated: false });
+  }, [listRef]);
+
   useFocusEffect(
     useCallback(() => {
       const countExtras = () =>
         selectDraft(store.getState())?.lines.filter((line) => !line.recipeId).length ?? 0;
       // The list can scroll only once it has been laid out again.
-      const show = () => listRef.current?.getScrollResponder().scrollToEnd();
       const timer = countExtras() > seen.current && setTimeout(show, LAYOUT_WAIT_MS);
       return () => {
         clearTimeout(timer);
         seen.current = countExtras();
       };
-    }, [listRef, store]),
+    }, [show, store]),
   );
+  return {
+    onContentSizeChange: () => Date.now() < followUntil.current && show(),
+    onTouchStart: () => (followUntil.current = 0),
+  };
 }
 
 /** Rows aren't recycled as the recipe lists' are, so the user's place survives a trip to Swap. */
@@ -61,7 +76,7 @@ export default function BasketList() {
   const latestRows = useSelector((state) => basketRows(selectDraft(state), openFolds), isEqual);
   // A change to the rows redraws every row's frame, which the new total must not wait for.
   const rows = useDeferredValue(latestRows);
-  useShowNewExtra(listRef);
+  const followEnd = useShowNewExtra(listRef);
 
   const renderRow = useCallback(({ item: { key, ...row } }) => {
     if (row.type === 'line') return <BasketLine lineId={key} fold={row.fold} />;
@@ -77,6 +92,8 @@ export default function BasketList() {
       data={rows}
       renderItem={renderRow}
       initialNumToRender={8}
+      windowSize={SCREENS_MOUNTED}
+      {...followEnd}
       ListHeaderComponent={BasketNotes}
       ListEmptyComponent={NothingYet}
       contentContainerStyle={styles.content}
