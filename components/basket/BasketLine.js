@@ -13,7 +13,6 @@ import Stepper from '../Stepper';
 import { foldOf } from './basketRows';
 import { lineName } from './basketText';
 import LineSummary from './LineSummary';
-import { skipOffScreen } from './skipOffScreen';
 import { useDraftEdit } from './useDraftEdit';
 
 const WAYS_BACK = {
@@ -105,7 +104,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
-    ...skipOffScreen(105),
   },
   folded: { flexDirection: 'row', alignItems: 'center', gap: space.md },
 });

@@ -7,7 +7,6 @@ import { formatPence } from '../../core/money.js';
 import { MAX_SERVINGS } from '../../core/validation/plan.js';
 import { colors, space, type } from '../../styles/theme';
 import { servingsText } from '../basket/basketText';
-import { skipOffScreen } from '../basket/skipOffScreen';
 import RecipeCard from '../RecipeCard';
 import RowAction from '../RowAction';
 import RowControls from '../RowControls';
@@ -61,6 +60,6 @@ function MealCard({ meal, pence, perServingPence, onMove }) {
 export default memo(MealCard, isEqual);
 
 const styles = StyleSheet.create({
-  meal: { gap: space.sm, paddingBottom: space.sm, ...skipOffScreen(148) },
+  meal: { gap: space.sm, paddingBottom: space.sm },
   share: { ...type.strong, ...type.figures, paddingHorizontal: space.sm, fontSize: 14 },
 });
