@@ -165,3 +165,15 @@ test('Undo returns to the week that it was for, and a change of week closes its 
   await openTab(page, 'Basket');
   await expect(button(page, 'Add groceries')).toBeVisible();
 });
+
+test('a new extra is brought into view at the foot of a long basket', async ({ page, shop }) => {
+  const oddments = Array.from({ length: 45 }, (_, index) => [`oddment ${index}`, 100]);
+  await shop.plan('Feast', Object.fromEntries(oddments));
+  await shop.build();
+  await shop.open('Basket');
+  await button(page, 'Add groceries').click();
+  await searchFor(page, 'milk');
+  await button(page, /^Milk 1l, /).click();
+  await button(page, 'Back').click();
+  await expect(basketLine(page, 'Milk 1l')).toBeInViewport();
+});
