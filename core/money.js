@@ -1,3 +1,5 @@
+import { withDecimalPoint } from './decimalPoint.js';
+
 export const MAX_LIMIT_PENCE = 100000;
 
 export const sumOf = (list, valueOf) => list.reduce((sum, entry) => sum + valueOf(entry), 0);
@@ -15,17 +17,13 @@ export const formatChange = (pence) => `${pence < 0 ? '' : '+'}${formatPence(pen
 export const limitAsTyped = (pence) =>
   pence === null ? '' : (pence / 100).toFixed(pence % 100 === 0 ? 0 : 2);
 
-const THOUSANDS = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
-
 /** Reads a limit typed in pounds. Answers `{pence}` (null for no limit) or `{error}`. */
 export function parseLimit(text) {
   const typed = text.normalize('NFKC').trim();
   if (typed === '') return { pence: null };
   if (/^£?\s*[-−–]/.test(typed)) return { error: "A limit can't be less than £0" };
 
-  const number = typed.replace(/^£\s*/, '');
-  // Some keypads offer only a comma, so outside a thousands group it is the decimal point.
-  const plain = THOUSANDS.test(number) ? number.replace(/,/g, '') : number.replace(',', '.');
+  const plain = withDecimalPoint(typed.replace(/^£\s*/, ''));
   const [, pounds, fraction = ''] = /^(\d*)(?:\.(\d*))?$/.exec(plain) ?? [];
   if (!pounds && !fraction) return { error: 'Type the limit in digits, such as 60 or 59.50' };
   if (fraction.length > 2) return { error: 'Use at most two digits for the pence' };

@@ -1,5 +1,6 @@
+import { withDecimalPoint } from '../../core/decimalPoint.js';
+
 const DECIMAL = /^(\d+\.?\d*|\.\d+)$/;
-const GROUPED = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
 const FRACTION = /^(?:(\d+)\s+)?(\d+)\s*[/⁄]\s*([1-9]\d*)$/;
 const DENOMINATORS = [3, 6, 7, 9, 12];
 
@@ -16,7 +17,7 @@ export function parseTypedNumber(text) {
   const [, whole = 0, above, below] = FRACTION.exec(typed) ?? [];
   if (below) return Number(whole) + above / below;
 
-  const plain = GROUPED.test(typed) ? typed.replace(/,/g, '') : typed.replace(',', '.');
+  const plain = withDecimalPoint(typed);
   return DECIMAL.test(plain) ? Number(plain) : NaN;
 }
 
