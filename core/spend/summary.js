@@ -2,7 +2,7 @@ import { buildContents } from '../basket/build.js';
 import { linesOf } from '../basket/lines.js';
 import { isAvailable, weekTerms } from '../basket/needs.js';
 import { carriedItems, openBasketOf, orderedPenceOf } from '../basket/week.js';
-import { boughtLines, totalOf, unpricedLines } from './total.js';
+import { totalOf, unpricedLines } from './total.js';
 
 /** Contents with their lines and every figure that the spend bar shows. */
 export function summarise(contents, slot, orderedPence) {
@@ -14,7 +14,6 @@ export function summarise(contents, slot, orderedPence) {
     orderedPence,
     totalPence: totalOf(derived.lines, slot),
     hasSlot: slot !== null,
-    boughtCount: boughtLines(derived.lines).length,
     unpricedCount: unpricedLines(derived.lines).length,
   };
 }

@@ -1,4 +1,3 @@
-import { linesOf } from '../../core/basket/lines.js';
 import { reprice } from '../../core/basket/reprice.js';
 import { boughtLines, totalOf, unpricedLines } from '../../core/spend/total.js';
 import { presentBasket } from '../baskets/present.js';
@@ -23,10 +22,9 @@ export async function checkForHandoff(
   assertNotExpired(link);
   assertPricedBy(partner, record);
   const basket = await presentBasket(app.db, record);
-  const { lines } = linesOf(record.contents.items);
-  assertReady(record, basket, lines, keepStale);
+  assertReady(basket, keepStale);
 
-  const bought = boughtLines(lines);
+  const bought = boughtLines(basket.lines);
   const [slot, products] = await Promise.all([
     asShopper(app, link, (token) => partner.checkHold({ token, holdRef: record.slot.holdRef })),
     productsFor(
@@ -47,11 +45,12 @@ export async function checkForHandoff(
     const saved = await saveBasket(app.db, changed);
     throw totalChanged(changes, await presentBasket(app.db, saved));
   }
-  if (totalOf(lines, slot) !== expectedTotalPence) throw totalChanged([], basket);
+  if (totalOf(basket.lines, slot) !== expectedTotalPence) throw totalChanged([], basket);
   return bought;
 }
 
-function assertReady(record, basket, lines, keepStale) {
+function assertReady(basket, keepStale) {
+  const { lines } = basket;
   if (basket.stale && !keepStale) {
     const message = 'Your plan has changed since this basket was built. Rebuild it or keep it.';
     throw new ApiError(409, 'basket_stale', message);
@@ -59,7 +58,7 @@ function assertReady(record, basket, lines, keepStale) {
   if (boughtLines(lines).length === 0) {
     throw new ApiError(422, 'nothing_to_buy', `There's nothing to buy: ${whyEmpty(lines)}.`);
   }
-  if (record.slot) return;
+  if (basket.slot) return;
   if (basket.slotNotice) throw new ApiError(409, 'slot_expired', SLOT_GONE, { basket });
   throw new ApiError(422, 'slot_required', 'Choose a delivery slot first');
 }
