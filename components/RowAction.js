@@ -4,11 +4,11 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 
 /** A small icon over its label, for the actions of a list row. `subject` completes its spoken name. */
-export default function RowAction({ icon, label, subject, onPress }) {
+export default function RowAction({ icon, label, subject, color = colors.softInk, onPress }) {
   return (
     <Touchable aria-label={`${label}: ${subject}`} onPress={onPress} style={styles.action}>
-      <Icon name={icon} size={20} />
-      <Text style={styles.label}>{label}</Text>
+      <Icon name={icon} size={20} color={color} />
+      <Text style={[styles.label, { color }]}>{label}</Text>
     </Touchable>
   );
 }
@@ -21,5 +21,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: 2,
   },
-  label: { ...type.label, fontSize: 11, lineHeight: 14, fontWeight: '600', color: colors.softInk },
+  label: { ...type.label, fontSize: 11, lineHeight: 14, fontWeight: '600' },
 });

@@ -81,21 +81,6 @@ test('a refused swap rolls back and says why', async ({ page, shop }) => {
   await expectTotal(page, '£34.50');
 });
 
-test('Remove has Undo, and "already have" folds away and switches back', async ({ page, shop }) => {
-  await shop.stewBasket();
-  await shop.open('Basket');
-  await button(page, 'Remove: Onions').click();
-  await expectTotal(page, '£33.30');
-  await button(page, 'Undo').click();
-  await expectTotal(page, '£34.50');
-
-  await button(page, 'Have it: Beef mince').click();
-  await expect(basketLine(page, 'Beef Mince')).toBeHidden();
-  await button(page, 'Already have (1)').click();
-  await button(page, 'Need it: Beef mince').click();
-  await expectTotal(page, '£34.50');
-});
-
 test('searching manually fills a line that was not found, and adds no extra', async ({
   page,
   shop,
@@ -153,7 +138,8 @@ test('Undo returns to the week that it was for, and a change of week closes its 
 }) => {
   await shop.stewBasket();
   await shop.open('Basket');
-  await button(page, 'Remove: Onions').click();
+  await button(page, 'Swap: Onions').click();
+  await button(page, /^Value Onions/).click();
   await button(page, 'Next week').click();
   await expect(text(page, 'No basket for this week yet')).toBeVisible();
   await button(page, 'Undo').click();

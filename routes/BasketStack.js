@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useFoldOnLeaving } from '../components/basket/useFoldOnLeaving';
 import Basket from '../screens/Basket';
 import Handoff from '../screens/Handoff';
 import ProductSearch from '../screens/ProductSearch';
@@ -10,6 +11,7 @@ import { stackOptions } from './stackOptions';
 const Stack = createNativeStackNavigator();
 
 export default function BasketStack() {
+  useFoldOnLeaving();
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Basket" component={Basket} options={{ title: 'Basket' }} />

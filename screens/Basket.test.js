@@ -63,6 +63,24 @@ test('taps behind a slow reply go together, in order, and never step back', asyn
   expect(total()).toHaveTextContent('£57.50');
 });
 
+test('a removed line stays, crossed off and announced, until Undo brings it back', async () => {
+  const announced = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  api.on('POST /baskets/:id/edits', ({ body: { edits } }) => {
+    basket = { ...basket, items: applyEdits(basket.items, edits) };
+    return basket;
+  });
+  await press('Remove: Beef');
+  await settle();
+  expect(total()).toHaveTextContent('£0.00');
+  expect(screen.getByText('£23.00')).toHaveStyle({ textDecorationLine: 'line-through' });
+  expect(announced).toHaveBeenCalledWith('Beef: Removed');
+
+  await press('Undo: Beef, removed');
+  await settle();
+  expect(total()).toHaveTextContent('£23.00');
+  expect(basket.items[0].removed).toBe(false);
+});
+
 test('offline the basket can be read but not changed', async () => {
   act(() => device.setOnline(false));
   await press('Remove: Beef');

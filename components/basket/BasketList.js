@@ -3,7 +3,9 @@ import isEqual from 'fast-deep-equal';
 import { useCallback, useDeferredValue, useRef, useState } from 'react';
 import { FlatList, StyleSheet, Text, View } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
+import { selectShownLines } from '../../store/basket/crossedOff';
 import { selectDraft } from '../../store/basket/selectors';
+import { ROW_SCROLLER } from '../../styles/browserRules';
 import { colors, radius, space, TOUCH, type } from '../../styles/theme';
 import EmptyState from '../EmptyState';
 import Icon from '../Icon';
@@ -73,13 +75,16 @@ function useShowNewExtra(listRef) {
 export default function BasketList() {
   const listRef = useRef(null);
   const [openFolds, setOpenFolds] = useState({});
-  const latestRows = useSelector((state) => basketRows(selectDraft(state), openFolds), isEqual);
+  const latestRows = useSelector(
+    (state) => basketRows(selectShownLines(state), selectDraft(state)?.meals, openFolds),
+    isEqual,
+  );
   // A change to the rows redraws every row's frame, which the new total must not wait for.
   const rows = useDeferredValue(latestRows);
   const followEnd = useShowNewExtra(listRef);
 
   const renderRow = useCallback(({ item: { key, ...row } }) => {
-    if (row.type === 'line') return <BasketLine lineId={key} fold={row.fold} />;
+    if (row.type === 'line') return <BasketLine lineId={row.lineId} group={row.group} />;
     if (row.type === 'section') return <SectionBar title={row.title} style={styles.section} />;
     return (
       <FoldBar {...row} onPress={() => setOpenFolds((now) => ({ ...now, [key]: !now[key] }))} />
@@ -93,6 +98,7 @@ export default function BasketList() {
       renderItem={renderRow}
       initialNumToRender={8}
       windowSize={SCREENS_MOUNTED}
+      {...ROW_SCROLLER}
       {...followEnd}
       ListHeaderComponent={BasketNotes}
       ListEmptyComponent={NothingYet}

@@ -13,22 +13,26 @@ const cautionsOf = (line) =>
     line.qty < line.countedQty && `The recipes need ${counted(line.countedQty, 'pack')}`,
   ].filter(Boolean);
 
-/** A line's product, pack, need and price. A line that is `aside` isn't being bought. */
-export default function LineSummary({ line, aside = false }) {
+/** A line's product, pack, need and price. A line that is `folded` away isn't being bought. */
+export default function LineSummary({ line, folded = false }) {
   const priced = line.productId !== null;
   const details = [
     line.recipeId && needText(line),
-    priced && !aside && packText(line.qty, line),
+    priced && !folded && packText(line.qty, line),
     line.alsoFor.length > 0 && `Also for ${line.alsoFor.join(', ')}`,
-    line.partlyOrdered && !aside && 'Part of this is already ordered',
+    line.partlyOrdered && !folded && 'Part of this is already ordered',
   ].filter(Boolean);
-  const cautions = [!priced && !aside && 'Not found — search manually', ...cautionsOf(line)];
+  const cautions = [!priced && !folded && 'Not found — search manually', ...cautionsOf(line)];
+  // A crossed-off line keeps every row of text, and so its height.
+  const struck = line.crossedOff && styles.struck;
 
   return (
     <View accessible style={styles.summary}>
       <View style={styles.head}>
-        <Text style={styles.name}>{line.productName ?? lineName(line)}</Text>
-        {priced && !aside && <Text style={styles.price}>{formatPence(costOf(line))}</Text>}
+        <Text style={[styles.name, struck]}>{line.productName ?? lineName(line)}</Text>
+        {priced && !folded && (
+          <Text style={[styles.price, struck]}>{formatPence(costOf(line))}</Text>
+        )}
       </View>
       {details.map((detail) => (
         <Text key={detail} style={styles.detail}>
@@ -37,8 +41,12 @@ export default function LineSummary({ line, aside = false }) {
       ))}
       {cautions.filter(Boolean).map((caution) => (
         <View key={caution} style={styles.cautionRow}>
-          <Icon name="alert-circle-outline" size={16} color={colors.danger} />
-          <Text style={styles.caution}>{caution}</Text>
+          <Icon
+            name="alert-circle-outline"
+            size={16}
+            color={struck ? colors.muted : colors.danger}
+          />
+          <Text style={[styles.caution, struck]}>{caution}</Text>
         </View>
       ))}
     </View>
@@ -53,4 +61,5 @@ const styles = StyleSheet.create({
   detail: { ...type.hint, fontSize: 13, lineHeight: 18 },
   cautionRow: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   caution: { ...type.error, flexShrink: 1, fontSize: 13, fontWeight: '600' },
+  struck: { color: colors.muted, textDecorationLine: 'line-through' },
 });

@@ -1,4 +1,4 @@
-import { createSelector, createSlice, original } from '@reduxjs/toolkit';
+import { createSelector, createSlice, original, prepareAutoBatched } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { keptDays } from '../plan';
 
@@ -21,10 +21,11 @@ function put(state, basket) {
 /**
  * `weeks` holds each week's baskets as the server last gave them, and `pending` the edits that it
  * has yet to answer. Screens see the second laid over the first, so a roll-back only drops an edit.
+ * `crossedOff` holds copies of the lines that the Basket still shows in place, by id.
  */
 export const basketsSlice = createSlice({
   name: 'baskets',
-  initialState: { viewed: null, weeks: {}, pending: [] },
+  initialState: { viewed: null, weeks: {}, pending: [], crossedOff: {} },
   reducers: {
     weekViewed(state, { payload }) {
       state.viewed = payload;
@@ -42,11 +43,28 @@ export const basketsSlice = createSlice({
       state.pending = state.pending.filter(({ key }) => !keys.includes(key));
       if (basket) put(state, basket);
     },
+    lineCrossedOff: {
+      // Its edit follows at once, and screens need hear only of that.
+      prepare: prepareAutoBatched(),
+      reducer(state, { payload }) {
+        state.crossedOff[payload.id] = payload;
+      },
+    },
+    crossedOffFolded(state) {
+      state.crossedOff = {};
+    },
   },
 });
 
-export const { weekViewed, weekLoaded, basketLoaded, editsMade, editsSettled } =
-  basketsSlice.actions;
+export const {
+  weekViewed,
+  weekLoaded,
+  basketLoaded,
+  editsMade,
+  editsSettled,
+  lineCrossedOff,
+  crossedOffFolded,
+} = basketsSlice.actions;
 
 /** What stays on the device, so that recent baskets and their totals can be read offline. */
 export const selectKeptBaskets = createSelector(

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, Text, View } from 'react-native';
+import { MAX_HAND_QTY } from '../../core/basket/edits.js';
+import { colors, space, type } from '../../styles/theme';
+import Icon from '../Icon';
+import PillButton from '../PillButton';
+import RowControls from '../RowControls';
+import Stepper from '../Stepper';
+import { lineName } from './basketText';
+import LineActions, { WAYS_OUT } from './LineActions';
+
+function MainControl({ line, edit }) {
+  const navigation = useNavigation();
+  const name = lineName(line);
+  if (line.crossedOff) {
+    const { icon, state } = WAYS_OUT[line.crossedOff.fold];
+    return (
+      <View style={styles.state}>
+        <Icon name={icon} size={20} />
+        <Text style={styles.stateWords}>{state}</Text>
+      </View>
+    );
+  }
+  if (!line.productId) {
+    return (
+      <PillButton
+        compact
+        variant="outline"
+        label="Search manually"
+        aria-label={`Search manually: ${name}`}
+        onPress={() => navigation.navigate('ProductSearch', { lineId: line.id })}
+      />
+    );
+  }
+
+  function setQty(wanted) {
+    // Back at the counted quantity, a line follows the recipes again.
+    const qty = line.recipeId && wanted === line.countedQty ? null : Math.min(wanted, MAX_HAND_QTY);
+    edit([{ itemIds: line.itemIds, qty }]);
+  }
+  return (
+    <Stepper label={`quantity of ${name}`} value={line.qty} max={MAX_HAND_QTY} onChange={setQty} />
+  );
+}
+
+/** What can be done to a line in the main list. `edit` comes from `useDraftEdit`. */
+export default function LineControls({ line, edit }) {
+  const swapScreen = line.recipeId ? 'Swap' : 'ProductSearch';
+  return (
+    <RowControls main={<MainControl line={line} edit={edit} />}>
+      <LineActions
+        lineId={line.id}
+        name={lineName(line)}
+        swapScreen={line.productId ? swapScreen : null}
+        crossedOff={line.crossedOff}
+        edit={edit}
+      />
+    </RowControls>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  stateWords: { ...type.strong, fontSize: 14, color: colors.softInk },
+});
