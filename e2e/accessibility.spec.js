@@ -75,3 +75,19 @@ for (const [width, height] of [
     expect(await seriousProblems(checkout)).toEqual([]);
   });
 }
+
+test('the Tab key never reaches a tab that is out of view', async ({ page, shop }) => {
+  await shop.stewBasket();
+  await shop.open('Week');
+  await expect(button(page, 'Move: Stew')).toBeVisible();
+  await openTab(page, 'Basket');
+  await expect(button(page, 'Swap: Onions')).toBeVisible();
+
+  const reached = [];
+  for (let presses = 0; presses < 40; presses += 1) {
+    await page.keyboard.press('Tab');
+    reached.push(await page.evaluate(() => document.activeElement.ariaLabel));
+  }
+  expect(reached).toContain('Swap: Onions');
+  expect(reached).not.toContain('Move: Stew');
+});

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { guardedTabListeners } from '../components/editor/useLeaveGuard';
 import Icon from '../components/Icon';
+import TabFrame from '../components/TabFrame';
 import { colors } from '../styles/theme';
 import BasketStack from './BasketStack';
 import FavouritesStack from './FavouritesStack';
@@ -28,6 +29,7 @@ export default function Tabs() {
   return (
     <Tab.Navigator
       screenListeners={guardedTabListeners}
+      screenLayout={({ children }) => <TabFrame>{children}</TabFrame>}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.deepGreen,
