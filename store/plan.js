@@ -1,9 +1,11 @@
-import { createSelector, createSlice, nanoid } from '@reduxjs/toolkit';
+import { createSelector, createSlice, nanoid, original } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import isEqual from 'fast-deep-equal';
 import { client, fetchAll } from '../api/client';
 import { SIGNED_OUT } from '../api/errors';
 import { createQueue } from '../api/queue';
 import { addDays, today, weekStartOf } from '../core/calendar.js';
+import { rememberingLast } from '../core/remember.js';
 import { summaryOf } from './recipes';
 
 const DAYS_KEPT_BEHIND = 28;
@@ -43,11 +45,15 @@ export const planSlice = createSlice({
       state.entries = applyEdit(entries, { ...edit, fields: { ...edit.fields, ...saved } });
     },
     daysLoaded(state, { payload: { days, items } }) {
-      const keys = new Map(state.entries.map(({ id, key }) => [id, key]));
+      const { entries } = original(state);
+      const held = new Map(entries.map((entry) => [entry.id, entry]));
       const ids = new Set(items.map(({ id }) => id));
       state.entries = [
-        ...state.entries.filter((entry) => !isWithin(days, entry) && !ids.has(entry.id)),
-        ...items.map((item) => ({ ...item, key: keys.get(item.id) ?? item.id })),
+        ...entries.filter((entry) => !isWithin(days, entry) && !ids.has(entry.id)),
+        ...items.map((item) => {
+          const entry = held.get(item.id);
+          return copyWithStructuralSharing(entry, { ...item, key: entry?.key ?? item.id });
+        }),
       ];
       state.loaded = true;
     },
@@ -64,6 +70,9 @@ export const selectPlanEntries = createSelector(
   (entries, edits) => edits.reduce(applyEdit, entries),
 );
 
+// A meal that hasn't changed keeps its identity, so that it isn't priced and drawn again.
+const withRecipe = rememberingLast((entry, recipe) => ({ ...entry, recipe }));
+
 /**
  * `(state, weekStart)`: the week's entries by date. `recipe` is the whole recipe, or its summary
  * (no `ingredients` or `steps`) until that has been fetched.
@@ -74,7 +83,7 @@ export const selectWeekEntries = createSelector(
     const week = daysOfWeek(weekStart);
     return entries
       .filter((entry) => isWithin(week, entry))
-      .map((entry) => ({ ...entry, recipe: recipes[entry.recipeId] ?? entry.recipe }))
+      .map((entry) => withRecipe(entry, recipes[entry.recipeId] ?? entry.recipe))
       .sort((a, b) => a.date.localeCompare(b.date));
   },
   // A reply that only confirms what is shown must not have the week priced again.

@@ -1,4 +1,5 @@
 import { sameAmounts } from '../amounts.js';
+import { rememberingLast } from '../remember.js';
 import { chooseForAll, chooseProduct, commonShelf } from './choose.js';
 import { isDormant, isExtra, isPinned, newNeedItem, withoutProduct } from './items.js';
 import { groupBy, itemFinder, linesOf, sharingKey } from './lines.js';
@@ -13,7 +14,7 @@ function refreshed(item, products) {
   return product ? { ...item, product } : withoutProduct(item);
 }
 
-function itemFor(need, earlier, shelf) {
+const itemFor = rememberingLast((need, earlier, shelf) => {
   if (!earlier) return { ...newNeedItem(need), product: chooseProduct(need, shelf) };
   const sameNeed =
     sameAmounts(need.amounts, earlier.amounts) && need.outstanding === earlier.outstanding;
@@ -26,7 +27,7 @@ function itemFor(need, earlier, shelf) {
     baseline: newlyWanted && (earlier.have || earlier.removed) ? [] : earlier.baseline,
   };
   return isPinned(item) ? item : { ...item, product: chooseProduct(need, shelf) };
-}
+});
 
 /** Needs that picked the same product apart may be cheaper together in another size. */
 function chooseTogether(items, shelves) {
@@ -34,11 +35,14 @@ function chooseTogether(items, shelves) {
     items.filter((item) => !isPinned(item)),
     sharingKey,
   );
-  return items.map((item) => {
-    const group = isPinned(item) ? [item] : groups.get(sharingKey(item));
-    if (group.length === 1) return item;
-    return { ...item, product: chooseForAll(group, commonShelf(group, shelves)) };
-  });
+  const chosen = new Map();
+  for (const group of groups.values()) {
+    if (group.length === 1) continue;
+    const product = chooseForAll(group, commonShelf(group, shelves));
+    if (product !== group[0].product)
+      for (const item of group) chosen.set(item, { ...item, product });
+  }
+  return items.map((item) => chosen.get(item) ?? item);
 }
 
 /** A new need that lands on a line the user put aside joins it there, and the line says so. */

@@ -1,4 +1,5 @@
 import { hasGrown, sumAmounts } from '../amounts.js';
+import { rememberingLast } from '../remember.js';
 import { compareText } from './choose.js';
 import { countPacks } from './count.js';
 import { strictestDiet, suitsDiet } from './diet.js';
@@ -58,7 +59,7 @@ function lineOf(items, { haveAlready = false, removed = false }) {
   };
 }
 
-function keptLines(items) {
+const keptLines = rememberingLast((...items) => {
   const unclaimed = items.filter((item) => item.have !== true);
   if (unclaimed.every((item) => item.have === null && item.pantry)) {
     return [lineOf(items, { haveAlready: true })];
@@ -66,20 +67,7 @@ function keptLines(items) {
   const claimed = items.filter((item) => item.have === true);
   const toBuy = lineOf(unclaimed, {});
   return claimed.length > 0 ? [toBuy, lineOf(claimed, { haveAlready: true })] : [toBuy];
-}
-
-const lastWorkedOut = new WeakMap();
-
-/** Items never change and an edit replaces only those it touches, so other lines stay as they are. */
-function keptLinesOnce(items) {
-  const last = lastWorkedOut.get(items[0]);
-  const isSame =
-    last?.items.length === items.length && last.items.every((i, at) => i === items[at]);
-  if (isSame) return last.lines;
-  const lines = keptLines(items);
-  lastWorkedOut.set(items[0], { items, lines });
-  return lines;
-}
+});
 
 function placeOf(item) {
   if (isDormant(item)) return 'unseen';
@@ -92,7 +80,7 @@ export function linesOf(items) {
   const places = groupBy(items, placeOf);
   const groups = (place) => [...groupBy(places.get(place) ?? [], sharingKey).values()];
   return {
-    lines: groups('kept').flatMap(keptLinesOnce),
+    lines: groups('kept').flatMap((group) => keptLines(...group)),
     removedLines: groups('removed').map((group) => lineOf(group, { removed: true })),
     // Their product is what a top-up would buy, which need not be what was ordered.
     coveredLines: groups('covered').map((group) => lineOf(group.map(withoutProduct), {})),

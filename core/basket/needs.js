@@ -1,7 +1,9 @@
 import { scaleIngredient, sumAmounts } from '../amounts.js';
 import { needTerm } from '../needTerm.js';
+import { rememberingLast } from '../remember.js';
 import { compareText } from './choose.js';
 import { strictestDiet } from './diet.js';
+import { groupBy } from './lines.js';
 
 // A meal is a plan entry joined with its recipe: `{id, date, servings, recipe}`.
 
@@ -20,41 +22,48 @@ export const planKeyOf = (meals) =>
 
 const termOf = (ingredient) => needTerm(ingredient.searchTerm || ingredient.name, ingredient);
 
-export const termsOf = (recipes) => [
-  ...new Set(recipes.flatMap((recipe) => recipe.ingredients.map(termOf))),
-];
+const termsIn = rememberingLast((recipe) => recipe.ingredients.map(termOf));
+
+export const termsOf = (recipes) => [...new Set(recipes.flatMap((recipe) => termsIn(recipe)))];
+
+/** What one meal asks for, a part for each search term. */
+const partsOf = rememberingLast(({ id: entryId, date, servings, recipe }) => {
+  const use = {
+    entryId,
+    recipeId: recipe.id,
+    title: recipe.title,
+    date,
+    diet: strictestDiet(recipe.tags),
+  };
+  return [...groupBy(recipe.ingredients, termOf)].map(([term, ingredients]) => ({
+    term,
+    name: ingredients[0].name,
+    pantry: ingredients.every((ingredient) => ingredient.pantry),
+    use: {
+      ...use,
+      amounts: ingredients.map((one) => scaleIngredient(one, servings, recipe.baseServings)),
+    },
+  }));
+});
+
+const needFrom = rememberingLast((...parts) => {
+  const uses = parts.map((part) => part.use);
+  return {
+    term: parts[0].term,
+    name: parts[0].name,
+    pantry: parts.every((part) => part.pantry),
+    diet: strictestDiet(uses.map((use) => use.diet)),
+    uses,
+    recipeIds: [...new Set(uses.map((use) => use.recipeId))],
+    amounts: sumAmounts(uses.flatMap((use) => use.amounts)),
+    outstanding: 1,
+  };
+});
 
 /** One need per search term, summed over the meals, in order of first use. */
 export function needsOf(meals) {
-  const needs = new Map();
-  for (const { id: entryId, date, servings, recipe } of mealsToShopFor(meals)) {
-    const diet = strictestDiet(recipe.tags);
-    for (const ingredient of recipe.ingredients) {
-      const term = termOf(ingredient);
-      if (!needs.has(term)) {
-        needs.set(term, { term, name: ingredient.name, pantry: true, diet: null, uses: [] });
-      }
-      const need = needs.get(term);
-      need.pantry &&= Boolean(ingredient.pantry);
-      need.diet = strictestDiet([need.diet, diet]);
-      if (need.uses.at(-1)?.entryId !== entryId) {
-        need.uses.push({
-          entryId,
-          recipeId: recipe.id,
-          title: recipe.title,
-          date,
-          diet,
-          amounts: [],
-        });
-      }
-      need.uses.at(-1).amounts.push(scaleIngredient(ingredient, servings, recipe.baseServings));
-    }
-  }
-  return [...needs.values()].map((need) => ({
-    ...need,
-    recipeIds: [...new Set(need.uses.map((use) => use.recipeId))],
-    amounts: sumAmounts(need.uses.flatMap((use) => use.amounts)),
-  }));
+  const parts = mealsToShopFor(meals).flatMap((meal) => partsOf(meal));
+  return [...groupBy(parts, (part) => part.term).values()].map((group) => needFrom(...group));
 }
 
 export const weekTerms = (meals) => termsOf(meals.filter(isAvailable).map(({ recipe }) => recipe));

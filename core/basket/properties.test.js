@@ -70,3 +70,19 @@ holds('every swap offered saves what it says and keeps the diet', ({ stock, edit
   const applied = edit(edited, ...plan.swaps.map((swap) => swap.edit));
   assert.equal(edited.totalPence - applied.totalPence, plan.savingPence);
 });
+
+holds(
+  'a build that reuses its last answers equals one from scratch',
+  ({ stock, meals, edited }) => {
+    const [first, ...others] = meals;
+    for (const changed of [
+      [{ ...first, servings: (first.servings % 12) + 1 }, ...others],
+      others,
+      meals,
+    ]) {
+      const again = build(changed, stock, [edited]);
+      const afresh = build(...structuredClone([changed, stock, [edited]]));
+      assert.deepEqual([again, breakdownOf(again)], [afresh, breakdownOf(afresh)]);
+    }
+  },
+);

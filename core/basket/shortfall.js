@@ -44,9 +44,10 @@ function draw(need, supply) {
   if (ordered && !hasGrown(need.amounts, ordered.amounts)) need.outstanding = 0;
 }
 
-/** Gives each need its `outstanding` part, after what the week's orders already bring. */
+/** Lowers each need's `outstanding` part by what the week's orders already bring. */
 export function afterOrders(weekNeeds, orderedBaskets, shelves) {
-  const needs = weekNeeds.map((need) => ({ ...need, outstanding: 1 }));
+  if (orderedBaskets.length === 0) return weekNeeds;
+  const needs = weekNeeds.map((need) => ({ ...need }));
   const supplies = orderedBaskets.flatMap(suppliesOf);
   const wasOrderedFor = (need, supply) => supply.items.some((item) => item.term === need.term);
   const wouldDo = (need, supply) =>
