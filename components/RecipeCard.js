@@ -1,4 +1,5 @@
 import { StyleSheet, Text, View } from 'react-native';
+import { FLAT } from '../styles/browserRules';
 import { colors, radius, shadows, space, type } from '../styles/theme';
 import HeartButton from './HeartButton';
 import RecipeImage from './RecipeImage';
@@ -24,7 +25,7 @@ export default function RecipeCard({ recipe, onPress, trailing, labels, edge, st
         style={styles.main}
       >
         <RecipeImage imageKey={recipe.imageKey} size="thumb" style={styles.picture} />
-        <View style={styles.words}>
+        <View {...FLAT} style={styles.words}>
           <Text numberOfLines={3} style={styles.title}>
             {recipe.title}
           </Text>

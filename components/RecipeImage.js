@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { pictureUri } from '../api/pictures';
 import { colors } from '../styles/theme';
@@ -7,7 +7,7 @@ import { useOnline } from './hooks/useOnline';
 import Icon from './Icon';
 
 /** A picture by its key, sized by `style`. Pass `size="thumb"` in lists. */
-export default function RecipeImage({ imageKey, size, icon = 'silverware-fork-knife', style }) {
+function RecipeImage({ imageKey, size, icon = 'silverware-fork-knife', style }) {
   const online = useOnline();
   const [failedAttempt, setFailedAttempt] = useState(null);
   const uri = imageKey && pictureUri(imageKey, size);
@@ -31,6 +31,8 @@ export default function RecipeImage({ imageKey, size, icon = 'silverware-fork-kn
     </View>
   );
 }
+
+export default memo(RecipeImage);
 
 const styles = StyleSheet.create({
   frame: {

@@ -1,14 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
 import { useCallback, useDeferredValue, useRef, useState } from 'react';
-import { FlatList, StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 import { selectShownLines } from '../../store/basket/crossedOff';
 import { selectDraft } from '../../store/basket/selectors';
-import { ROW_SCROLLER } from '../../styles/browserRules';
 import { colors, radius, space, TOUCH, type } from '../../styles/theme';
 import EmptyState from '../EmptyState';
 import Icon from '../Icon';
+import RowList from '../RowList';
 import SectionBar from '../SectionBar';
 import Touchable from '../Touchable';
 import BasketLine from './BasketLine';
@@ -17,8 +17,6 @@ import { basketRows } from './basketRows';
 
 const LAYOUT_WAIT_MS = 100;
 const FOLLOW_END_MS = 1500;
-// One screen of rows either side of the one in view. Every row that is mounted slows a tap.
-const SCREENS_MOUNTED = 3;
 
 function FoldBar({ title, count, grownCount, open, onPress }) {
   return (
@@ -71,7 +69,6 @@ function useShowNewExtra(listRef) {
   };
 }
 
-/** Rows aren't recycled as the recipe lists' are, so the user's place survives a trip to Swap. */
 export default function BasketList() {
   const listRef = useRef(null);
   const [openFolds, setOpenFolds] = useState({});
@@ -92,13 +89,10 @@ export default function BasketList() {
   }, []);
 
   return (
-    <FlatList
+    <RowList
       ref={listRef}
       data={rows}
       renderItem={renderRow}
-      initialNumToRender={8}
-      windowSize={SCREENS_MOUNTED}
-      {...ROW_SCROLLER}
       {...followEnd}
       ListHeaderComponent={BasketNotes}
       ListEmptyComponent={NothingYet}

@@ -4,6 +4,7 @@ import { pinnedProductIds } from '../../core/basket/items.js';
 import { isAvailable, planKeyOf, termsOf } from '../../core/basket/needs.js';
 import { isOrdered, openBasketOf, orderedPenceOf } from '../../core/basket/week.js';
 import { openingWeek, today } from '../../core/calendar.js';
+import { breakdownOf } from '../../core/spend/breakdown.js';
 import { estimateWeek, summarise } from '../../core/spend/summary.js';
 import { selectLink, selectUser } from '../me';
 import { selectPlanLoaded, selectWeekEntries } from '../plan';
@@ -104,6 +105,14 @@ export const selectEstimate = createSelector(
   [selectPricedWeek],
   (week) => week && estimateWeek(week),
 );
+
+/** Each meal's part of the estimate, by its plan entry's id. */
+export const selectMealShares = createSelector([selectEstimate], (estimate) => {
+  const meals = estimate ? breakdownOf(estimate).meals : NONE;
+  return new Map(
+    meals.map(({ entryId, pence, perServingPence }) => [entryId, { pence, perServingPence }]),
+  );
+});
 
 /** The terms and products whose prices the week depends on, with `recipe`'s if one is given. */
 export function selectPriceLookups(state, recipe) {

@@ -1,0 +1,15 @@
+import { FlatList } from 'react-native';
+import { ROW_SCROLLER } from '../styles/browserRules';
+
+// One screen of rows either side of the one in view. Every row that is mounted slows a tap.
+const SCREENS_MOUNTED = 3;
+
+/**
+ * A long list of rows that are tapped in place. Rows aren't recycled as the recipe lists' are, so
+ * the user's place survives a trip to another screen.
+ */
+export default function RowList(props) {
+  return (
+    <FlatList initialNumToRender={8} windowSize={SCREENS_MOUNTED} {...ROW_SCROLLER} {...props} />
+  );
+}
