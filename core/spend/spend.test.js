@@ -4,7 +4,6 @@ import { build, editLine, meal, ordered, product, uses } from '../testing/kitche
 import { breakdownOf } from './breakdown.js';
 import { savingsFromDropping } from './meals.js';
 import { effectOf, omissionsOf, standingOf, weekStandingOf } from './standing.js';
-import { fewestSwaps } from './swaps.js';
 import { totalOf } from './total.js';
 
 test('a total is amber only when it is past the limit', () => {
@@ -60,30 +59,6 @@ test('a shared pack is split by use, and dropping one meal saves nothing on it',
   assert.equal(build([meals[0]], stock, [basket]).totalPence, basket.totalPence);
 });
 
-test('the fewest swaps are chosen, or how near they get is told', () => {
-  const shelf = (name, saving) => [
-    product(name, '500g', 300),
-    product(`Value ${name}`, '500g', 300 - saving, { range: 'value' }),
-  ];
-  const stock = { rice: shelf('Rice', 50), tofu: shelf('Tofu', 200), barley: shelf('Barley', 90) };
-  const { items } = build(
-    [
-      meal(
-        'A',
-        Object.keys(stock).map((term) => uses(term, 400)),
-      ),
-    ],
-    stock,
-  );
-  const plan = (target) => {
-    const { swaps, shortPence } = fewestSwaps(items, stock, target);
-    return [swaps.map(({ line }) => line.ingredientName), shortPence];
-  };
-  assert.deepEqual(plan(200), [['tofu'], 0]);
-  assert.deepEqual(plan(201), [['tofu', 'barley'], 0]);
-  assert.deepEqual(plan(400), [['tofu', 'barley', 'rice'], 60]);
-});
-
 test("a top-up is the later meal's, and a meal already eaten is no saving", () => {
   const shelves = { onion: [product('Onions', '1kg', 120)] };
   const monday = meal('Monday', [uses('onion', 900)]);
@@ -101,12 +76,4 @@ test("a top-up is the later meal's, and a meal already eaten is no saving", () =
     offers.map((offer) => [offer.meal.recipe.title, offer.changePence]),
     [['Saturday', -120]],
   );
-});
-
-test('joining a line that was counted by hand is not offered as a saving', () => {
-  const bag = product('Onions', '1kg', 120);
-  const stock = { onion: [bag], 'brown onion': [product('Brown Onions', '500g', 70), bag] };
-  const basket = build([meal('A', [uses('onion', 300), uses('brown onion', 300)])], stock);
-  assert.equal(fewestSwaps(basket.items, stock, 1).savingPence, 70);
-  assert.equal(fewestSwaps(editLine(basket, 'onion', { qty: 5 }).items, stock, 1).savingPence, 0);
 });

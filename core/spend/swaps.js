@@ -26,19 +26,32 @@ export const alternativesFor = (items, line, shelves) =>
   rightOptions(itemFinder(items)(line), shelves).map((option) => withChange(items, line, option));
 
 /**
- * Each line's best swap, biggest saving first. Lines counted by hand are neither swapped nor
- * joined, since either recounts their packs and would pass off buying less as a saving.
+ * The lines where a swap may save, each with its `needs` and its `options`, best buy first. Lines
+ * counted by hand are neither swapped nor joined, since either recounts their packs and would pass
+ * off buying less as a saving.
  */
-export function cheaperSwaps(items, shelves) {
+export function swappableLines(items, shelves) {
   const itemsOf = itemFinder(items);
-  const bought = boughtLines(linesOf(items).lines);
-  const inBasket = new Set(bought.map((line) => line.productId));
-  const byHand = new Set(bought.filter((l) => l.recipeId && l.qtyByHand).map((l) => l.productId));
+  const bought = boughtLines(linesOf(items).lines).filter((line) => line.recipeId);
+  const byHand = new Set(bought.filter((line) => line.qtyByHand).map((line) => line.productId));
   return bought
-    .filter((line) => line.recipeId && !line.qtyByHand)
-    .flatMap((line) =>
-      rightOptions(itemsOf(line), shelves)
-        .filter((option) => !option.checkAmount && !byHand.has(option.product.productId))
+    .filter((line) => !line.qtyByHand)
+    .map((line) => {
+      const needs = itemsOf(line);
+      const options = rightOptions(needs, shelves).filter(
+        (option) => !option.checkAmount && !byHand.has(option.product.productId),
+      );
+      return { line, needs, options };
+    });
+}
+
+/** Each line's best swap, biggest saving first. */
+export function cheaperSwaps(items, shelves) {
+  const choices = swappableLines(items, shelves);
+  const inBasket = new Set(choices.map(({ line }) => line.productId));
+  return choices
+    .flatMap(({ line, options }) =>
+      options
         // A dearer product can still save, by sharing a pack that another line already buys.
         .filter((o) => o.costPence < costOf(line) || inBasket.has(o.product.productId))
         .map((option) => ({ line, ...withChange(items, line, option) }))
@@ -47,26 +60,4 @@ export function cheaperSwaps(items, shelves) {
     )
     .filter((swap) => swap.changePence < 0)
     .sort((a, b) => a.changePence - b.changePence);
-}
-
-/**
- * The fewest swaps that save `targetPence`, or all that help when that is out of reach. Each is
- * measured after the ones before it, because swaps can land on one product and open up others.
- */
-export function fewestSwaps(items, shelves, targetPence) {
-  const chosen = [];
-  let now = items;
-  let savingPence = 0;
-  let waiting = [];
-  while (savingPence < targetPence) {
-    if (waiting.length === 0) waiting = cheaperSwaps(now, shelves);
-    const swap = waiting.shift();
-    if (!swap) break;
-    const changePence = changeFrom(now, [swap.edit]);
-    if (changePence >= 0) continue;
-    chosen.push(swap);
-    now = applyEdits(now, [swap.edit]);
-    savingPence -= changePence;
-  }
-  return { swaps: chosen, savingPence, shortPence: Math.max(0, targetPence - savingPence) };
 }

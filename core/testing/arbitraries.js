@@ -29,6 +29,20 @@ export const shops = fc
   .record(Object.fromEntries(TERMS.slice(0, -1).map((term) => [term, shelfOf(term)])))
   .map((stock) => ({ ...stock, 'pearl barley': stock.barley }));
 
+// Every term takes some of one shelf, so that most swaps can land on another line's product.
+export const overlappingShops = fc
+  .tuple(shelfOf('grain'), shelfOf('cereal'))
+  .chain((shelves) =>
+    fc.record(
+      Object.fromEntries(
+        TERMS.map((term) => [
+          term,
+          fc.subarray(shelves.flat(), { maxLength: Math.min(3, shelves.flat().length) }),
+        ]),
+      ),
+    ),
+  );
+
 const ingredients = fc
   .tuple(fc.constantFrom(...TERMS), fc.integer({ min: 1, max: 900 }), fc.nat(5))
   .map(([term, grams, odds]) => uses(term, grams, 'g', odds === 0));

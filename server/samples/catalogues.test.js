@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 import { buildContents } from '../../core/basket/build.js';
 import { linesOf } from '../../core/basket/lines.js';
 import { termsOf } from '../../core/basket/needs.js';
-import { fewestSwaps } from '../../core/spend/swaps.js';
+import { fewestSwaps } from '../../core/spend/fewestSwaps.js';
 import { totalOf } from '../../core/spend/total.js';
 import { loadCatalogue } from '../retailers/catalogue/loadCatalogue.js';
 import { rightProducts } from '../retailers/matching/rightProducts.js';
