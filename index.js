@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
 import App from './App';
-import './styles/browser.css';
+import './components/platformSetup';
 
 registerRootComponent(App);

@@ -5,8 +5,8 @@ import { ROW_SCROLLER } from '../styles/browserRules';
 const SCREENS_MOUNTED = 3;
 
 /**
- * A long list of rows that are tapped in place. Rows aren't recycled as the recipe lists' are, so
- * the user's place survives a trip to another screen.
+ * A long list of rows, each with a `key`, that are tapped in place. Rows aren't recycled as the
+ * recipe lists' are, so the user's place survives a trip to another screen.
  */
 export default function RowList(props) {
   return (

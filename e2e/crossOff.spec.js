@@ -131,3 +131,27 @@ test('a tap on a line draws only that line and the spend bar again', async ({ pa
     expect(others, String(name)).toEqual({ otherLines: 0, elsewhere: 0 });
   }
 });
+
+test('scrolling without a pause reaches the folded lines at the foot of a long basket', async ({
+  page,
+  shop,
+}) => {
+  for (let meal = 0; meal < 8; meal += 1) {
+    const oddments = Array.from({ length: 12 }, (_, index) => [`oddment ${meal}x${index}`, 100]);
+    await shop.plan(`Feast ${meal}`, Object.fromEntries(oddments));
+  }
+  await shop.build();
+  await shop.open('Basket');
+  for (let index = 0; index < 20; index += 1)
+    await button(page, /^Have it: /)
+      .first()
+      .click();
+  await leaveAndReturn(page);
+
+  await page.mouse.move(200, 400);
+  const fold = button(page, 'Already have (20)');
+  await expect(async () => {
+    await page.mouse.wheel(0, 700);
+    await expect(fold).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0], timeout: 20000 });
+});

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
-import { build, editLine, meal, ordered, product, uses } from '../testing/kitchen.js';
+import { build, meal, ordered, product, uses } from '../testing/kitchen.js';
 import { breakdownOf } from './breakdown.js';
 import { savingsFromDropping } from './meals.js';
 import { effectOf, omissionsOf, standingOf, weekStandingOf } from './standing.js';
