@@ -46,6 +46,16 @@ test('the total moves before the server answers, and quick taps end on the last'
   await expectTotal(page, '£38.10');
 });
 
+test("the reply to a tap brings another device's change with it", async ({ page, shop, cook }) => {
+  const { id } = await shop.stewBasket();
+  await shop.open('Basket');
+  await button(page, 'Increase quantity of Onions').click();
+  await expect.poll(async () => (await shop.baskets())[0].totalPence).toBe(3570);
+  await cook.patch(`/baskets/${id}/lines/need-beef-mince`, { qty: 1 });
+  await button(page, 'Increase quantity of Onions').click();
+  await expectTotal(page, '£20.25');
+});
+
 test('an edit whose reply is lost rolls back, and Retry does not make it twice', async ({
   page,
   shop,

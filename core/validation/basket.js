@@ -45,6 +45,7 @@ export const editsSchema = z.object({
   edits: z
     .array(z.union([itemChanges, newLineSchema.extend({ extraId })]))
     .max(MAX_EDITS, `Send at most ${MAX_EDITS} changes at once`),
+  since: wholeNumber('The version', 1, Number.MAX_SAFE_INTEGER).optional(),
 });
 
 const lookups = z

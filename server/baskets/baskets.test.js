@@ -177,3 +177,22 @@ test('an ordered basket never changes, and the next build is a new draft', async
   );
   assert.equal(items[1].totalPence, 0);
 });
+
+test('an edit answers with only what changed since the version that the caller holds', async () => {
+  const { cook, basket, path, read } = await cookWithBasket();
+  const send = async (qty, since, headers) => {
+    const edits = [{ itemIds: ['need-onion'], qty }];
+    return bodyOf(await cook.post(`${path}/edits`, { edits, since }, headers));
+  };
+  const key = { 'Idempotency-Key': 'once' };
+
+  const brief = await send(2, basket.version, key);
+  const whole = await read();
+  assert.deepEqual(brief.items, [whole.items[0], 'need-yuzu']);
+  assert.deepEqual([brief.totalPence, brief.version, brief.lines], [240, whole.version, undefined]);
+
+  // A retry, and a caller that has missed a change, get every item.
+  assert.deepEqual((await send(2, basket.version, key)).items, whole.items);
+  assert.deepEqual((await send(3, basket.version)).items, (await read()).items);
+  assert.deepEqual(await send(4, undefined), await read());
+});

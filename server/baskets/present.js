@@ -1,3 +1,4 @@
+import { abbreviateItems } from '../../core/basket/briefItems.js';
 import { linesOf } from '../../core/basket/lines.js';
 import { planKeyOf } from '../../core/basket/needs.js';
 import { totalOf } from '../../core/spend/total.js';
@@ -24,6 +25,12 @@ export function basketJson({ contents, slot, ...record }, meals) {
     ...shown,
   };
 }
+
+/** A presented basket without its lines, and with only the ids of the items in `known`. */
+export const briefly = ({ lines, removedLines, coveredLines, ...basket }, known) => ({
+  ...basket,
+  items: abbreviateItems(basket.items, known),
+});
 
 export async function presentBasket(db, record) {
   const meals = record.open ? await loadWeekOutline(db, record.userId, record.weekStart) : [];

@@ -13,7 +13,7 @@ import { loadWeekOutline } from '../plans/weekMeals.js';
 import { linkedPartner } from '../retailers/links.js';
 import { buildBasket } from './build.js';
 import { editBasket, editLine } from './edit.js';
-import { basketJson, presentBasket } from './present.js';
+import { basketJson, briefly, presentBasket } from './present.js';
 import { pricesFrom } from './prices.js';
 import { findBasket, findWeekBaskets } from './store.js';
 
@@ -67,23 +67,36 @@ export default async function basketRoutes(app) {
     return findBasket(app.db, user.id, params.id);
   });
 
-  const editOnce = (editsIn) => (request) => {
-    const key = request.headers['idempotency-key'];
-    return editBasket(app, request.user, request.params.id, () => editsIn(request.body), key);
-  };
+  const editOnce = (request, editsFor) =>
+    editBasket(app, request.user, request.params.id, editsFor, request.headers['idempotency-key']);
 
   basketRoute(
     'POST',
     '/baskets/:id/lines',
     { summary: 'Add an extra', body: newLineSchema, headers },
-    editOnce((body) => [{ extraId: randomUUID(), ...body }]),
+    (request) => editOnce(request, () => [{ extraId: randomUUID(), ...request.body }]),
   );
 
-  basketRoute(
-    'POST',
+  app.post(
     '/baskets/:id/edits',
-    { summary: 'Make several changes, all or none', body: editsSchema, headers },
-    editOnce((body) => body.edits),
+    {
+      schema: {
+        summary: 'Make several changes, all or none',
+        params: idParams,
+        body: editsSchema,
+        headers,
+      },
+    },
+    async (request) => {
+      const { edits, since } = request.body;
+      let known = [];
+      const record = await editOnce(request, (before) => {
+        if (before.version === since) known = before.contents.items;
+        return edits;
+      });
+      const basket = await presentBasket(app.db, record);
+      return since === undefined ? basket : briefly(basket, known);
+    },
   );
 
   basketRoute(

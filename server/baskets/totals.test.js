@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import fc from 'fast-check';
+import { expandItems } from '../../core/basket/briefItems.js';
 import { applyEdits, asSent } from '../../core/basket/edits.js';
 import { pinnedProductIds } from '../../core/basket/items.js';
+import { linesOf } from '../../core/basket/lines.js';
 import { weekTerms } from '../../core/basket/needs.js';
 import { addDays } from '../../core/calendar.js';
 import { estimateWeek, summarise } from '../../core/spend/summary.js';
@@ -118,9 +120,14 @@ async function shopOneWeek(cook, week, index) {
       tap(saving.edit);
       assert.equal(device.totalPence, promised);
     }
-    basket = bodyOf(await cook.post(`/baskets/${basket.id}/edits`, { edits }));
+    const since = basket.version;
+    const reply = bodyOf(await cook.post(`/baskets/${basket.id}/edits`, { edits, since }));
+    const items = expandItems(reply.items, basket.items);
+    basket = { ...reply, items, ...linesOf(items) };
     assert.equal(basket.totalPence, till.total());
   }
+
+  assert.deepEqual(basket.items, bodyOf(await cook.get(`/baskets/${basket.id}`)).items);
 
   bodyOf(await cook.delete(`/plan-entries/${meals[0].id}`));
   await buildAsEstimated(cook, meals.slice(1), weekStart, [basket]);

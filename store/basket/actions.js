@@ -3,6 +3,7 @@ import { client } from '../../api/client';
 import { isOnline } from '../../api/connectivity';
 import { BASKET_OFFLINE } from '../../api/errors';
 import { createQueue } from '../../api/queue';
+import { expandItems } from '../../core/basket/briefItems.js';
 import { asSent, undoFor } from '../../core/basket/edits.js';
 import { today } from '../../core/calendar.js';
 
@@ -74,18 +75,21 @@ function nextBatch([first, ...rest]) {
   return [first, ...rest.slice(0, end < 0 ? undefined : end)].slice(0, MAX_BATCH);
 }
 
-async function sendPending(dispatch, pending, weekStart) {
+async function sendPending(dispatch, { pending, weeks }, weekStart) {
   const batch = nextBatch(pending);
   const [{ basketId, key }] = batch;
   const keys = batch.map((entry) => entry.key);
   const edits = batch.flatMap((entry) => entry.edits);
+  // The server answers with only the items that differ from these.
+  const held = weeks[weekStart]?.find(({ id }) => id === basketId);
   try {
-    const basket = await shop({
+    const reply = await shop({
       method: 'post',
       url: `/baskets/${basketId}/edits`,
-      data: { edits: edits.map(asSent) },
+      data: { edits: edits.map(asSent), since: held?.version },
       headers: { 'Idempotency-Key': key },
     });
+    const basket = { ...reply, items: expandItems(reply.items, held?.items ?? []) };
     dispatch(editsSettled({ keys, basket }));
   } catch (error) {
     dispatch(editsSettled({ keys }));
@@ -111,8 +115,8 @@ export const editDraft = (weekStart, edits, retryKey) => (dispatch, getState) =>
   dispatch(editsMade({ basketId: draft.id, edits, key, retried: Boolean(retryKey) }));
 
   const saved = inOrder(async () => {
-    const { pending } = getState().baskets;
-    if (pending[0]?.key === key) await sendPending(dispatch, pending, weekStart);
+    const { baskets } = getState();
+    if (baskets.pending[0]?.key === key) await sendPending(dispatch, baskets, weekStart);
   });
   return { undo, saved };
 };
