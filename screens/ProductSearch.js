@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { nanoid } from '@reduxjs/toolkit';
-import { useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { BASKET_OFFLINE } from '../api/errors';
@@ -23,7 +23,7 @@ import { selectDraft, selectLine } from '../store/basket/selectors';
 import { useProductsQuery } from '../store/basket/shopApi';
 import { space, type } from '../styles/theme';
 
-function ExtraResult({ product, draft, edit }) {
+const ExtraResult = memo(function ExtraResult({ product, draft, edit }) {
   const held = boughtLines(draft.lines).filter((line) => line.productId === product.productId);
   const price = [product.packSize, formatPence(product.unitPricePence), rangeText(product)];
   const extra = () => ({ extraId: nanoid(), product, qty: 1 });
@@ -40,9 +40,16 @@ function ExtraResult({ product, draft, edit }) {
       onPress={() => edit([extra()], `${product.productName} added`)}
     />
   );
+});
+
+/** A tap changes what every result would do, and the new total must not wait for them. */
+function DeferredExtraResult(props) {
+  const draft = useDeferredValue(useSelector(selectDraft));
+  return draft && <ExtraResult {...props} draft={draft} />;
 }
 
-function LineResult({ product, draft, line, onChoose }) {
+function LineResult({ product, line, onChoose }) {
+  const draft = useSelector(selectDraft);
   const swap = swapTo(draft.items, line, product);
   return (
     <ChoiceRow
@@ -90,13 +97,13 @@ function Results({ query, renderProduct }) {
 /** Adds extras or, given a `lineId`, chooses that line's product. */
 export default function ProductSearch({ navigation, route }) {
   const lineId = route.params?.lineId;
-  const draft = useSelector(selectDraft);
+  const hasDraft = useSelector((state) => selectDraft(state) !== null);
   const line = useSelector((state) => selectLine(state, lineId));
   const [text, setText] = useState(line?.ingredientName?.split(',')[0] ?? line?.productName ?? '');
   const query = useDebounced(text.trim(), 150);
   const edit = useDraftEdit();
 
-  if (!draft || (lineId && !line)) return <NoDraft />;
+  if (!hasDraft || (lineId && !line)) return <NoDraft />;
 
   function choose({ edit: swap, product }) {
     if (edit([swap], `Now buying ${product.productName}`)) navigation.popTo('Basket');
@@ -104,9 +111,9 @@ export default function ProductSearch({ navigation, route }) {
 
   const renderProduct = (product) =>
     line ? (
-      <LineResult {...{ product, draft, line }} onChoose={choose} />
+      <LineResult {...{ product, line }} onChoose={choose} />
     ) : (
-      <ExtraResult {...{ product, draft, edit }} />
+      <DeferredExtraResult {...{ product, edit }} />
     );
 
   return (

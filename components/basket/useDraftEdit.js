@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { startTransition, useMemo } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 import { editDraft } from '../../store/basket/actions';
 import { selectWeekStart } from '../../store/basket/selectors';
@@ -25,7 +25,9 @@ export function useDraftEdit() {
       try {
         const { undo, saved } = dispatch(editDraft(weekStart, edits, retryKey));
         saved.catch(rolledBack);
-        if (done) notify(done, { action: { label: 'Undo', onPress: () => edit(weekStart, undo) } });
+        const action = { label: 'Undo', onPress: () => edit(weekStart, undo) };
+        // The new total is drawn first.
+        if (done) startTransition(() => notify(done, { action }));
         return true;
       } catch (error) {
         notifyError(error);

@@ -1,7 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { undoFor } from '../../core/basket/edits.js';
-import { itemFinder } from '../../core/basket/lines.js';
-import { selectDraft, selectLine } from './selectors';
+import { selectDraft } from './selectors';
 import { lineCrossedOff } from './slice';
 
 // A line marked "Have it" or "Remove" stays where it is for now, crossed off and with its own Undo.
@@ -18,40 +17,32 @@ const buildOf = ({ id, retailerId, planKey }) => `${id} ${retailerId} ${planKey}
 /** Keeps a copy of the line to show in its place, and answers with the edits that cross it off. */
 export const crossOff = (lineId, fold) => (dispatch, getState) => {
   const draft = selectDraft(getState());
-  const line = selectLine(getState(), lineId);
+  const line = draft.lines.find(({ id }) => id === lineId);
+  const items = draft.items.filter(({ id }) => line.itemIds.includes(id));
   const edits = [{ itemIds: line.itemIds, ...FOLDS[fold].change }];
-  const undo = undoFor(itemFinder(draft.items)(line), edits);
-  dispatch(lineCrossedOff({ ...line, crossedOff: { fold, undo, build: buildOf(draft) } }));
+  const crossedOff = { fold, undo: undoFor(items, edits), build: buildOf(draft) };
+  dispatch(lineCrossedOff({ ...line, crossedOff }));
   return edits;
 };
-
-/** A copy shows only while its edit stands, so Undo and a roll-back bring the real line back. */
-function standingCopies(draft, copies) {
-  const itemsOf = itemFinder(draft.items);
-  const build = buildOf(draft);
-  return copies.filter(
-    (line) =>
-      line.crossedOff.build === build &&
-      itemsOf(line).every((item) => item && FOLDS[line.crossedOff.fold].holds(item)),
-  );
-}
-
-function inItemOrder(lines, items) {
-  const places = new Map(items.map(({ id }, place) => [id, place]));
-  return lines.sort((a, b) => places.get(a.id) - places.get(b.id));
-}
 
 /** The draft's lines as the Basket shows them: `main`, then one list for each folded group. */
 export const selectShownLines = createSelector(
   [selectDraft, (state) => state.baskets.crossedOff],
   (draft, crossedOff) => {
     if (!draft) return null;
-    const copies = standingCopies(draft, Object.values(crossedOff));
+    const places = new Map();
+    draft.items.forEach(({ id }, place) => places.set(id, place));
+    // A copy shows only while its edit stands, so Undo and a roll-back bring the real line back.
+    const copies = Object.values(crossedOff).filter(
+      ({ itemIds, crossedOff: { fold, build } }) =>
+        build === buildOf(draft) &&
+        itemIds.every((id) => places.has(id) && FOLDS[fold].holds(draft.items[places.get(id)])),
+    );
     const inPlace = new Set(copies.flatMap((line) => line.itemIds));
     const isFolded = (line) => line.itemIds.some((id) => !inPlace.has(id));
     const toBuy = draft.lines.filter((line) => !line.haveAlready);
     return {
-      main: inItemOrder([...toBuy, ...copies], draft.items),
+      main: [...toBuy, ...copies].sort((a, b) => places.get(a.id) - places.get(b.id)),
       have: draft.lines.filter((line) => line.haveAlready && isFolded(line)),
       removed: draft.removedLines.filter(isFolded),
       ordered: draft.coveredLines,

@@ -4,6 +4,7 @@ import { pinnedProductIds } from '../../core/basket/items.js';
 import { isAvailable, planKeyOf, termsOf } from '../../core/basket/needs.js';
 import { isOrdered, openBasketOf, orderedPenceOf } from '../../core/basket/week.js';
 import { openingWeek, today } from '../../core/calendar.js';
+import { rememberingLast } from '../../core/remember.js';
 import { breakdownOf } from '../../core/spend/breakdown.js';
 import { estimateWeek, summarise } from '../../core/spend/summary.js';
 import { selectLink, selectUser } from '../me';
@@ -27,7 +28,8 @@ export const selectMeals = (state) => selectWeekEntries(state, selectWeekStart(s
 const selectSaved = (state) => state.baskets.weeks[selectWeekStart(state)];
 export const selectWeekLoaded = (state) => selectSaved(state) !== undefined;
 
-function withEdits(basket, { basketId, edits }) {
+// Remembered, so that a tap applies only its own edit and not all those still unanswered.
+const withEdits = rememberingLast((basket, { basketId, edits }) => {
   if (basketId !== basket.id || !basket.open) return basket;
   try {
     return { ...basket, status: 'draft', items: applyEdits(basket.items, edits) };
@@ -36,11 +38,12 @@ function withEdits(basket, { basketId, edits }) {
     if (error instanceof EditRefused) return basket;
     throw error;
   }
-}
+});
 
 export const selectBaskets = createSelector(
   [selectSaved, (state) => state.baskets.pending],
-  (saved = NONE, pending) => saved.map((basket) => pending.reduce(withEdits, basket)),
+  (saved = NONE, pending) =>
+    saved.map((basket) => pending.reduce((now, entry) => withEdits(now, entry), basket)),
 );
 
 /** The week's draft with its lines and figures, unanswered edits included, or null. */
