@@ -6,7 +6,7 @@ const SCREENS_MOUNTED = 3;
 
 /**
  * A long list of rows, each with a `key`, that are tapped in place. Rows aren't recycled as the
- * recipe lists' are, so the user's place survives a trip to another screen.
+ * recipe lists' are, so a row's state and focus stay with its own line or meal.
  */
 export default function RowList(props) {
   return (

@@ -173,3 +173,27 @@ test('a new extra is brought into view at the foot of a long basket', async ({ p
   await button(page, 'Back').click();
   await expect(basketLine(page, 'Milk 1l')).toBeInViewport();
 });
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('each tap counts once, and a disabled button takes none', async ({ page, shop }) => {
+    await shop.stewBasket();
+    await shop.open('Basket');
+    await button(page, 'Decrease quantity of Onions').tap({ force: true });
+    await button(page, 'Increase quantity of Onions').tap();
+    await button(page, 'Increase quantity of Onions').tap();
+    await expectTotal(page, '£36.90');
+    await expect.poll(async () => (await shop.baskets())[0].totalPence).toBe(3690);
+  });
+});
+
+test('a button dims while it is pressed', async ({ page, shop }) => {
+  await shop.stewBasket();
+  await shop.open('Basket');
+  const swap = button(page, 'Swap: Onions');
+  await swap.hover();
+  await expect(swap).toHaveCSS('opacity', '1');
+  await page.mouse.down();
+  await expect(swap).toHaveCSS('opacity', '0.6');
+});

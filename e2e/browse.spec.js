@@ -109,3 +109,20 @@ test("the browser's Back button leaves a recipe, not the app", async ({
   await page.goBack();
   await expect(searchBox(page)).toBeVisible();
 });
+
+test('Home keeps its place while a recipe is open', async ({ page, server, cook, openApp }) => {
+  for (let number = 10; number < 28; number += 1) {
+    await server.publishRecipe({ title: `Dish ${number}` });
+  }
+  await openApp(cook);
+  await expect(recipeCard(page, 'Dish 10')).toBeVisible();
+  await page.mouse.move(200, 500);
+  await page.mouse.wheel(0, 1000);
+  const card = recipeCard(page, 'Dish 21');
+  await expect(card).toBeInViewport();
+  await card.click();
+  await expect(button(page, 'Add to week')).toBeVisible();
+  await expect(card).toBeHidden();
+  await button(page, 'Back').click();
+  await expect(card).toBeInViewport();
+});

@@ -37,7 +37,8 @@ test('Check 2: Publishing', async ({ page, editor, cook, openApp, openEditor }) 
   await choose(page, 'Ingredient 2 unit', 'tsp');
   await button(page, 'Pantry').last().click();
   await button(page, 'Ingredient 2 used in steps: None').click();
-  await page.getByRole('checkbox', { name: '2. Boil it.' }).click();
+  await page.getByRole('checkbox', { name: '2. Boil it.' }).press('Space');
+  await expect(page.getByRole('checkbox', { name: '2. Boil it.' })).toBeChecked();
   await button(page, 'Done').click();
   await button(page, 'Publish').click();
 

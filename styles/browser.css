@@ -1,4 +1,4 @@
-/* For the web build only. A component opts in to a rule with `dataSet`, which phones ignore. */
+/* For the web build only. A component opts in to a `data-` rule with `dataSet`, which phones ignore. */
 
 [data-touchable]:not([aria-disabled='true']):active {
   opacity: 0.6;
@@ -6,6 +6,12 @@
 
 /* A tab stays in the page once visited. This keeps it from being painted or reached with Tab. */
 [data-out-of-view] {
+  content-visibility: hidden;
+}
+
+/* React Navigation takes a covered screen out of the layout, and its list then loses its place. */
+div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
   content-visibility: hidden;
 }
 
