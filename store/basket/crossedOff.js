@@ -33,7 +33,7 @@ export const selectShownLines = createSelector(
     const places = new Map();
     draft.items.forEach(({ id }, place) => places.set(id, place));
     // A copy shows only while its edit stands, so Undo and a roll-back bring the real line back.
-    const copies = Object.values(crossedOff).filter(
+    const copies = crossedOff.filter(
       ({ itemIds, crossedOff: { fold, build } }) =>
         build === buildOf(draft) &&
         itemIds.every((id) => places.has(id) && FOLDS[fold].holds(draft.items[places.get(id)])),

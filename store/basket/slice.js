@@ -21,11 +21,11 @@ function put(state, basket) {
 /**
  * `weeks` holds each week's baskets as the server last gave them, and `pending` the edits that it
  * has yet to answer. Screens see the second laid over the first, so a roll-back only drops an edit.
- * `crossedOff` holds copies of the lines that the Basket still shows in place, by id.
+ * `crossedOff` holds copies of the lines that the Basket still shows in place.
  */
 export const basketsSlice = createSlice({
   name: 'baskets',
-  initialState: { viewed: null, weeks: {}, pending: [], crossedOff: {} },
+  initialState: { viewed: null, weeks: {}, pending: [], crossedOff: [] },
   reducers: {
     weekViewed(state, { payload }) {
       state.viewed = payload;
@@ -47,11 +47,13 @@ export const basketsSlice = createSlice({
       // Its edit follows at once, and screens need hear only of that.
       prepare: prepareAutoBatched(),
       reducer(state, { payload }) {
-        state.crossedOff[payload.id] = payload;
+        // Lines merge and part, so an earlier copy of these items may be under another id.
+        const isOther = ({ itemIds }) => !itemIds.some((id) => payload.itemIds.includes(id));
+        state.crossedOff = [...original(state).crossedOff.filter(isOther), payload];
       },
     },
     crossedOffFolded(state) {
-      state.crossedOff = {};
+      state.crossedOff = [];
     },
   },
 });
