@@ -10,9 +10,11 @@
 }
 
 /* React Navigation takes a covered screen out of the layout, and its list then loses its place. */
-div[aria-hidden='true'][style*='display: none'] {
-  display: flex !important;
-  content-visibility: hidden;
+@supports (content-visibility: hidden) {
+  div[aria-hidden='true'][style*='display: none'] {
+    display: flex !important;
+    content-visibility: hidden;
+  }
 }
 
 /* As a flex box, a scroller measures every row again when the text of one changes. */
