@@ -5,7 +5,7 @@ import { densityOf, JUICE_PER_FRUIT, typicalWeight } from './typicalWeights.js';
 // Millilitres or grams, whichever the pack is sold by.
 const SPOONS = { tsp: 5, tbsp: 15, pinch: 0.5 };
 
-const NOISE = 1e-9;
+export const NOISE = 1e-9;
 const LARGEST_TIN = 600;
 const STOCK_PER_CUBE = 500;
 const STOCK_PER_SMALL_CUBE = 190;

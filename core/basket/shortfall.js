@@ -1,10 +1,9 @@
 import { hasGrown, sumAmounts } from '../amounts.js';
+import { NOISE } from '../packs.js';
 import { boughtLines } from '../spend/total.js';
 import { packsUsed } from './count.js';
 import { suitsDiet } from './diet.js';
 import { itemFinder, linesOf } from './lines.js';
-
-const NOISE = 1e-9;
 
 // Extras were bought for their own sake, so they never count towards a recipe.
 function suppliesOf(basket) {

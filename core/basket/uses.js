@@ -1,7 +1,6 @@
 import { sumOf } from '../money.js';
+import { NOISE } from '../packs.js';
 import { packsUsed } from './count.js';
-
-const NOISE = 1e-9;
 
 /**
  * The meals that an item is still to be bought for, each with the `packs` that it uses. What was

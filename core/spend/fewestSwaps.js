@@ -1,8 +1,8 @@
 import { applyEdits } from '../basket/edits.js';
-import { groupBy, linesOf } from '../basket/lines.js';
 import { isExtra } from '../basket/items.js';
+import { groupBy } from '../basket/lines.js';
+import { costOfItems } from './change.js';
 import { swappableLines } from './swaps.js';
-import { totalOf } from './total.js';
 
 // Lines that could share a pack are weighed together, since two swaps can save more, or less, than
 // the sum of each. The work triples with every line in such a group, so a group has a limit.
@@ -64,8 +64,6 @@ function groupsOf(choices) {
 
 const subsetsOf = (list) =>
   list.reduce((subsets, entry) => [...subsets, ...subsets.map((some) => [...some, entry])], [[]]);
-
-const costOfItems = (items) => totalOf(linesOf(items).lines);
 
 /** The plan that leaves exactly `takers` on a product, beside its `staying` items. */
 function planFor(takers, staying, costNow) {
