@@ -72,16 +72,17 @@ function MealRow({ mealKey, onMove }) {
   const online = useOnline();
   const meal = useSelector((state) => selectMeals(state).find(({ key }) => key === mealKey));
   const share = useFocusedSelector(
-    (state) => online && selectMealShares(state).get(meal?.id),
+    (state) => (online ? selectMealShares(state).get(meal?.id) : null),
     shallowEqual,
   );
   // Shared packs move other meals' shares too, and the new total must not wait for their cards.
-  const card = { meal: useDeferredValue(meal), share: useDeferredValue(share) || null };
+  const cardMeal = useDeferredValue(meal);
+  const cardShare = useDeferredValue(share);
   if (!meal) return null;
 
   return (
     <View testID="meal" style={styles.meal}>
-      {card.meal && <Card {...card} />}
+      {cardMeal && <Card meal={cardMeal} share={cardShare} />}
       <Controls meal={meal} onMove={onMove} />
     </View>
   );

@@ -32,10 +32,11 @@ export const selectShownLines = createSelector(
     if (!draft) return null;
     const places = new Map();
     draft.items.forEach(({ id }, place) => places.set(id, place));
+    const latestBuild = buildOf(draft);
     // A copy shows only while its edit stands, so Undo and a roll-back bring the real line back.
     const copies = crossedOff.filter(
       ({ itemIds, crossedOff: { fold, build } }) =>
-        build === buildOf(draft) &&
+        build === latestBuild &&
         itemIds.every((id) => places.has(id) && FOLDS[fold].holds(draft.items[places.get(id)])),
     );
     const inPlace = new Set(copies.flatMap((line) => line.itemIds));

@@ -52,12 +52,11 @@ export const selectDraft = createSelector([selectBaskets], (baskets) => {
   return draft && summarise(draft, draft.slot, orderedPenceOf(baskets));
 });
 
-const selectLinesById = createSelector([selectDraft], (draft) => {
+export function selectLine(state, lineId) {
+  const draft = selectDraft(state);
   const lines = draft ? [...draft.lines, ...draft.removedLines, ...draft.coveredLines] : NONE;
-  return new Map(lines.map((line) => [line.id, line]));
-});
-
-export const selectLine = (state, lineId) => selectLinesById(state).get(lineId);
+  return lines.find(({ id }) => id === lineId);
+}
 
 export const selectOrders = createSelector([selectSaved], (saved = NONE) =>
   saved
