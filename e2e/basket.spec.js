@@ -1,6 +1,7 @@
 import { button, openTab, text } from './support/actions.js';
 import { cutOffApi, storedOn } from './support/device.js';
 import {
+  addMilk,
   AMBER,
   basketLine,
   expect,
@@ -167,10 +168,7 @@ test('a new extra is brought into view at the foot of a long basket', async ({ p
   await shop.plan('Feast', Object.fromEntries(oddments));
   await shop.build();
   await shop.open('Basket');
-  await button(page, 'Add groceries').click();
-  await searchFor(page, 'milk');
-  await button(page, /^Milk 1l, /).click();
-  await button(page, 'Back').click();
+  await addMilk(page);
   await expect(basketLine(page, 'Milk 1l')).toBeInViewport();
 });
 

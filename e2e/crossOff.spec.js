@@ -1,6 +1,6 @@
 import { installProbe } from '../bench/browser/probe.js';
-import { button, openTab, text } from './support/actions.js';
-import { basketLine, expect, expectTotal, holdEdits, searchFor, test } from './support/shop.js';
+import { button, openTab, scrollTo, text } from './support/actions.js';
+import { addMilk, basketLine, expect, expectTotal, holdEdits, test } from './support/shop.js';
 
 const lines = (page) => page.getByTestId('basket-line');
 const places = (page) =>
@@ -60,10 +60,7 @@ test('crossed-off lines outlast a trip to Swap, and fold away on leaving the tab
 test('a removed extra can be brought back, with its quantity', async ({ page, shop }) => {
   await shop.stewBasket();
   await shop.open('Basket');
-  await button(page, 'Add groceries').click();
-  await searchFor(page, 'milk');
-  await button(page, /^Milk 1l, /).click();
-  await button(page, 'Back').click();
+  await addMilk(page);
   await button(page, 'Increase quantity of Milk 1l').click();
   await button(page, 'Remove: Milk 1l').click();
   await expectTotal(page, '£34.50');
@@ -148,10 +145,5 @@ test('scrolling without a pause reaches the folded lines at the foot of a long b
       .click();
   await leaveAndReturn(page);
 
-  await page.mouse.move(200, 400);
-  const fold = button(page, 'Already have (20)');
-  await expect(async () => {
-    await page.mouse.wheel(0, 700);
-    await expect(fold).toBeInViewport({ timeout: 100 });
-  }).toPass({ intervals: [0], timeout: 20000 });
+  await scrollTo(page, button(page, 'Already have (20)'), 20000);
 });

@@ -72,6 +72,14 @@ export async function searchFor(page, words) {
   await page.getByRole('searchbox', { name: 'Search products' }).fill(words);
 }
 
+/** Goes from the Basket to the search, adds a litre of milk, and comes back. */
+export async function addMilk(page) {
+  await button(page, 'Add groceries').click();
+  await searchFor(page, 'milk');
+  await button(page, /^Milk 1l, /).click();
+  await button(page, 'Back').click();
+}
+
 /** Taps a button that opens the supermarket's checkout, and answers with that page. */
 export async function checkoutFrom(page, label) {
   const opened = page.context().waitForEvent('page');
