@@ -15,7 +15,7 @@ import SectionBar from '../components/SectionBar';
 import ChoiceRow from '../components/spend/ChoiceRow';
 import DraftSpendBar from '../components/spend/DraftSpendBar';
 import { useWeek } from '../components/week/useWeek';
-import { groupBy } from '../core/basket/lines.js';
+import { groupBy } from '../core/lists.js';
 import { formatDay } from '../core/calendar.js';
 import { londonDate } from '../core/london.js';
 import { formatPence } from '../core/money.js';

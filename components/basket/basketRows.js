@@ -1,4 +1,4 @@
-import { groupBy } from '../../core/basket/lines.js';
+import { groupBy } from '../../core/lists.js';
 
 const FOLD_TITLES = { have: 'Already have', removed: 'Removed', ordered: 'Already ordered' };
 

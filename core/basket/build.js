@@ -1,8 +1,9 @@
 import { sameAmounts } from '../amounts.js';
+import { groupBy } from '../lists.js';
 import { rememberingLast } from '../remember.js';
 import { chooseForAll, chooseProduct, commonShelf } from './choose.js';
 import { isDormant, isExtra, isPinned, newNeedItem, withoutProduct } from './items.js';
-import { groupBy, itemFinder, linesOf, sharingKey } from './lines.js';
+import { itemFinder, linesOf, sharingKey } from './lines.js';
 import { isAvailable, mealsToShopFor, needsOf, planKeyOf } from './needs.js';
 import { afterOrders } from './shortfall.js';
 import { isOrdered } from './week.js';

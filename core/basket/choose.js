@@ -1,8 +1,6 @@
+import { compareText } from '../lists.js';
 import { countPacks } from './count.js';
 import { suitsDiet } from './diet.js';
-
-/** Orders text by code unit, which unlike `localeCompare` is the same on phone and server. */
-export const compareText = (a, b) => Number(a > b) - Number(a < b);
 
 /** Products that suit the needs' diets, each with its count and cost for the needs, best buy first. */
 export const optionsFor = (needs, products) =>

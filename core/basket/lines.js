@@ -1,6 +1,6 @@
 import { hasGrown, sumAmounts } from '../amounts.js';
+import { compareText, groupBy } from '../lists.js';
 import { rememberingLast } from '../remember.js';
-import { compareText } from './choose.js';
 import { countPacks } from './count.js';
 import { strictestDiet, suitsDiet } from './diet.js';
 import { isDormant, isExtra, withoutProduct } from './items.js';
@@ -8,16 +8,6 @@ import { isDormant, isExtra, withoutProduct } from './items.js';
 /** Items with the same key may share a line. Items with different keys never affect each other. */
 export const sharingKey = (item) =>
   item.product && !isExtra(item) ? `product ${item.product.productId}` : `item ${item.id}`;
-
-export function groupBy(list, keyOf) {
-  const groups = new Map();
-  for (const entry of list) {
-    const key = keyOf(entry);
-    if (groups.has(key)) groups.get(key).push(entry);
-    else groups.set(key, [entry]);
-  }
-  return groups;
-}
 
 function quantityOf(items, product) {
   if (!product) return { qty: 0, countedQty: 0, checkAmount: false, qtyByHand: false };

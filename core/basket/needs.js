@@ -1,9 +1,8 @@
 import { scaleIngredient, sumAmounts } from '../amounts.js';
+import { compareText, groupBy } from '../lists.js';
 import { needTerm } from '../needTerm.js';
 import { rememberingLast } from '../remember.js';
-import { compareText } from './choose.js';
 import { strictestDiet } from './diet.js';
-import { groupBy } from './lines.js';
 
 // A meal is a plan entry joined with its recipe: `{id, date, servings, recipe}`.
 

@@ -1,6 +1,6 @@
 import { applyEdits } from '../basket/edits.js';
 import { isExtra } from '../basket/items.js';
-import { groupBy } from '../basket/lines.js';
+import { groupBy } from '../lists.js';
 import { costOfItems } from './change.js';
 import { swappableLines } from './swaps.js';
 

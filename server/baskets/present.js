@@ -8,13 +8,13 @@ export function presentSlot({ holdRef, ...slot }) {
   return slot;
 }
 
-/** A basket as callers see it, given its week's meals. Lines and total are derived, never stored. */
-export function basketJson({ contents, slot, ...record }, meals) {
+/** A basket as callers see it, given its week's meals. Only a draft's lines are counted. */
+export function basketJson({ contents, slot, sent, purchases, ...record }, meals) {
   const { editKeys, slotNotice = null, ...shown } = contents;
-  const { lines, removedLines, coveredLines } = linesOf(contents.items);
+  const { lines, removedLines, coveredLines } = record.open ? linesOf(contents.items) : sent;
   return {
     ...record,
-    totalPence: totalOf(lines, slot),
+    totalPence: record.open ? totalOf(lines, slot) : sent.bill.totalPence,
     slotId: slot?.id ?? null,
     slot: slot && presentSlot(slot),
     slotNotice,
@@ -23,6 +23,7 @@ export function basketJson({ contents, slot, ...record }, meals) {
     removedLines,
     coveredLines,
     ...shown,
+    meals: record.open ? shown.meals : sent.meals,
   };
 }
 

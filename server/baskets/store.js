@@ -36,6 +36,8 @@ function fromRow(row) {
     open: row.open === 1,
     slot: JSON.parse(row.slot),
     contents: JSON.parse(row.contents),
+    sent: JSON.parse(row.sent),
+    purchases: JSON.parse(row.purchases),
   };
   const expired = record.open && record.slot?.holdExpiresAt <= new Date().toISOString();
   return expired ? withoutSlot(record, HOLD_EXPIRED) : record;
@@ -82,6 +84,8 @@ export async function saveBasket(db, record) {
     open: saved.open ? 1 : 0,
     slot: saved.slot && JSON.stringify(saved.slot),
     contents: JSON.stringify(saved.contents),
+    sent: saved.open ? null : JSON.stringify(saved.sent),
+    purchases: saved.open ? null : JSON.stringify(saved.purchases),
   };
   const { id, userId, ...changes } = row;
   const baskets = owned(db, 'baskets', userId);

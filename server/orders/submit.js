@@ -1,4 +1,6 @@
+import { linesOf } from '../../core/basket/lines.js';
 import { isOrdered } from '../../core/basket/week.js';
+import { sentBasketFrom1 } from '../../core/formats/sentBasket1.js';
 import { presentBasket } from '../baskets/present.js';
 import { assertEditable, findBasket, retrying, saveBasket } from '../baskets/store.js';
 import { ApiError } from '../errors.js';
@@ -43,7 +45,9 @@ async function firstOrder(app, user, { id, weekStart }, agreed) {
     // Of simultaneous submits, one passes the basket's version check. The rest find its order.
     const order = newOrder(user, basket, lines, agreed.expectedTotalPence);
     await app.db.transaction().execute(async (trx) => {
-      await saveBasket(trx, { ...basket, status: 'submitted', open: false, orderId: order.id });
+      const { sent, purchases } = sentBasketFrom1(basket.contents, order);
+      const frozen = { ...basket, purchases, sent: { ...sent, ...linesOf(basket.contents.items) } };
+      await saveBasket(trx, { ...frozen, status: 'submitted', open: false, orderId: order.id });
       await insertOrder(trx, order);
     });
     return sendOrder(app, user, order, linked.partner);
