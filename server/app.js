@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
@@ -52,6 +53,8 @@ export async function buildApp({ db, config }) {
 
   takeTurns(app);
   await secureResponses(app);
+  // Only replies: a compressed request could unpack to far more than the limit on its size.
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await app.register(rateLimit, { global: false });
   await registerTokens(app);
   guardRoutes(app);
