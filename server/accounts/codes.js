@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { CODE_LENGTH } from '../../core/validation/account.js';
 import { lockUser } from '../database/transactions.js';
+import { now } from '../time.js';
 import { hashSecret, secretMatches } from './secrets.js';
 import { endSessions, startSession } from './sessions.js';
 import { findUserRow, insertUser, updateUserRow } from './users.js';
@@ -16,7 +17,7 @@ export async function createCode(db, email) {
     attempts: 0,
     expiresAt: new Date(Date.now() + CODE_LIFETIME_MINUTES * 60_000).toISOString(),
   };
-  await db.deleteFrom('oneTimeCodes').where('expiresAt', '<=', new Date().toISOString()).execute();
+  await db.deleteFrom('oneTimeCodes').where('expiresAt', '<=', now()).execute();
   await db
     .insertInto('oneTimeCodes')
     .values({ email, ...values })
@@ -32,7 +33,7 @@ const takeAttempt = (db, email) =>
     .set((eb) => ({ attempts: eb('attempts', '+', 1) }))
     .where('email', '=', email)
     .where('attempts', '<', MAX_ATTEMPTS)
-    .where('expiresAt', '>', new Date().toISOString())
+    .where('expiresAt', '>', now())
     .returning('codeHash')
     .executeTakeFirst();
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { owned } from '../database/owned.js';
+import { now } from '../time.js';
 
 const IDLE_LIFETIME_MS = 180 * 24 * 60 * 60 * 1000;
 
-const now = () => new Date().toISOString();
 const newExpiry = () => new Date(Date.now() + IDLE_LIFETIME_MS).toISOString();
 
 /** A session is one signed-in device. Its tokens stop working the moment its row is gone. */

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_SERVINGS } from '../../core/validation/account.js';
+import { now } from '../time.js';
 
 /** The User record of a row, without its secrets. */
 export const toUser = (row) => ({
@@ -29,7 +30,7 @@ export const insertUser = (db, { email, passwordHash = null }) =>
       role: 'cook',
       defaultServings: DEFAULT_SERVINGS,
       dietDefaults: '[]',
-      createdAt: new Date().toISOString(),
+      createdAt: now(),
     })
     .onConflict((conflict) => conflict.column('email').doNothing())
     .returningAll()

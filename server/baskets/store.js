@@ -3,6 +3,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { isOrdered } from '../../core/basket/week.js';
 import { owned } from '../database/owned.js';
 import { ApiError, notFound } from '../errors.js';
+import { now } from '../time.js';
 
 const MAX_ATTEMPTS = 40;
 const UNIQUE_VIOLATIONS = ['23505', 'SQLITE_CONSTRAINT_UNIQUE'];
@@ -39,7 +40,7 @@ function fromRow(row) {
     sent: JSON.parse(row.sent),
     purchases: JSON.parse(row.purchases),
   };
-  const expired = record.open && record.slot?.holdExpiresAt <= new Date().toISOString();
+  const expired = record.open && record.slot?.holdExpiresAt <= now();
   return expired ? withoutSlot(record, HOLD_EXPIRED) : record;
 }
 
@@ -73,12 +74,12 @@ export const newBasket = (userId, weekStart) => ({
   contents: {},
   orderId: null,
   version: 0,
-  createdAt: new Date().toISOString(),
+  createdAt: now(),
 });
 
 /** Stores a record unless the stored one has moved on, and answers with the new version. */
 export async function saveBasket(db, record) {
-  const saved = { ...record, version: record.version + 1, updatedAt: new Date().toISOString() };
+  const saved = { ...record, version: record.version + 1, updatedAt: now() };
   const row = {
     ...saved,
     open: saved.open ? 1 : 0,

@@ -1,4 +1,5 @@
 import { setOnce } from '../database/settings.js';
+import { now } from '../time.js';
 
 async function isUnused(db) {
   for (const table of ['users', 'chefs', 'recipes']) {
@@ -14,6 +15,6 @@ async function isUnused(db) {
 export async function loadIntoNewDatabase(db, load) {
   await db.transaction().execute(async (trx) => {
     if (!(await isUnused(trx))) return;
-    if (await setOnce(trx, 'samplesLoadedAt', new Date().toISOString())) await load(trx);
+    if (await setOnce(trx, 'samplesLoadedAt', now())) await load(trx);
   });
 }

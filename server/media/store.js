@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { ApiError, notFound } from '../errors.js';
+import { now } from '../time.js';
 import { preparePicture } from './pictures.js';
 
 /**
@@ -11,7 +12,7 @@ export async function savePicture(db, bytes) {
   const key = createHash('sha256').update(full).digest('hex').slice(0, 32);
   await db
     .insertInto('media')
-    .values({ key, full, thumb, createdAt: new Date().toISOString() })
+    .values({ key, full, thumb, createdAt: now() })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   return key;

@@ -1,6 +1,6 @@
 import { isOutage, refusalError } from '../retailers/gateway.js';
-import { now } from '../retailers/keys.js';
 import { asShopper, currentLink } from '../retailers/links.js';
+import { now } from '../time.js';
 import { recordOutcome } from './outcome.js';
 import { findOrder, isUnsettled, unsettledOrders } from './store.js';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { owned } from '../database/owned.js';
 import { notFound } from '../errors.js';
-import { now } from '../retailers/keys.js';
+import { now } from '../time.js';
 
 const UNSETTLED = ['unknown', 'pending'];
 

@@ -6,6 +6,7 @@ import { lockUser } from '../database/transactions.js';
 import { ApiError, notFound } from '../errors.js';
 import { findPublishedRecipe } from '../recipes/recipes.js';
 import { selectSummary, toSummary } from '../recipes/rows.js';
+import { now } from '../time.js';
 
 const entriesOf = (db, userId) => owned(db, 'planEntries', userId);
 
@@ -60,7 +61,7 @@ export const addEntry = (db, userId, { recipeId, date, servings }, idempotencyKe
 
     await findPublishedRecipe(trx, recipeId);
     const id = randomUUID();
-    const createdAt = new Date().toISOString();
+    const createdAt = now();
     await entriesOf(trx, userId)
       .insert({ id, recipeId, date, servings, idempotencyKey, createdAt })
       .execute();

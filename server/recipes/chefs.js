@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError, notFound } from '../errors.js';
 import { assertPictureExists } from '../media/store.js';
+import { now } from '../time.js';
 import { asEdit, assertNotOvertaken, nextUpdatedAt } from './edits.js';
 
 export async function listChefs(db) {
@@ -23,7 +24,7 @@ export async function createChef(db, { displayName, bio, imageKey = null }) {
     displayName,
     bio,
     imageKey,
-    updatedAt: new Date().toISOString(),
+    updatedAt: now(),
   };
   await db.insertInto('chefs').values(chef).execute();
   return chef;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { owned } from '../database/owned.js';
 import { wholeList } from '../http/schemas.js';
+import { now } from '../time.js';
 import { findPublishedRecipe } from './recipes.js';
 import { selectSummary, toSummary } from './rows.js';
 
@@ -39,7 +40,7 @@ export default async function favouriteRoutes(app) {
     async (request, reply) => {
       const { id } = await findPublishedRecipe(app.db, request.params.recipeId);
       await favouritesOf(request)
-        .insert({ recipeId: id, createdAt: new Date().toISOString() })
+        .insert({ recipeId: id, createdAt: now() })
         .onConflict((conflict) => conflict.doNothing())
         .execute();
       return reply.code(204).send();

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { publishProblems } from '../../core/validation/recipe.js';
 import { ApiError, notFound } from '../errors.js';
 import { assertPictureExists } from '../media/store.js';
+import { now } from '../time.js';
 import { asEdit, assertNotOvertaken, nextUpdatedAt } from './edits.js';
 import { selectWhole, toColumns, toRecipe } from './rows.js';
 
@@ -52,7 +53,7 @@ export const createRecipe = (db, fields) =>
   asEdit(db, async (trx, revision) => {
     await assertReferencesExist(trx, fields);
     const id = randomUUID();
-    const updatedAt = new Date().toISOString();
+    const updatedAt = now();
     await trx
       .insertInto('recipes')
       .values({ ...toColumns(id, fields), id, status: 'draft', updatedAt, revision })

@@ -1,6 +1,7 @@
 import { owned } from '../database/owned.js';
 import { ApiError, notFound } from '../errors.js';
-import { minutesFromNow, now, randomKey } from './keys.js';
+import { minutesFromNow, now } from '../time.js';
+import { randomKey } from './keys.js';
 import { assertServes, currentLink } from './links.js';
 
 const STATE_MINUTES = 15;
