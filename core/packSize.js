@@ -46,7 +46,7 @@ const COUNTS = [
   { pattern: /\btwin ?pack\b/i, count: 2 },
 ];
 const ONE_ITEM = /\b(?:each|ea|loose|bunch(?:ed)?|single$)\b/i;
-const BY_THE_KILO = /\bper kg\b/i;
+export const BY_THE_KILO = /(?:\bper |\/ ?)(?:kg|kilo(?:gram)?)\b/i;
 
 // "6 Free Range Eggs" and "Eggs 12" count; "Class 1", "5 Spice" and "28 Day Steaks" do not.
 const BARE_COUNT = /(?:^|[ (])([1-9]\d?)(?= [a-z]|\)?$)/gi;

@@ -34,8 +34,12 @@ export async function productsFor(partner, productIds) {
 }
 
 /** Leaves out whatever else a partner says about a product. */
-export function asProduct({ productId, productName, unitPricePence, packSize, range, animal }) {
-  return { productId, productName, unitPricePence, packSize, range, animal };
+export function asProduct(product) {
+  const { productId, productName, unitPricePence, packSize, range, animal, priceVaries } = product;
+  return {
+    ...{ productId, productName, unitPricePence, packSize, range, animal },
+    ...(priceVaries && { priceVaries }),
+  };
 }
 
 // The best buy for any amount and diet is the cheapest of its size, range and animal content,

@@ -2,6 +2,7 @@ import { searchPhrases } from '../matching/searchPhrases.js';
 import { markMakerTrades } from './makerTrades.js';
 import { productSearch } from './productSearch.js';
 import { readCatalogueFile } from './readCatalogueFile.js';
+import { inOrderableSteps } from './weighedGoods.js';
 import { indexWords } from './wordIndex.js';
 
 /**
@@ -9,8 +10,8 @@ import { indexWords } from './wordIndex.js';
  * the matcher, and `search(query, limit)` is what a shopper sees in Product Search.
  */
 export async function loadCatalogue(file) {
-  const byId = await readCatalogueFile(file);
-  const products = [...byId.values()];
+  const products = [...(await readCatalogueFile(file)).values()].map(inOrderableSteps);
+  const byId = new Map(products.map((product) => [product.productId, product]));
   markMakerTrades(products);
   const index = indexWords(products);
   const candidates = (term) => [
