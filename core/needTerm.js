@@ -73,3 +73,8 @@ export function needTerm(text, amount) {
     (unit === 'g' && quantity > MOST_GRAMS_OF_SEASONING);
   return isVegetable ? 'bell pepper' : 'black pepper';
 }
+
+/** What a recipe line asks the shop for: a list of `{term, name, quantity, unit}`. */
+export function shoppingParts({ name, searchTerm, quantity, unit }) {
+  return [{ term: needTerm(searchTerm || name, { quantity, unit }), name, quantity, unit }];
+}

@@ -1,4 +1,5 @@
 import { compareText } from '../lists.js';
+import { costOf } from '../spend/total.js';
 import { countPacks } from './count.js';
 import { suitsDiet } from './diet.js';
 
@@ -7,6 +8,7 @@ export const optionsFor = (needs, products) =>
   products
     .filter((product) => needs.every((need) => suitsDiet(product, need.diet)))
     .map((product) => ({ product, ...countPacks(needs, product) }))
+    .map((option) => ({ ...option, costPence: costOf({ ...option.product, qty: option.qty }) }))
     .sort(
       (a, b) =>
         a.checkAmount - b.checkAmount ||
@@ -23,9 +25,14 @@ export function commonShelf(needs, shelves) {
   );
 }
 
-/** The build's pick among right products. Value ranges are left to be offered as savings. */
+/**
+ * The build's pick. A near product, which has a `difference`, is taken only when none is right, and
+ * value ranges are left to be offered as savings.
+ */
 export function chooseForAll(needs, products) {
-  const options = optionsFor(needs, products);
+  const all = optionsFor(needs, products);
+  const right = all.filter(({ product }) => !product.difference);
+  const options = right.length > 0 ? right : all;
   const best = options.find(({ product }) => product.range === 'standard') ?? options[0];
   return best?.product ?? null;
 }

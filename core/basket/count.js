@@ -12,25 +12,25 @@ const packsForAmount = remembering(
 );
 
 /**
- * How much of a product some needs use up, in fractions of a pack. `honest` is false when an
+ * How much of a product some needs use up, in fractions of a pack. `countable` is false when an
  * amount can't be converted to the pack's measure, and so is missing from `packs`.
  */
 export function packsUsed(needs, product) {
   let packs = 0;
-  let honest = true;
+  let countable = true;
   for (const { term, amounts, outstanding = 1 } of needs) {
     for (const amount of amounts) {
       const part = packsForAmount(term, amount, product);
-      if (part === null) honest = false;
+      if (part === null) countable = false;
       else packs += part * outstanding;
     }
   }
-  return { packs, honest };
+  return { packs, countable };
 }
 
 /** The packs to buy for needs that share a product, counted once for all of them. */
 export function countPacks(needs, product) {
-  const { packs, honest } = packsUsed(needs, product);
+  const { packs, countable } = packsUsed(needs, product);
   const qty = Math.max(1, wholePacks(packs));
-  return { qty, checkAmount: !honest, costPence: qty * product.unitPricePence, packs };
+  return { qty, checkAmount: !countable, packs };
 }

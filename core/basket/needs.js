@@ -1,6 +1,6 @@
 import { scaleIngredient, sumAmounts } from '../amounts.js';
 import { compareText, groupBy } from '../lists.js';
-import { needTerm } from '../needTerm.js';
+import { shoppingParts } from '../needTerm.js';
 import { rememberingLast } from '../remember.js';
 import { strictestDiet } from './diet.js';
 
@@ -19,9 +19,13 @@ export const planKeyOf = (meals) =>
     .sort()
     .join(';');
 
-const termOf = (ingredient) => needTerm(ingredient.searchTerm || ingredient.name, ingredient);
+const partsIn = (recipe) =>
+  recipe.ingredients.flatMap((ingredient) =>
+    shoppingParts(ingredient).map((part) => ({ ...part, pantry: ingredient.pantry })),
+  );
+const termOf = (part) => part.term;
 
-const termsIn = rememberingLast((recipe) => recipe.ingredients.map(termOf));
+const termsIn = rememberingLast((recipe) => partsIn(recipe).map(termOf));
 
 export const termsOf = (recipes) => [...new Set(recipes.flatMap((recipe) => termsIn(recipe)))];
 
@@ -34,7 +38,7 @@ const partsOf = rememberingLast(({ id: entryId, date, servings, recipe }) => {
     date,
     diet: strictestDiet(recipe.tags),
   };
-  return [...groupBy(recipe.ingredients, termOf)].map(([term, ingredients]) => ({
+  return [...groupBy(partsIn(recipe), termOf)].map(([term, ingredients]) => ({
     term,
     name: ingredients[0].name,
     pantry: ingredients.every((ingredient) => ingredient.pantry),

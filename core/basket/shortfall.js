@@ -27,8 +27,8 @@ function amountsServed(need, { items, product }) {
 }
 
 function draw(need, supply) {
-  const { packs, honest } = packsUsed([need], supply.product);
-  if (honest) {
+  const { packs, countable } = packsUsed([need], supply.product);
+  if (countable) {
     if (packs === 0) return;
     const amounts = sumAmounts(amountsServed(need, supply));
     const served = packsUsed([{ term: need.term, amounts }], supply.product).packs;

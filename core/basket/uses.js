@@ -17,5 +17,7 @@ export function waitingUses({ term, product, outstanding, uses }) {
     covered -= taken;
     return { ...use, packs: use.packs - taken };
   });
-  return left.filter((use, index) => use.packs > NOISE || !use.honest || index === left.length - 1);
+  return left.filter(
+    (use, index) => use.packs > NOISE || !use.countable || index === left.length - 1,
+  );
 }

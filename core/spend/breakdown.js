@@ -7,7 +7,7 @@ import { boughtLines, costOf } from './total.js';
 /** Each meal's part of a line: by how much of it the meal uses, or evenly when that is unknown. */
 const sharesOf = rememberingLast((line, ...items) => {
   const uses = items.flatMap(waitingUses);
-  const measured = uses.every((use) => use.honest);
+  const measured = uses.every((use) => use.countable);
   const weights = uses.map((use) => (measured ? use.packs : 1));
   return splitPence(costOf(line), weights).map((pence, index) => [uses[index].entryId, pence]);
 });
