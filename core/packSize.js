@@ -157,6 +157,15 @@ export const parsePackSize = remembering(
   MAX_REMEMBERED,
 );
 
+/** The printed size, with the count from the name where only the name has it ("8 Sausages"). */
+export function packOf({ packSize, productName = '' }) {
+  const pack = parsePackSize(packSize);
+  if (!pack || pack.count) return pack;
+  const named = parsePackSize(productName);
+  const hasSameWeight = !named?.grams || !pack.grams || named.grams === pack.grams;
+  return named?.count > 1 && hasSameWeight ? { ...pack, count: named.count } : pack;
+}
+
 /** The size inside a product name, such as "12 Pack 71g", or '' when there is none. */
 export function sizeInName(name) {
   return read(name).printed.join(' ');

@@ -1,4 +1,4 @@
-import { parsePackSize } from './packSize.js';
+import { packOf } from './packSize.js';
 import { termKey } from './terms.js';
 import { densityOf, JUICE_PER_FRUIT, typicalWeight } from './typicalWeights.js';
 
@@ -10,15 +10,6 @@ const LARGEST_TIN = 600;
 const STOCK_PER_CUBE = 500;
 const STOCK_PER_SMALL_CUBE = 190;
 const STOCK_PER_GRAM_OF_POWDER = 50;
-
-/** The printed size, with the count from the name where only the name has it ("8 Sausages"). */
-function packOf({ packSize, productName = '' }) {
-  const pack = parsePackSize(packSize);
-  if (!pack || pack.count) return pack;
-  const named = parsePackSize(productName);
-  const hasSameWeight = !named?.grams || !pack.grams || named.grams === pack.grams;
-  return named?.count > 1 && hasSameWeight ? { ...pack, count: named.count } : pack;
-}
 
 function gramsIn(pack, { key, weight, share }) {
   if (pack.grams) return pack.drainedGrams ?? pack.grams;
