@@ -19,14 +19,20 @@ export function findPartner(app, id) {
   return app.partners.get(id);
 }
 
+// Spreadsheets keep a lock file beside an open one: ~$shop.csv, or .~lock.shop.csv#.
+const isCatalogue = (file) => /^(?!\.|~\$).+\.csv$/i.test(file);
+
 async function shopsIn(directory) {
   const entries = await readdir(directory).catch((error) => {
     throw new StartupError(`Can't read CATALOGUE_DIR: ${error.message}`);
   });
-  const files = entries.filter((file) => /^[^.].*\.csv$/.test(file)).sort();
+  const files = entries.filter(isCatalogue).sort();
   if (files.length === 0) throw new StartupError(`CATALOGUE_DIR (${directory}) has no .csv file`);
   return files.map((file) => {
-    const id = path.basename(file, '.csv');
+    const id = path.parse(file).name;
+    const first = files.find((other) => path.parse(other).name === id);
+    if (first !== file)
+      throw new StartupError(`${first} and ${file} name the same shop. Keep one.`);
     return {
       id,
       name: id.replace(/[-_]+/g, ' ').replace(/(^| )\p{Ll}/gu, (start) => start.toUpperCase()),
