@@ -1,4 +1,5 @@
 import { toBaseUnit } from './amounts.js';
+import { dryGoodOf, formFor } from './counting/shopForms.js';
 import { remembering } from './remember.js';
 import { foldText, termKey } from './terms.js';
 
@@ -23,6 +24,14 @@ const ONLY_DESCRIBES =
 const LONE_PEPPER =
   /^(?:(?:\d+|a|of|pinch|some|fresh|large|medium|small|whole|chopped|sliced|diced) )*pepper$/;
 const MOST_GRAMS_OF_SEASONING = 40;
+
+const TAP_WATER =
+  /^(?:(?:a|of|some|little|very|just|extra|splash|fresh|freshly|plain|tap|filtered|ice|iced|icy|cold|chilled|cool|tepid|luke|lukewarm|warm|warmed|hand|hot|boiling|boiled|simmering|salted|room|temperature|reserved|pasta|cooking|kettle|\d+(?:ml)?) )*water(?: (?:or|from|to|as|if|at) .*)?$/;
+const SALT = String.raw`(?:(?:a|of|pinch|some|little|flaky|flaked|fine|coarse|sea|rock|table|kosher|maldon) )*salt(?: flake)?`;
+const PEPPER = String.raw`(?:(?:fresh|freshly|coarsely|ground|cracked|milled|black|white) )*pepper`;
+const SALT_AND_PEPPER = new RegExp(
+  `^(?:(?<salt>${SALT})(?: and| n)? (?<pepper>${PEPPER})|(?<pepperFirst>${PEPPER})(?: and)? (?<saltLast>${SALT}))$`,
+);
 const MAX_REMEMBERED = 5000;
 
 const keyOf = (text) => (/[\p{L}\p{N}]/u.test(text) ? termKey(text) : '');
@@ -58,14 +67,7 @@ export const plainTerm = remembering((text) => {
   return [...kinds, thing, ...packing].join(' ');
 }, MAX_REMEMBERED);
 
-/**
- * The term that a recipe line is summed, matched and counted under. "Pepper" alone is the seasoning
- * by the spoon and the vegetable by the piece. `amount` is the recipe's own, so that the number of
- * servings can't turn one into the other.
- */
-export function needTerm(text, amount) {
-  const term = plainTerm(text);
-  if (!LONE_PEPPER.test(term)) return term;
+function pepperFor(text, amount) {
   const { quantity, unit } = toBaseUnit(amount);
   const isVegetable =
     /\bpeppers\b/.test(foldText(text)) ||
@@ -74,7 +76,49 @@ export function needTerm(text, amount) {
   return isVegetable ? 'bell pepper' : 'black pepper';
 }
 
-/** What a recipe line asks the shop for: a list of `{term, name, quantity, unit}`. */
+/**
+ * The term that a recipe line is summed, matched and counted under. The amount says which form is
+ * meant: "pepper" is the seasoning by the spoon and the vegetable by the piece. It is the recipe's
+ * own amount, so that the number of servings can't turn one into the other. `name` is what the cook
+ * reads, where that differs from the text searched for.
+ */
+export function needTerm(text, amount, name = '') {
+  const term = plainTerm(text);
+  if (LONE_PEPPER.test(term)) return pepperFor(text, amount);
+  return formFor(term, amount.unit, `${text} ${name}`) ?? term;
+}
+
+function saltAndPepper(term, amount) {
+  const found = SALT_AND_PEPPER.exec(term)?.groups;
+  if (!found) return null;
+  const [salt, pepper] = [found.salt ?? found.saltLast, found.pepper ?? found.pepperFirst];
+  // A count of them is of pinches or grinds, never of the vegetable.
+  const each = { ...amount, unit: amount.unit === 'piece' ? 'pinch' : amount.unit };
+  return [
+    { term: salt, name: 'salt', ...each },
+    { term: pepper.includes('white') ? 'white pepper' : 'black pepper', name: 'pepper', ...each },
+  ];
+}
+
+function uncooked(term, name, { quantity, unit }) {
+  if (unit === 'piece') return null;
+  // The search term may be plain "rice" where only the name says that it is weighed cooked.
+  const dry = dryGoodOf(term, plainTerm(name));
+  return (
+    dry && [{ term: dry.term, name: `${name} (dry amount)`, quantity: quantity / dry.swells, unit }]
+  );
+}
+
+/**
+ * What a recipe line asks the shop for: a list of `{term, name, quantity, unit}`. Tap water asks for
+ * nothing, "salt and pepper" for two things, and cooked rice for the dry rice that makes it.
+ */
 export function shoppingParts({ name, searchTerm, quantity, unit }) {
-  return [{ term: needTerm(searchTerm || name, { quantity, unit }), name, quantity, unit }];
+  const amount = { quantity, unit };
+  const term = needTerm(searchTerm || name, amount, name);
+  if (TAP_WATER.test(term)) return [];
+  return (
+    saltAndPepper(term, amount) ??
+    uncooked(term, name ?? searchTerm, amount) ?? [{ term, name, ...amount }]
+  );
 }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { needsOf } from './basket/needs.js';
-import { needTerm, plainTerm } from './needTerm.js';
+import { needTerm, plainTerm, shoppingParts } from './needTerm.js';
 import { termKey } from './terms.js';
 
 // prettier-ignore
@@ -69,3 +69,47 @@ test('a week with pepper and peppers needs both, at any number of servings', () 
     );
   }
 });
+
+/** A line's parts, each written as "200 g rice". */
+const partsOf = (quantity, unit, name, searchTerm = name) =>
+  shoppingParts({ name, searchTerm, quantity, unit }).map(
+    (part) => `${Math.round(part.quantity)} ${part.unit} ${part.term}`,
+  );
+
+// [quantity, unit, name, parts, search term]
+// prettier-ignore
+const LINES = {
+  'never asks for tap water': [
+    [1, 'l', 'water', []], [200, 'ml', 'Hot water', []], [2, 'tbsp', 'ice-cold water', []],
+    [1, 'l', 'water, just boiled', []], [100, 'ml', 'reserved pasta water', []], [700, 'ml', 'hot water or beef stock', []],
+  ],
+  'asks for water that comes from a shop': [
+    [1, 'l', 'sparkling water', ['1 l sparkling water']], [1, 'tsp', 'rose water', ['1 tsp rose water']],
+    [3, 'piece', 'water chestnuts', ['3 piece water chestnut']], [1, 'l', 'stock or water', ['1 l stock or water']],
+  ],
+  'asks for salt and pepper as two things': [
+    [1, 'pinch', 'Salt & pepper, to taste', ['1 pinch salt', '1 pinch black pepper']],
+    [1, 'tsp', 'sea salt and freshly ground black pepper', ['1 tsp sea salt', '1 tsp black pepper']],
+    [1, 'piece', 'salt, white pepper', ['1 pinch salt', '1 pinch white pepper']],
+    [200, 'g', 'salt and pepper squid', ['200 g salt and pepper squid']],
+  ],
+  'lets its unit say which form': [
+    [1, 'tsp', 'coriander', ['1 tsp ground coriander']], [1, 'piece', 'cinnamon', ['1 piece cinnamon stick']],
+    [1, 'tsp', 'vanilla', ['1 tsp vanilla extract']], [2, 'tbsp', 'coriander', ['2 tbsp coriander']],
+    [2, 'tsp', 'coriander, chopped', ['2 tsp coriander']], [2, 'tsp', 'fresh coriander', ['2 tsp coriander'], 'coriander'],
+  ],
+  'asks for the dry rice or pasta that makes a cooked amount': [
+    [600, 'g', 'cooked rice', ['200 g rice']], [300, 'g', 'cold cooked basmati rice', ['100 g basmati rice']],
+    [440, 'g', 'leftover pasta', ['200 g pasta']], [600, 'g', 'cooked rice', ['200 g jasmine rice'], 'jasmine rice'],
+    [300, 'g', 'rice, cooked', ['300 g rice']], [250, 'g', 'ready-cooked rice', ['250 g ready cooked rice']],
+    [300, 'g', 'easy cook rice', ['300 g easy cook rice']], [300, 'g', 'cooked prawns', ['300 g cooked prawn']],
+  ],
+};
+
+for (const [rule, cases] of Object.entries(LINES)) {
+  test(`a line ${rule}`, () => {
+    for (const [quantity, unit, name, parts, searchTerm] of cases) {
+      assert.deepEqual(partsOf(quantity, unit, name, searchTerm), parts, name);
+    }
+  });
+}
