@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { UNITS, scaleIngredient } from '../../core/amounts.js';
 import { chooseProduct } from '../../core/basket/choose.js';
-import { needTerm } from '../../core/needTerm.js';
+import { shoppingParts } from '../../core/needTerm.js';
 import { postcodeSchema } from '../../core/validation/account.js';
 import { requiredText } from '../../core/validation/fields.js';
 import { ApiError } from '../errors.js';
@@ -26,6 +26,12 @@ const matchBody = z.object({
   unit: z.enum(UNITS, `The unit must be one of: ${UNITS.join(', ')}`),
 });
 
+async function productFor(partner, part) {
+  const shelves = await shelvesFor(partner, [part.term]);
+  const need = { term: part.term, amounts: [scaleIngredient(part, 1, 1)] };
+  return chooseProduct(need, shelves[part.term]);
+}
+
 export default async function retailerRoutes(app) {
   app.register(linkRoutes);
   app.register(standInRoutes);
@@ -45,10 +51,10 @@ export default async function retailerRoutes(app) {
     '/retailers/:id/match',
     { schema: { summary: 'The product to buy for a need', params: idParams, body: matchBody } },
     async ({ params, body }) => {
-      const term = needTerm(body.searchTerm, body);
-      const shelves = await shelvesFor(findPartner(app, params.id), [term]);
-      const need = { term, amounts: [scaleIngredient(body, 1, 1)] };
-      const product = chooseProduct(need, shelves[term]);
+      const partner = findPartner(app, params.id);
+      // Tap water has no part to buy. Of "salt and pepper", the first is answered.
+      const [part] = shoppingParts({ name: body.searchTerm, ...body });
+      const product = part && (await productFor(partner, part));
       if (!product) throw new ApiError(404, 'no_match', 'Not found — search manually');
       return product;
     },

@@ -1,25 +1,69 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
+import { parsePackSize } from '../../core/packSize.js';
 import { termKey } from '../../core/terms.js';
-import { rightProducts } from './matching/rightProducts.js';
+import { verdictsOn } from './matching/verdicts.js';
 
 const SHELF_SIZE = 12;
-const CACHE = { max: 5000, ttl: 5 * 60_000 };
+const MOST_NEAR_PRODUCTS = 6;
+const TERMS_AT_ONCE = 8;
+// Sized in letters of terms and names, so that no run of odd terms can fill the memory.
+const CACHE = {
+  maxSize: 2_000_000,
+  sizeCalculation: (shelf, term) =>
+    shelf.reduce((sum, { productName }) => sum + productName.length, term.length + 100),
+  ttl: 5 * 60_000,
+};
 
 const caches = new WeakMap();
 
-/** The right products for each term, cheapest first: `{termKey: Product[]}`. */
+/** The shelf for each term, as `{termKey: Product[]}`. Other requests get their turns meanwhile. */
 export async function shelvesFor(partner, terms) {
   if (!caches.has(partner.adapter)) caches.set(partner.adapter, new LRUCache(CACHE));
   const cache = caches.get(partner.adapter);
-  const shelfFor = async (term) => {
-    const cached = cache.get(term);
-    if (cached) return [term, cached];
-    const shelf = trim(rightProducts(term, await partner.candidates(term))).map(asProduct);
-    cache.set(term, shelf);
-    return [term, shelf];
-  };
-  return Object.fromEntries(await Promise.all([...new Set(terms.map(termKey))].map(shelfFor)));
+  const shelves = new Map(terms.map(termKey).map((term) => [term, cache.get(term)]));
+  const unseen = [...shelves.keys()].filter((term) => !shelves.get(term));
+
+  // Each worker waits for the partner on its own, but they take turns to use the processor.
+  let turn = Promise.resolve();
+  const myTurn = () => (turn = turn.then(() => nextTurn()));
+  async function work() {
+    while (unseen.length > 0) {
+      const term = unseen.shift();
+      await myTurn();
+      const candidates = await partner.candidates(term).catch((error) => {
+        unseen.length = 0;
+        throw error;
+      });
+      shelves.set(term, shelfOf(term, candidates));
+      cache.set(term, shelves.get(term));
+    }
+  }
+  await Promise.all(Array.from({ length: TERMS_AT_ONCE }, work));
+  return Object.fromEntries(shelves);
 }
+
+/** A term's right products, cheapest first, then its near ones, each with its `difference`. */
+export function shelfOf(term, candidates) {
+  const judged = verdictsOn(term, candidates).sort(
+    (a, b) => a.product.unitPricePence - b.product.unitPricePence,
+  );
+  const right = judged.filter(({ verdict }) => verdict === 'right');
+  const near = judged.filter(({ verdict }) => verdict === 'near');
+  // The build takes the cheapest near product when none is right, so it gets only the nearest.
+  const least = Math.min(...near.map(({ distance }) => distance));
+  const kept =
+    right.length > 0
+      ? [...trim(right), ...bestValue(near)]
+      : trim(near.filter(({ distance }) => distance === least));
+  return kept.map(({ product, difference }) => asNear(product, difference));
+}
+
+/** A product for the phone, with its `difference` if it has one. */
+export const asNear = (product, difference) => ({
+  ...asProduct(product),
+  ...(difference && { difference }),
+});
 
 /** Drops the whole cache, so that a look-up still in flight can't put old prices back. */
 export function forgetShelves(partner) {
@@ -44,15 +88,27 @@ export function asProduct(product) {
 
 // The best buy for any amount and diet is the cheapest of its size, range and animal content,
 // so those always stay. The rest only add choice, while there is room.
-function trim(products) {
+function trim(byPrice) {
   const kinds = new Set();
-  const byPrice = [...products].sort((a, b) => a.unitPricePence - b.unitPricePence);
   const cheapestOfKind = new Set(
-    byPrice.filter(({ packSize, range, animal }) => {
-      const kind = `${packSize}|${range}|${animal}`;
+    byPrice.filter(({ product: { packSize, range, animal } }) => {
+      const kind = `${packSize.toLowerCase()}|${range}|${animal}`;
       return !kinds.has(kind) && kinds.add(kind);
     }),
   );
   let room = SHELF_SIZE - cheapestOfKind.size;
-  return byPrice.filter((product) => cheapestOfKind.has(product) || room-- > 0);
+  return byPrice.filter((judged) => cheapestOfKind.has(judged) || room-- > 0);
+}
+
+function priceForSize({ product }) {
+  const { grams, millilitres } = parsePackSize(product.packSize) ?? {};
+  return product.unitPricePence / (grams ?? millilitres ?? 1);
+}
+
+/** The near products most likely to save: the cheapest packs, and the cheapest for their size. */
+function bestValue(byPrice) {
+  const forSize = byPrice.toSorted((a, b) => priceForSize(a) - priceForSize(b));
+  const inTurn = new Set(byPrice.flatMap((judged, at) => [judged, forSize[at]]));
+  const best = [...inTurn].slice(0, MOST_NEAR_PRODUCTS);
+  return byPrice.filter((judged) => best.includes(judged));
 }

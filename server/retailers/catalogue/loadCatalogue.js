@@ -1,5 +1,5 @@
 import { searchPhrases } from '../matching/searchPhrases.js';
-import { markMakerTrades } from './makerTrades.js';
+import { learnShop } from './learnShop.js';
 import { productSearch } from './productSearch.js';
 import { readCatalogueFile } from './readCatalogueFile.js';
 import { inOrderableSteps } from './weighedGoods.js';
@@ -12,7 +12,7 @@ import { indexWords } from './wordIndex.js';
 export async function loadCatalogue(file) {
   const products = [...(await readCatalogueFile(file)).values()].map(inOrderableSteps);
   const byId = new Map(products.map((product) => [product.productId, product]));
-  markMakerTrades(products);
+  learnShop(products);
   const index = indexWords(products);
   const candidates = (term) => [
     ...new Set(searchPhrases(term).flatMap((phrase) => index.withAll(phrase.split(' ')))),

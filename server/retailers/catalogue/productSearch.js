@@ -1,5 +1,4 @@
 import { aisleFacts } from '../matching/factsOf.js';
-import { readName } from '../matching/readName.js';
 import { respell } from '../matching/respell.js';
 import { rightProducts } from '../matching/rightProducts.js';
 import { classOf, isBreak, tokenise } from '../matching/words.js';
@@ -12,7 +11,7 @@ const DISPENSABLE = new Set(['plain', 'variant', 'number']);
 
 /** Lower is better: the likeliest words, naming the product itself, in a short name. */
 function distanceOf(product, readings) {
-  const { words, parts, respelled } = readName(product.productName);
+  const { words, parts, respelled } = product.reading;
   const wanted = readings.map((choices) => choices[0]);
   const head = words.findLast((word, at) => parts[at] === 'main' && classOf(word) === 'thing');
   const others = words.filter((word, at) => parts[at] !== 'brand' && !wanted.includes(word));

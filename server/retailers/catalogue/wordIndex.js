@@ -1,10 +1,8 @@
-import { readName } from '../matching/readName.js';
-
 /** Which products have which words in their names, as printed or in standard spelling. */
 export function indexWords(products) {
   const postings = new Map();
   for (const product of products) {
-    const { words, facts, respelled } = readName(product.productName);
+    const { words, facts, respelled } = product.reading;
     for (const word of [...words, ...facts, ...respelled]) {
       const listed = postings.get(word);
       if (!listed) postings.set(word, [product]);
@@ -19,10 +17,9 @@ export function indexWords(products) {
     withAll(words) {
       const [rarest, ...others] = words.toSorted((a, b) => withWord(a).length - withWord(b).length);
       if (others.length === 0) return withWord(rarest);
-      return withWord(rarest).filter((product) => {
-        const name = readName(product.productName);
-        return others.every((word) => name.words.includes(word) || name.facts.includes(word));
-      });
+      return withWord(rarest).filter(({ reading }) =>
+        others.every((word) => reading.words.includes(word) || reading.facts.includes(word)),
+      );
     },
   };
 }

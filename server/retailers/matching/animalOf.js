@@ -1,4 +1,5 @@
-import { readName } from './readName.js';
+import { brandFacts } from './brands.js';
+import { spellName } from './spellName.js';
 import {
   DAIRY_OR_EGG,
   HIDDEN_DAIRY,
@@ -24,6 +25,6 @@ export function animalIn(words) {
 
 /** The same for a product, from its name. */
 export function animalOf(productName) {
-  const { words, facts } = readName(productName);
-  return animalIn([...words, ...facts]);
+  const { tokens } = spellName(productName);
+  return animalIn([...tokens, ...brandFacts(tokens)]);
 }

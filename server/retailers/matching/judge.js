@@ -1,56 +1,50 @@
+import * as differs from './differences.js';
 import { aisleFacts, factsOf } from './factsOf.js';
-import { isAColour, isAFlavour, isInTheSingular, mayBeAFlavour } from './flavours.js';
-import { readName } from './readName.js';
-import { PACKING } from './vocabulary/descriptions.js';
-import { wordsOf } from './vocabulary/lists.js';
+import { mayBeAFlavour, printedAs, whyALookAlike } from './lookAlikes.js';
+import { readingOf } from './readName.js';
+import { BORNE_OUT_BY, PACKING } from './vocabulary/descriptions.js';
+import { wordsOf, wordTable } from './vocabulary/lists.js';
 import { classOf } from './words.js';
 
-// Marks against a product, for the first fault of a kind and for each one after.
-const UNSURE = [2, 0.25];
-const SECOND_BEST = [3, 1.5];
-const FALLBACK = 4;
-const UNPROVEN = 5;
-const LACKS_A_PREFERENCE = 1;
-const MOST_MARKS = 6.5;
-const WRONG = Infinity;
+// Differences that add up to more than this make a wrong product.
+const FURTHEST = 8;
+const MOST_DIFFERENCES_SHOWN = 2;
 
-const USUAL_VERDICTS = {
+const USUAL_RULES = {
   plain: 'allow',
   number: 'allow',
-  variant: 'second',
+  variant: 'near',
   changed: 'refuse',
   cut: 'refuse',
   thing: 'refuse',
-  unknown: 'unsure',
+  unknown: 'doubt',
 };
 const PACKED_IN = new Set(wordsOf(PACKING));
+const PROOFS = wordTable(BORNE_OUT_BY);
 const NAMES_THE_PRODUCT = new Set(['main', 'note', 'maker']);
 
-// Facts that bear out a word of the term when the label leaves it unsaid.
-const IMPLIED_BY = new Map([
-  ['dried', ['jar', '<cupboard>']],
-  ['tinned', ['<cupboard>']],
-  ['vegan', ['plant']],
-  ['vegetarian', ['vegan', 'plant']],
-]);
+const wrong = (reason) => ({ verdict: 'wrong', reason, distance: Infinity });
+// The grapes and places that end the names of wines are learned as things, but are only names.
+const ruleFor = (word, wordClass, want) =>
+  want.ruleFor(word) ?? USUAL_RULES[want.openNames ? classOf(word) : wordClass];
 
-const verdictOn = (word, want) => want.verdicts.get(word) ?? USUAL_VERDICTS[classOf(word)];
-const marksOf = (count, [first, further]) => (count === 0 ? 0 : first + (count - 1) * further);
+const isBare = (want, { words }) => words.join() === want.name.join();
 
-function positionOf(word, { words, parts }) {
-  let inBrand = -1;
+function positionOf(word, { words, parts, classes }) {
+  let elsewhere = -1;
   for (let at = words.length - 1; at >= 0; at -= 1) {
     if (words[at] !== word) continue;
     if (NAMES_THE_PRODUCT.has(parts[at])) return at;
     // A term may name a brand, but "Happy Egg" doesn't make a product an egg.
-    if (parts[at] === 'brand' && classOf(word) !== 'thing') inBrand = at;
+    if (['brand', 'aside'].includes(parts[at]) && classes[at] !== 'thing') elsewhere = at;
   }
-  return inBrand;
+  return elsewhere;
 }
 
-function isImplied(word, says) {
+/** True when the pack, aisle or another word shows what the label leaves unsaid. */
+function isBorneOut(word, { facts, says }) {
   if (word === 'dried' && says('tinned')) return false;
-  return IMPLIED_BY.get(word)?.some(says) ?? false;
+  return facts.includes(word) || (PROOFS.get(word)?.some(says) ?? false);
 }
 
 /** English puts the thing itself last: "milk chocolate" is not "chocolate milk". */
@@ -59,99 +53,127 @@ function hasSameHead(phrase, positions, { words, parts }) {
   if (things.length === 0) return true;
   // "Cherry Tree Farm" sells no cherries, and "Wholegrain & Oat" is a loaf.
   if (things.every((at) => parts[at] === 'maker')) return false;
-  if (words[Math.min(...positions) - 1] === 'and' && things[0] === Math.min(...positions))
-    return false;
-  return Math.max(...things.filter((at) => parts[at] !== 'note')) === things.at(-1);
+  const first = Math.min(...positions);
+  if (words[first - 1] === 'and' && things[0] === first) return false;
+  const named = things.filter((at) => parts[at] !== 'note');
+  return named.length === 0 || Math.max(...named) === things.at(-1);
 }
 
-/** The verdict on a word of the name that the phrase doesn't account for. */
-function verdictOnLeftover(word, part, isAfterThing, want) {
-  const verdict = verdictOn(word, want);
+/** What a word of the name that the phrase doesn't account for does to the product. */
+function ruleForLeftover(at, isAfterThing, want, shown) {
+  const [word, part] = [shown.words[at], shown.parts[at]];
+  const rule = ruleFor(word, shown.classes[at], want);
   if (part === 'brand' || (part === 'packing' && PACKED_IN.has(word))) return 'allow';
-  if (part === 'maker' && !isAfterThing)
-    return want.verdicts.get(word) === 'refuse' ? verdict : 'allow';
-  if (verdict !== 'unsure') return verdict;
-  if (part === 'aside') return 'allow';
+  if (part === 'maker' && !isAfterThing) return want.ruleFor(word) === 'refuse' ? rule : 'allow';
+  if (part === 'with' && want.name.includes(word) && shown.classes[at] === 'thing') return 'refuse';
+  if (rule !== 'doubt') return rule;
+  if (part === 'aside' || want.openNames) return 'allow';
   if (part === 'with') return 'refuse';
-  if (part !== 'main' && part !== 'maker') return verdict;
-  // An unknown word before the thing may be its variety. After it, it is likely the real thing.
-  if (isAfterThing) return want.openNames ? verdict : 'refuse';
-  return want.openNames ? 'allow' : verdict;
+  if (!isAfterThing || part === 'note') return rule;
+  // After a flavour, or in the plural, an unknown word is the thing itself: "Onion Zorbles".
+  const isANoun = want.name.length === 1 || printedAs(word, shown.product) !== word;
+  return isANoun ? 'refuse' : rule;
 }
 
-function marksForPhrase(phrase, { name, facts, aisles, says }, want) {
-  const positions = [];
-  for (const word of phrase) {
-    const at = positionOf(word, name);
-    if (at < 0 && !facts.includes(word) && !isImplied(word, says)) return WRONG;
-    positions.push(at);
+/** The `differences` that the name's other words and facts make, or the word `refused`. */
+function weighLeftovers(phrase, end, want, shown) {
+  const { words, parts, facts, aisles } = shown;
+  const differences = [];
+  const unknown = [];
+  for (let at = 0; at < words.length; at += 1) {
+    if (phrase.includes(words[at]) && parts[at] !== 'with') continue;
+    const rule = ruleForLeftover(at, at > end, want, shown);
+    if (rule === 'refuse') return { refused: words[at] };
+    if (rule === 'near') differences.push(differs.alsoSays(words[at], want));
+    if (rule === 'doubt') unknown.push(at);
   }
-  if (!want.anyOrder && !hasSameHead(phrase, positions, name)) return WRONG;
-
-  const end = Math.max(...positions);
-  const tally = { allow: 0, unsure: 0, second: 0, refuse: 0 };
-  for (let at = 0; at < name.words.length; at += 1) {
-    const word = name.words[at];
-    if (phrase.includes(word) && name.parts[at] !== 'with') continue;
-    tally[verdictOnLeftover(word, name.parts[at], at > end, want)] += 1;
-    if (tally.refuse > 0) return WRONG;
+  if (unknown.length > 0) {
+    const isAfterThing = unknown.some((at) => at > end && parts[at] !== 'note');
+    const unknownWords = unknown.map((at) => printedAs(words[at], shown.product) ?? words[at]);
+    differences.push(differs.unknownWords(unknownWords, isAfterThing));
   }
 
   // A name that is the phrase and nothing else outweighs an odd choice of food aisle.
-  const isExact = name.words.every((word) => phrase.includes(word));
-  for (const fact of facts) {
-    if (phrase.includes(fact) || name.words.includes(fact)) continue;
-    const verdict = verdictOn(fact, want);
+  const isExact = words.every((word) => phrase.includes(word));
+  for (const fact of facts.filter((word) => !phrase.includes(word) && !words.includes(word))) {
+    const rule = ruleFor(fact, classOf(fact), want);
     const isExcused = isExact && aisles.includes(fact) && fact !== '<nonfood>';
-    tally[isExcused && verdict === 'refuse' ? 'second' : verdict] += 1;
+    if (rule === 'refuse' && !isExcused) return { refused: fact };
+    if (fact === '<cutshort>') differences.push(differs.CUT_SHORT);
+    else if (rule !== 'allow') differences.push(differs.alsoSays(fact, want));
   }
-  if (tally.refuse > 0) return WRONG;
-  return marksOf(tally.unsure, UNSURE) + marksOf(tally.second, SECOND_BEST);
+  return { differences };
 }
 
-/** A quick way out for most candidates, before their aisle and pack are read. */
-function namesAnotherThing({ words, parts }, want) {
-  return words.some(
-    (word, at) =>
-      parts[at] === 'main' && !want.words.has(word) && verdictOn(word, want) === 'refuse',
-  );
+/** What the pack's size, its packing and its maker add, whichever phrase fits. */
+function otherDifferences(want, shown) {
+  const { pack, says, parts } = shown;
+  const lacking = want.wished.filter((word) => !says(word) && !isBorneOut(word, shown));
+  const isPackedOtherwise = want.packedIn && parts.includes('packing') && !says(want.packedIn);
+  return [
+    lacking.length > 0 && differs.lacks(lacking, want),
+    isPackedOtherwise && differs.otherPacking(want.packedIn),
+    pack.size < want.least && !isBare(want, shown) && differs.SMALL_PACK,
+    pack.size / pack.count > want.most && !says('tinned') && differs.LARGE_PACK,
+    mayBeAFlavour(want, shown) && differs.MAY_BE_A_FLAVOUR,
+  ].filter(Boolean);
 }
 
-/** True when the words fit, but the pack or maker shows that the product is something else. */
-function isLookAlike(product, want, pack, says) {
-  if (want.provisos?.some(([word, proofs]) => says(word) && !proofs.some(says))) return true;
-  if (says('<ownlabel>')) return false;
-  return (
-    pack.size <= want.tooSmall ||
-    isInTheSingular(product, want, pack) ||
-    isAFlavour(product, want, pack) ||
-    isAColour(product, want, pack)
-  );
+function verdictOf(found, phrase) {
+  // "Dried", "jar" and the cupboard aisle are one difference.
+  const sorted = found.toSorted((a, b) => b.text.length - a.text.length);
+  const sameAs = (difference) => difference.sameAs ?? difference.text;
+  const differences = found.filter((one) => one === sorted.find((d) => sameAs(d) === sameAs(one)));
+  if (differences.length === 0) {
+    return { verdict: 'right', reason: `it is ${differs.inPlainWords(phrase)}`, distance: 0 };
+  }
+  const distance = differences.reduce((sum, difference) => sum + difference.distance, 0);
+  const texts = differences.sort((a, b) => b.distance - a.distance).map(({ text }) => text);
+  if (distance > FURTHEST) return wrong(`too many differences: ${texts.join('; ')}`);
+  const difference = texts.slice(0, MOST_DIFFERENCES_SHOWN).join('; ');
+  return { verdict: 'near', difference, reason: texts.join('; '), distance };
 }
 
-/** The marks against buying `product` for a want: 0 for the very thing, Infinity for a wrong one. */
+/** The verdict on a product as one phrase of a want, or undefined if it lacks the phrase's words. */
+function judgeAs(named, want, shown) {
+  const phrase = [...want.needed.filter((word) => !named.includes(word)), ...named];
+  const positions = phrase.map((word) => positionOf(word, shown));
+  if (phrase.some((word, at) => positions[at] < 0 && !isBorneOut(word, shown))) return undefined;
+  if (!want.anyOrder && !hasSameHead(phrase, positions, shown)) {
+    return wrong('its words name another thing in this order');
+  }
+  const { refused, differences } = weighLeftovers(phrase, Math.max(...positions), want, shown);
+  if (refused) return wrong(`"${refused}" makes it something else`);
+  if (want.isVegan && shown.product.animal) return wrong('it is not vegan');
+  const lookAlike = !isBare(want, shown) && whyALookAlike(want, shown);
+  if (lookAlike) return wrong(lookAlike);
+  if (want.instead.includes(named)) differences.push(differs.standsIn(named, want));
+  return verdictOf([...differences, ...otherDifferences(want, shown)], phrase);
+}
+
+/**
+ * The `verdict` on a product for a want, 'right', 'near' or 'wrong', with its `reason` and its
+ * `distance` from the very thing. A near one has a `difference`, in words for the shopper.
+ */
 export function judge(want, product) {
-  const name = readName(product.productName);
-  if (namesAnotherThing(name, want)) return WRONG;
-  const { facts, pack } = factsOf(product, name);
-  const says = (word) => name.words.includes(word) || facts.includes(word);
-  const shown = { name, facts, says, aisles: aisleFacts(product.category) };
+  const reading = readingOf(product);
+  const { words, parts, classes } = reading;
+  // Most candidates are out at once, before their aisle and pack are read.
+  const other = words.find(
+    (word, at) =>
+      parts[at] === 'main' &&
+      !want.words.has(word) &&
+      ruleFor(word, classes[at], want) === 'refuse',
+  );
+  if (other) return wrong(`"${other}" makes it something else`);
 
-  let marks = WRONG;
-  for (const phrase of want.phrases) marks = Math.min(marks, marksForPhrase(phrase, shown, want));
-  for (const phrase of want.fallbacks) {
-    marks = Math.min(marks, FALLBACK + marksForPhrase(phrase, shown, want));
-  }
-  if (marks === WRONG || (want.isVegan && product.animal)) return WRONG;
-  // Unless the name is no more than the term itself, doubts add up to a wrong product.
-  const isBare = want.names?.some((words) => words.join() === name.words.join());
-  if (!isBare && (marks > MOST_MARKS || isLookAlike(product, want, pack, says))) return WRONG;
-  // With no size and no aisle to vouch for it, "Zorba Sage" may as well be a colour.
-  const isUnproven = !product.packSize && shown.aisles.length === 0 && want.bareWords.size === 1;
-  if (isUnproven && mayBeAFlavour(product, want)) marks += UNPROVEN;
-
-  const isOddSize =
-    pack.size < want.least || (pack.size / pack.count > want.most && !says('tinned'));
-  const lacking = want.preferred.filter((word) => !says(word)).length;
-  return marks + lacking * LACKS_A_PREFERENCE + marksOf(Number(isOddSize), SECOND_BEST);
+  const { facts, pack } = factsOf(product, reading);
+  const says = (word) => words.includes(word) || facts.includes(word);
+  const shown = { ...reading, product, facts, pack, says, aisles: aisleFacts(product.category) };
+  const verdicts = [...want.phrases, ...want.instead].flatMap((p) => judgeAs(p, want, shown) ?? []);
+  return nearest(verdicts) ?? wrong(`it doesn't say "${[...want.needed, ...want.name].join(' ')}"`);
 }
+
+/** The first of the verdicts that are least far from the very thing. */
+export const nearest = (verdicts) =>
+  verdicts.reduce((best, next) => (next.distance < best.distance ? next : best), verdicts[0]);

@@ -1,12 +1,13 @@
 import { readTerm } from './readTerm.js';
-
-// Labels often leave these unsaid, so searching for them would hide right products.
-const OFTEN_UNSAID = new Set(['dried', 'tinned', 'vegan', 'vegetarian']);
+import { BORNE_OUT_BY } from './vocabulary/descriptions.js';
 
 /** The phrases to search a shop for, in standard spelling: "parmesan" adds "parmigiano reggiano". */
 export function searchPhrases(term) {
-  const phrases = readTerm(term)
-    .flatMap((want) => [...want.phrases, ...want.fallbacks])
-    .map((words) => words.filter((word) => !OFTEN_UNSAID.has(word)).join(' ') || words.join(' '));
-  return [...new Set(phrases)];
+  const { wants, correctedWants } = readTerm(term);
+  const phrases = [...wants, ...correctedWants].flatMap((want) =>
+    [...want.phrases, ...want.instead].map((phrase) => [...new Set([...want.needed, ...phrase])]),
+  );
+  // Labels often leave some words unsaid, so searching for them would hide right products.
+  const surelySaid = (words) => words.filter((word) => !Object.hasOwn(BORNE_OUT_BY, word));
+  return [...new Set(phrases.map((words) => surelySaid(words).join(' ') || words.join(' ')))];
 }

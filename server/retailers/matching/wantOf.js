@@ -1,99 +1,125 @@
 import { animalIn } from './animalOf.js';
-import { readName } from './readName.js';
-import { PREFERENCES, PREPARATION } from './vocabulary/descriptions.js';
-import { wordsOf } from './vocabulary/lists.js';
-import { DRINKS } from './vocabulary/things.js';
-import { classOf } from './words.js';
+import { brandFacts } from './brands.js';
+import { isHandling } from './identify.js';
+import {
+  COMES_WITH,
+  DIETS,
+  DONE_AT_HOME,
+  OPPOSITES,
+  PREFERENCES,
+} from './vocabulary/descriptions.js';
+import { wordsOf, wordTable } from './vocabulary/lists.js';
+import { DRINKS, NOT_FOOD } from './vocabulary/things.js';
+import { classOf, isThing } from './words.js';
 
-const PREPARING = new Set(wordsOf(PREPARATION));
-const DRINK = new Set(wordsOf(DRINKS));
-const PREFERRED = new Set(wordsOf(PREFERENCES));
+const [DIET, HOME_MADE, PREFERRED, DRINK, HOUSEHOLD] = [
+  DIETS,
+  DONE_AT_HOME,
+  PREFERENCES,
+  DRINKS,
+  NOT_FOOD,
+].map((list) => new Set(wordsOf(list)));
+const BRINGS = wordTable(COMES_WITH);
+const OPPOSED = wordTable(OPPOSITES);
 
-// Nothing is known of an unlisted ingredient's aisle or packaging.
-const UNLISTED = {
-  phrases: [],
-  fallbacks: [],
-  verdicts: new Map([
-    ['tinned', 'allow'],
-    ['dried', 'second'],
-    ['<snacks>', 'second'],
-  ]),
-};
+const unlisted = (rules) => ({ usually: [], rules: new Map(Object.entries(rules)) });
+// Nothing is known of an unlisted food's aisle or packaging, and still less of any other thing's.
+const UNLISTED_FOOD = unlisted({ tinned: 'allow', dried: 'near', '<snacks>': 'allow' });
+const UNLISTED_THING = unlisted({
+  ...Object.fromEntries(UNLISTED_FOOD.rules),
+  '<nonfood>': 'allow',
+  '<prepared>': 'allow',
+  '<drinks>': 'allow',
+});
 
-// Words that a word in the term brings with it.
-const COMES_WITH = new Map([
-  ['dried', wordsOf('<cupboard> <snacks> jar soft')],
-  ['tinned', wordsOf('<cupboard> jar slice half chunk piece red pink')],
-  ['ground', wordsOf('<cupboard> jar powder')],
-  ['pickled', wordsOf('<cupboard> jar tinned')],
-  ['vegan', wordsOf('plant vegetarian alternative style imitation frozen')],
-  ['vegetarian', wordsOf('plant vegan alternative style frozen')],
-]);
-const NOT_FRESH = wordsOf('dried jar tinned frozen');
+/**
+ * What becomes of a describing word: a product must have it ('needed'), is near without it
+ * ('wished'), or does as well without it ('dropped').
+ */
+function fateOf(word, { food, name, others }) {
+  const wordClass = classOf(word);
+  const rule = food?.rules.get(word);
+  if (DIET.has(word)) return 'needed';
+  if (food?.usually.includes(word) || isHandling(word)) return 'dropped';
+  if (food?.names.some((other) => other.at(-1) === word)) return 'dropped';
+  if (word === 'fresh' && food?.rules.get('<fresh>') === 'near') return 'wished';
+  if (PREFERRED.has(word)) return 'wished';
+  if (OPPOSED.has(word) || wordClass === 'plain') return 'dropped';
+  if (word === 'mince' && !animalIn(name)) return 'dropped';
+  if (wordClass === 'variant' || (food && HOME_MADE.has(word))) return 'wished';
+  if (wordClass === 'thing' && (rule === 'allow' || food?.anyKind)) return 'wished';
+  if (wordClass === 'changed' && rule === 'allow' && word !== 'smoked') return 'wished';
+  // Without its unknown word, "ponzu sauce" would be any sauce.
+  const isNamedWithout = food || others.some(isThing);
+  return ['unknown', 'number'].includes(wordClass) && isNamedWithout ? 'wished' : 'needed';
+}
 
-/** True of a word in a term that a right product need not have on its label. */
-export const isOptional = (word) =>
-  PREPARING.has(word) || PREFERRED.has(word) || classOf(word) === 'plain';
+/** What is known of the thing: its own row, its kind's ("pear cider", "beef shin"), or nothing. */
+function knowledgeOf({ food, name }, needed) {
+  if (food) return needed.some(isThing) ? { ...food.kind, openNames: false } : food;
+  const words = [...needed, ...name];
+  const isFood = words.some(isThing) && !words.some((word) => HOUSEHOLD.has(word));
+  return isFood ? UNLISTED_FOOD : UNLISTED_THING;
+}
 
-function verdictsFor(known, words) {
-  const verdicts = new Map(known.verdicts);
-  const allowed = words.flatMap((word) => [word, ...(COMES_WITH.get(word) ?? [])]);
+/** The rules that a term's own words add to its food's. */
+function rulesOf(words, known) {
+  const rules = new Map();
+  const set = (rule, list = []) => list.forEach((word) => rules.set(word, rule));
   // A label that says "vegan" is an imitation only of what comes from an animal.
   const animal = animalIn(words);
-  if (animal !== 'meat') allowed.push('vegetarian');
-  if (!animal && !known.verdicts.has('vegan')) allowed.push('vegan');
-  if (known === UNLISTED && words.some((word) => DRINK.has(word))) allowed.push('<drinks>');
-  if (words.includes('fresh')) {
-    NOT_FRESH.forEach((word) => verdicts.set(word, 'refuse'));
-    if (known.verdicts.get('dried') === 'second') verdicts.set('<cupboard>', 'refuse');
-    if (known.verdicts.get('dried') === 'allow') verdicts.set('<cupboard>', 'second');
-    allowed.push('<fresh>');
+  if (animal !== 'meat') set('allow', ['vegetarian']);
+  if (!animal && !known.rules.has('vegan')) set('allow', ['vegan']);
+  if (!known.names && words.some((word) => DRINK.has(word))) set('allow', ['<drinks>']);
+  if (words.some((word) => classOf(word) === 'cut')) set('allow', ['joint', 'fillet']);
+  for (const word of words) {
+    const canDiffer = (other) => (known.rules.get(other) ?? classOf(other)) !== 'changed';
+    const opposed = OPPOSED.get(word)?.filter((other) => known.rules.get(other) !== 'refuse');
+    set('near', opposed?.filter(canDiffer));
   }
-  allowed.forEach((word) => verdicts.set(word, 'allow'));
-  return verdicts;
+  if (words.includes('fresh') && known.rules.get('dried') === 'allow') set('near', ['<cupboard>']);
+  for (const word of words) set('allow', [word, ...(BRINGS.get(word) ?? [])]);
+  return rules;
 }
 
 /**
- * One meaning of a term, ready to judge products by. `name` is the thing, `ingredient` its entry if
- * it has one, `modifiers` the words before it and `remarks` those after.
+ * One meaning of a term, ready to judge products by. A product must have the words of one of the
+ * `phrases`, or else of a near one, `instead`, and all that are `needed`. It is near if it lacks
+ * any that are `wished`. `ruleFor` says what any other word does to it, if not the usual.
  */
-export function wantOf({ ingredient, name, modifiers, remarks }) {
-  const required = modifiers.filter((word) => !isOptional(word));
-  const isAllowed = (word) => ingredient?.verdicts.get(word) === 'allow';
-  // "Smoked bacon" is a kind of bacon, but "peanut butter" is no kind of butter.
-  const isAnotherThing = required.some((word) => classOf(word) === 'thing' && !isAllowed(word));
-  const known = ingredient && !isAnotherThing ? ingredient : UNLISTED;
+export function wantOf(meaning, remark) {
+  const { food, name, others } = meaning;
+  const withFate = (fate) => others.filter((word) => fateOf(word, meaning) === fate);
+  const needed = withFate('needed');
+  const known = knowledgeOf(meaning, needed);
+  const isItself = known === food;
 
-  // A brand in the term may say what it is: "quorn mince".
-  const implied = readName([...modifiers, ...name].join(' ')).facts;
-  const words = [...modifiers, ...name, ...remarks, ...implied];
-  const withRequired = (phrase) => [
-    ...required.filter((word) => !phrase.includes(word)),
-    ...phrase,
-  ];
-  const literal = required.length > 0 || known === UNLISTED ? [name] : [];
-  // "Runny honey" and "ground mixed spice" are often labelled without the first word.
-  const mayGoUnsaid = (word) =>
-    isAllowed(word) && (classOf(word) === 'unknown' || word === 'ground');
-  const unsaid = required.length > 0 && required.every(mayGoUnsaid) ? known.phrases : [];
+  const additions = remark[0] === 'with' ? remark.filter(isThing) : [];
+  const packing = ['in', 'from'].includes(remark[0]) ? remark.filter((w) => w !== 'from') : [];
+  const described = [...others, ...name, ...additions, ...packing];
+  const words = [...described, ...brandFacts(described), ...(remark[0] === 'in' ? ['jar'] : [])];
+  const rules = rulesOf(words, known);
 
-  const phrases = [...literal, ...known.phrases].map(withRequired);
-  const fallbacks = [...known.fallbacks.map(withRequired), ...unsaid];
-  const shortest = Math.min(...phrases.map(({ length }) => length));
-  const barest = [...phrases.filter(({ length }) => length === shortest), ...fallbacks];
+  const listed = isItself ? [...(food.only ?? food.names), ...food.sold] : [];
+  const wished = [...withFate('wished'), ...additions];
+  // "Dried coconut" and "almond flour" may be sold under their own words, whatever `only` says.
+  const isLiteral = !isItself || needed.length > 0 || wished.some((w) => classOf(w) === 'unknown');
+  const phrases = isLiteral ? [name, ...listed] : listed;
+  const instead = isItself ? food.instead : [];
+  const isChanged = [...needed, ...wished].some((word) => classOf(word) === 'changed');
 
   return {
     ...known,
+    // "Cooked rice" and "dried mango" come in packs that say nothing of rice or mangoes.
+    ...(isChanged && { least: 0, most: Infinity, tooSmall: 0, plural: false }),
+    name,
     phrases,
-    fallbacks,
-    words: new Set([...phrases, ...fallbacks].flat()),
-    bareWords: new Set(barest.flat().filter((word) => classOf(word) !== 'changed')),
-    preferred: [...modifiers, ...remarks].filter(
-      (word) => PREFERRED.has(word) || (remarks[0] === 'tinned' && remarks.includes(word)),
-    ),
-    // "Cooked rice" comes in packs that would be too small for rice.
-    ...(required.some((word) => classOf(word) === 'changed') && { least: 0, tooSmall: 0 }),
-    verdicts: verdictsFor(known, words),
+    instead,
+    needed,
+    wished,
+    packedIn: remark[0] === 'in' ? remark.findLast(isThing) : undefined,
+    words: new Set([...phrases, ...instead, needed, wished].flat()),
+    ruleFor: (word) => rules.get(word) ?? known.rules.get(word),
     isVegan: words.includes('vegan'),
   };
 }

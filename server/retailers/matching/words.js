@@ -1,6 +1,6 @@
 import { withoutSize } from '../../../core/packSize.js';
 import { foldText, singular } from '../../../core/terms.js';
-import { INGREDIENTS } from './ingredients/index.js';
+import { FOODS } from './foods.js';
 import { DAIRY_OR_EGG, MEAT_OR_FISH } from './vocabulary/animals.js';
 import { CHANGED, CUTS, PLAIN, VARIANT } from './vocabulary/descriptions.js';
 import { wordsOf } from './vocabulary/lists.js';
@@ -17,6 +17,13 @@ const COCOA_SOLIDS = /\b\d\d ?% cocoa(?: solids)?/;
 const INITIALS = /\b(?:[a-z]\.){2,}/g;
 const WORD_OR_BREAK = /[\p{L}\p{N}]+|[,()]/gu;
 
+const MOST_FAT_IN_LEAN = 10;
+
+function fatWord(percent) {
+  if (percent === 0) return ' lowfat ';
+  return percent <= MOST_FAT_IN_LEAN ? ' lean ' : ' ';
+}
+
 /** The singular words of a name, term or search, without sizes. Breaks are kept as , ( and ). */
 export function tokenise(text) {
   const folded = foldText(withoutSize(text.slice(0, MAX_TEXT)))
@@ -25,7 +32,7 @@ export function tokenise(text) {
     .replace(DOSE, ' supplement ')
     .replace(COCOA_SOLIDS, ' ')
     .replace(PERCENTAGE, (_, share, of) => {
-      if (of?.endsWith('fat')) return share === '0' ? ' lowfat ' : ' ';
+      if (of?.endsWith('fat')) return fatWord(Number(share));
       return Number(share) <= 0.5 ? ' alcoholfree ' : ' ';
     })
     .replace(/\bcrisp (?=[a-z&])/, 'crunchy ') // Not to be confused with crisps.
@@ -37,7 +44,7 @@ export function tokenise(text) {
 
 export const isBreak = (word) => word === ',' || word === '(' || word === ')';
 
-const NAMES = INGREDIENTS.flatMap(({ names }) => names);
+const NAMES = FOODS.flatMap(({ names }) => names);
 
 // Later lists win: "leaf" ends "bay leaf", but is no food of its own.
 const CLASSES = new Map(
@@ -55,5 +62,7 @@ const CLASSES = new Map(
 /** What a word does in a name: thing, cut, changed, variant, plain, number (or lone letter) or unknown. */
 export const classOf = (word) =>
   CLASSES.get(word) ?? (/^(?:\d|[a-z]$)/.test(word) ? 'number' : 'unknown');
+
+export const knownWords = () => [...CLASSES.keys()];
 
 export const isThing = (word) => classOf(word) === 'thing' || classOf(word) === 'cut';

@@ -27,25 +27,26 @@ export const PLAIN = `the a an and of de di du la le el by from on at per our my
   polish portuguese turkish cypriot sicilian tuscan modena normandy brittany norwegian icelandic
   alaskan canadian atlantic pacific californian australian zealand madagascan madagascar chilean
   peruvian kenyan egyptian african colombian brazilian himalayan hungarian classico bio live free
-  fat pint litre kg g ml firmflesh readytoeat allrounder bunch bunched vine flavoursome fragrant
+  pint litre kg g ml firmflesh readytoeat allrounder bunch bunched vine flavoursome fragrant
   aromatic zesty zingy vibrant versatile mildly delicate strength <fresh> <cupboard> <liquid>
   <bakery> jar wholefood packed prepack price priced bursting refreshing cool fluffy earthy peppery
   leafy plump delicately subtle bright colourful aroma distinctive velvety heavenly indulgent
   intense butcher fishmonger grower baker loosely approx serve serving count item unit vary
   handpicked sweetest mountain coastal island highland isle wight ecuador peru ghana china india
   spain italy greece france scotland ireland britain england wales <chilled> <solid> <ownlabel>
-  <otherbrand> cheap bulk catering mega maxi punchy pungent fresher freshness glossy silky sharp mildest
+  <otherbrand> <grocer> cheap bulk catering mega maxi punchy pungent fresher freshness glossy silky sharp mildest
   wholesome hearty nutritious moreish scrumptious flaky waxy floury naturals woodland welfare
   rainforest alliance certified approved sustainable farmers imperfectly wonderful fabulous
   fantastic amazing beautifully gently carefully expertly specially traditionally slowly wonderfully
   deliciously fully evenly individually individual skinned boned deboned filleted deveined rindless
   bumper handy midi originale recipe grand reserva riserva heat culinary dispenser pouring
-  flowing taste longer lasting`;
+  flowing taste longer lasting or pourable
+  young two three four six eight ten twelve drained bold`;
 
 /** The same thing in another variety or shape: bought only when there is no plainer one. */
 export const VARIANT = `red white black green brown yellow pink purple blue golden gold silver dark
   light rainbow tricolore mixed assorted variety baby mini little petite petit tiny long short round
-  flat pointed sweet hot strong soft hard dry wild young new coarse chunky salted unsalted slightly
+  flat pointed sweet hot strong soft hard dry wild new coarse chunky salted unsalted slightly
   lightly unsmoked sweetened unsweetened lowfat lowsalt lowsugar reduced glutenfree lactosefree
   longlife skimmed semiskimmed wholemeal wholegrain seeded extravirgin virgin coldpressed
   concentrate easycook readyrolled allbutter drycured frozen sliced slice diced chopped grated
@@ -54,7 +55,8 @@ export const VARIANT = `red white black green brown yellow pink purple blue gold
   blanched shelled inshell split set sachet tube grinder mill pot potted growing living protein high
   fibre fortified snack snacking indian chinese thai japanese korean mexican moroccan american asian
   oriental caribbean jamaican mediterranean lebanese vietnamese multigrain granary multiseed
-  crinkle sterilised miniature stonebaked crustless <made>`;
+  crinkle sterilised miniature stonebaked crustless <made>
+  shaved`;
 
 /** Made into something else: never bought unless the term asks for it. */
 export const CHANGED = `dried sundried sunblush semi freeze dehydrated ground crushed cracked milled
@@ -85,17 +87,74 @@ export const CUTS = `mince breast thigh drumstick wing leg shoulder belly rib ch
   rump sirloin ribeye topside silverside oxtail trotter hock knuckle roe meat`;
 
 /** Words of a term that say nothing about what to buy. */
-export const PREPARATION = `${PREPARED} cold warm lukewarm boiling chilled room temperature good quality
-  some few handful knob pinch dash splash drizzle squeezed thumb sized a the`;
+export const PREPARATION = `${PREPARED} cold warm lukewarm tepid boiling ice room temperature some few
+  handful knob pinch dash splash drizzle squeezed thumb sized equally bit turn leftover readymade shop
+  bought high top young soft dry clarified blanched cleaned picked podded scaled gutted pinboned
+  butterflied bottled homegrown normal ordinary approx leftover additional thickish roasting`;
 
-/** Worth having when a term asks for it, but no reason to go without. */
-export const PREFERENCES = `organic freerange unwaxed fairtrade halal lowfat lowsalt lowsugar fullfat frozen
-  raw lean boneless skinless fillet mature mild hot baby mini dry soft flat young whole pitted smooth
-  crunchy vine firmflesh`;
+/** Made into something else, but by a step that the cook can take: the plain food is near. */
+export const DONE_AT_HOME = `cooked precooked boiled steamed poached baked roast roasted grilled mashed
+  whipped ground cracked powdered flaked seasoned prepared rolled instant`;
+
+/** Plain on a label, but worth having when a term asks for it. */
+export const PREFERENCES = `organic freerange cornfed unwaxed fairtrade halal kosher lean mature mild
+  pitted smooth crunchy vine firmflesh`;
+
+/** Words that a label needn't have when a term does, each with what makes a product near instead. */
+export const OPPOSITES = {
+  raw: 'cooked readytoeat',
+  uncooked: 'cooked readytoeat',
+  boneless: 'bonein',
+  bonein: 'boneless fillet',
+  skinless: 'skinon',
+  skinon: 'skinless',
+  fullfat: 'lowfat light',
+  whole: 'fillet half piece',
+  frozen: 'tinned <cupboard> <fresh>',
+  fresh: 'dried jar tinned frozen',
+  unsmoked: 'smoked',
+  unsweetened: 'sweetened',
+  fine: 'coarse flake rock',
+};
+
+/** Words that bring others with them: dried fruit may well be in the snack aisle. */
+export const COMES_WITH = {
+  dried: '<cupboard> <snacks> jar soft vegan',
+  tinned: '<cupboard> jar slice sliced half chunk piece red pink peeled',
+  jar: '<cupboard> tinned',
+  ground: '<cupboard> jar powder',
+  powdered: '<cupboard> jar powder ground',
+  pickled: '<cupboard> <liquid> jar tinned sliced',
+  cooked: 'readytoeat <chilled> roast sliced slice piece',
+  smoked: 'readytoeat sliced slice',
+  fresh: '<fresh>',
+  vegan: 'plant vegetarian alternative style imitation frozen',
+  vegetarian: 'plant vegan alternative style frozen',
+};
+
+/** What else on a label or shelf bears out a word of a term. */
+export const BORNE_OUT_BY = {
+  dried: 'jar <cupboard>',
+  tinned: '<cupboard>',
+  fresh: '<fresh>',
+  ground: 'powder',
+  powdered: 'powder ground',
+  cooked: 'roast readytoeat',
+  mature: 'vintage',
+  lowfat: 'light',
+  light: 'lowfat',
+  vegan: 'plant',
+  vegetarian: 'vegan plant',
+  boneless: 'fillet',
+};
+
+/** Words that make a food fit a diet, which a term never gives up. */
+export const DIETS = 'vegan vegetarian glutenfree lactosefree halal kosher alcoholfree decaf';
 
 /** Which piece of an ingredient a recipe counts: "garlic cloves", "thyme sprigs". */
-export const PIECES = `clove stick stalk sprig leaf rasher slice fillet spear pod sheet ball nest root bulb
-  head bunch zest rind peel wedge half floret strand thread piece chunk kernel tinned`;
+export const PIECES = `clove stick stalk stem sprig rasher slice fillet spear pod sheet ball nest bulb
+  head bunch zest rind peel wedge half floret strand thread piece chunk kernel ribbon frond shaving
+  flesh tip top round blade portion trimming segment`;
 
 /** What a tin or jar may be filled up with. */
 export const PACKING = `water brine spring salted salt juice syrup light oil olive sunflower vegetable

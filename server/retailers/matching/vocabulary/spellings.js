@@ -11,7 +11,7 @@ export const SPELLINGS = {
   mayonnaise: 'mayo',
   chocolate: 'choc',
   vegetable: 'veg',
-  bean: 'beanz',
+  'baked bean': 'beanz, baked beanz',
   couscous: 'cous cous',
   chickpea: 'chick pea, garbanzo bean, garbanzo',
   butterbean: 'butter bean, lima bean',
@@ -96,6 +96,9 @@ export const SPELLINGS = {
   tinned: 'canned, tin, can',
   pitted: 'stoneless, destoned, stoned',
   'beefsteak tomato': 'beef tomato',
+  zest: 'zest and juice, juice and zest, rind and juice, juice and rind',
+  readymade: 'ready made, home made, homemade',
+  pinboned: 'pin boned',
   lambslettuce: 'lamb lettuce',
 
   // Other Englishes

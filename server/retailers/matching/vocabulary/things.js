@@ -1,7 +1,7 @@
 /**
  * Words for things in their own right. One left over in a name, after the term's words are taken
  * out, is a flavour, a companion or the product itself: "Ginger Beer", "Garlic Butter". The last
- * word of every name in ../ingredients/ counts too.
+ * word of every name in ../foods.txt counts too.
  */
 
 const DISHES = `soup broth stew casserole hotpot pie pasty pastie quiche tart tartlet flan
@@ -57,7 +57,7 @@ const FOODS = `fruit berry citrus tropical vegetable herb spice nut grain wheat 
   habanero ancho naga sriracha wasabi kimchi pimento harissa pesto seaweed hickory applewood
   mesquite whey collagen vitamin omega starch pepperoni salami pastrami nduja bratwurst frankfurter
   hotdog dog kabanos spam yolk sourdough tiger wood smoke spring sea rock cherry plum cress chia
-  hemp flax millet tapioca cassava gram amaranth sorghum teff sunflower rapeseed palm nib`;
+  hemp flax millet tapioca cassava gram amaranth sorghum teff sunflower rapeseed palm nib fat`;
 
 export const NOT_FOOD = `shampoo conditioner shower bath soap wash lotion moisturiser balm scrub
   mask serum body hair face lip cleansing cleaner detergent bleach laundry fabric dishwasher wipe

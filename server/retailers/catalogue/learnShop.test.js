@@ -1,14 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sizeInName } from '../../../core/packSize.js';
-import { rightProducts } from '../matching/rightProducts.js';
-import { markMakerTrades } from './makerTrades.js';
+import { verdictsOn } from '../matching/verdicts.js';
+import { learnShop } from './learnShop.js';
 
 /** What a shelf of made-up products, with no categories, offers for a term. */
 function offered(term, names) {
   const shelf = names.map((productName) => ({ productName, packSize: sizeInName(productName) }));
-  markMakerTrades(shelf);
-  return rightProducts(term, shelf).map(({ productName }) => productName);
+  learnShop(shelf);
+  return verdictsOn(term, shelf)
+    .filter(({ verdict }) => verdict !== 'wrong')
+    .map(({ product }) => product.productName);
 }
 const range = (maker, goods) => goods.split(', ').map((good) => `${maker} ${good}`);
 

@@ -1,0 +1,72 @@
+/**
+ * The ways in which a near product differs, each as `{text, distance}`: a few plain words for the
+ * shopper, and how far it is from what was asked for.
+ */
+
+// Phrases that the standard spelling runs together.
+const RUN_TOGETHER =
+  `self-raising, semi-skimmed, sun-dried, gluten-free, lactose-free, alcohol-free,
+  free-range, corn-fed, grass-fed, extra virgin, cold-pressed, long-life, all-butter, bone-in, skin-on,
+  in shell, ready to eat, ready-rolled, easy-cook, dry-cured, fast-action, butter bean, kidney bean,
+  sea bass, sea bream, five-spice, ice cream`.split(/,\s+/);
+
+const WORDINGS = new Map([
+  ...RUN_TOGETHER.map((phrase) => [phrase.replace(/\W/g, ''), phrase]),
+  ['lowfat', 'lower fat'],
+  ['lowsalt', 'lower salt'],
+  ['lowsugar', 'lower sugar'],
+  ['firmflesh', 'extra firm'],
+  ['birdeye', "bird's-eye"],
+  ['concentrate', 'from concentrate'],
+  ['jar', 'from a jar'],
+  ['<snacks>', 'sold as a snack'],
+  ['<bakery>', 'from the bakery'],
+  ['<chilled>', 'sold chilled'],
+  ['<fresh>', 'sold chilled'],
+  ['<cupboard>', 'not fresh'],
+  ['<drinks>', 'sold as a drink'],
+  ['<prepared>', 'ready-made'],
+  ['<made>', 'ready-made'],
+  ['<liquid>', 'liquid'],
+  ['<solid>', 'not liquid'],
+]);
+const KEEPS_LONGER = new Set(['dried', 'tinned', 'jar', '<cupboard>']);
+
+/** Words as a shopper writes them: "lowfat" is "lower fat". */
+export const inPlainWords = (words) => words.map((word) => WORDINGS.get(word) ?? word).join(' ');
+
+/** The product has a word that the term didn't ask for: "frozen", "dried, not fresh". */
+export function alsoSays(word, want) {
+  if (!KEEPS_LONGER.has(word) || want.ruleFor('<cupboard>') !== 'near') {
+    return { text: inPlainWords([word]), distance: word === 'frozen' ? 2.5 : 3 };
+  }
+  const isDried = word === 'dried' || (word !== 'tinned' && want.rules.get('dried') === 'near');
+  const form = isDried ? 'dried' : word;
+  const text = form === '<cupboard>' ? 'not fresh' : `${inPlainWords([form])}, not fresh`;
+  return { text, distance: 4, sameAs: 'not fresh' };
+}
+
+/** The product lacks describing words of the term: "not white miso". */
+export const lacks = (words, want) => ({
+  text: `not ${inPlainWords([...words, ...want.name])}`,
+  distance: 1 + words.length,
+});
+
+/** The product is another food that may do: "grana padano, not parmesan". */
+export function standsIn(phrase, want) {
+  const wanted = `not ${inPlainWords(want.name)}`;
+  const isPlainer = phrase.every((word) => want.name.includes(word));
+  return { text: isPlainer ? wanted : `${inPlainWords(phrase)}, ${wanted}`, distance: 3 };
+}
+
+/** The product has words that nothing is known of. */
+export const unknownWords = (words, isAfterThing) => ({
+  text: `labelled “${words.join(' ')}”`,
+  distance: (isAfterThing ? 3.5 : 0.5) + words.length,
+});
+
+export const otherPacking = (word) => ({ text: `not in ${word}`, distance: 1 });
+export const CUT_SHORT = { text: 'name cut short by the shop', distance: 4 };
+export const SMALL_PACK = { text: 'unusually small pack', distance: 3 };
+export const LARGE_PACK = { text: 'unusually large pack', distance: 3 };
+export const MAY_BE_A_FLAVOUR = { text: 'may be only a flavour', distance: 4.5 };

@@ -1,0 +1,25 @@
+import { groupBy } from '../../../core/lists.js';
+import { classOf, knownWords } from './words.js';
+
+// Among shorter words, too many real ones are a letter apart.
+const SHORTEST = 5;
+
+const BY_FIRST_LETTER = groupBy(knownWords(), (word) => word[0]);
+
+/** True when one letter is added, lost, changed, or swapped with the next. */
+function isOneSlip(a, b) {
+  if (Math.abs(a.length - b.length) > 1) return false;
+  let at = 0;
+  while (at < a.length && a[at] === b[at]) at += 1;
+  const isSwap = a[at] === b[at + 1] && a[at + 1] === b[at];
+  return [[1, 0], [0, 1], [1, 1], ...(isSwap ? [[2, 2]] : [])].some(
+    ([inA, inB]) => a.slice(at + inA) === b.slice(at + inB),
+  );
+}
+
+/** The known word that an unknown one is a slip away from, if any. */
+export function correctionOf(word) {
+  if (word.length < SHORTEST || classOf(word) !== 'unknown') return undefined;
+  const known = (BY_FIRST_LETTER.get(word[0]) ?? []).filter((other) => isOneSlip(word, other));
+  return known.find((other) => classOf(other) === 'thing') ?? known[0];
+}

@@ -1,0 +1,16 @@
+import { judge, nearest } from './judge.js';
+import { readingOf } from './readName.js';
+import { readTerm } from './readTerm.js';
+
+/** Each candidate as `{product, verdict, reason, distance}`, with a `difference` if it is near. */
+export function verdictsOn(term, candidates) {
+  const { wants, slip, correctedWants } = readTerm(term);
+  // A word that the shop prints is no slip.
+  const isSlip = slip && !candidates.some((product) => readingOf(product).words.includes(slip));
+  const meant = isSlip ? correctedWants : wants;
+  if (meant.length === 0) return [];
+  return candidates.map((product) => ({
+    product,
+    ...nearest(meant.map((want) => judge(want, product))),
+  }));
+}
