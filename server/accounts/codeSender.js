@@ -1,13 +1,29 @@
+import { BlockList, isIPv6 } from 'node:net';
 import nodemailer from 'nodemailer';
+import { parseConnectionUrl } from 'nodemailer/lib/shared';
 import { ApiError } from '../errors.js';
 import { CODE_LIFETIME_MINUTES } from './codes.js';
 
 // Well inside the app's 15 s, so that a dead mail server gets its own message.
 const SMTP_TIMEOUT_MS = 5000;
 
+const LOOPBACK = new BlockList();
+LOOPBACK.addSubnet('127.0.0.0', 8);
+LOOPBACK.addAddress('::1', 'ipv6');
+
+const isLoopback = (host) =>
+  host.toLowerCase() === 'localhost' || LOOPBACK.check(host, isIPv6(host) ? 'ipv6' : 'ipv4');
+
+/** Whether signing in to this mail server would put a password on the network. */
+export function needsTls(smtpUrl) {
+  const { auth, host = '' } = parseConnectionUrl(smtpUrl);
+  return Boolean(auth) && !isLoopback(host);
+}
+
 function mailCodes({ smtpUrl, mailFrom }) {
   const transport = nodemailer.createTransport({
     url: smtpUrl,
+    ...(needsTls(smtpUrl) && { requireTLS: true }),
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
