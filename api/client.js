@@ -1,7 +1,7 @@
 import { create } from 'axios';
 import { API_URL } from './address';
 import { isOnline } from './connectivity';
-import { BASKET_OFFLINE, isTemporary, SIGNED_OUT, toFailure } from './errors';
+import { BASKET_OFFLINE, SIGNED_OUT, toFailure } from './errors';
 import { clearTokens, currentTokens, readStoredTokens, saveTokens, sessionSignal } from './tokens';
 
 export const TIMEOUT_MS = 15000;
@@ -39,8 +39,9 @@ async function exchangeRefreshToken() {
     if (signal.aborted) throw SIGNED_OUT;
     await saveTokens(reply.data);
   } catch (error) {
-    if (isTemporary(error)) throw error;
-    await clearTokens();
+    // Any other refusal comes from something in between, such as a proxy.
+    if (error.code !== 'unauthorized') throw error;
+    await clearTokens(error.message);
     throw SIGNED_OUT;
   }
 }
@@ -72,7 +73,7 @@ client.interceptors.response.use(undefined, async (error) => {
   const tokenReplaced = config.sentToken !== currentTokens()?.accessToken;
   if (tokenReplaced) return client.request(config);
   if (config.refreshed) {
-    await clearTokens();
+    await clearTokens(failure.message);
     throw SIGNED_OUT;
   }
   await refreshTokens();

@@ -72,6 +72,7 @@ test.each([
   ['timeout', TIMED_OUT],
   ['busy', refusal(429, 'busy')],
   ['server_error', { status: 502, data: '<html>Bad gateway</html>' }],
+  ['server_error', { status: 403, data: '<html>Blocked on this network</html>' }],
 ])('a refresh that fails with %s signs nobody out, and can be retried', async (code, thrown) => {
   api.revokeAccessTokens();
   api.on(REFRESH, fail(thrown));

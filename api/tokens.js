@@ -3,17 +3,21 @@ import { createQueue } from './queue';
 import { tokenStorage } from './tokenStorage';
 
 let current = null;
+let endReason = null;
 let lifetime = new AbortController();
 const listeners = new Set();
 const inOrder = createQueue();
 
 function withClaims({ accessToken, refreshToken }) {
-  const { sub, role, exp } = jwtDecode(accessToken);
-  return { accessToken, refreshToken, userId: sub, role, expiresAt: exp * 1000 };
+  const { sub, sid, role, exp } = jwtDecode(accessToken);
+  return { accessToken, refreshToken, userId: sub, sessionId: sid, role, expiresAt: exp * 1000 };
 }
 
-/** The tokens in use with their `userId`, `role` and `expiresAt`, or null when signed out. */
+/** The tokens in use with their `userId`, `sessionId`, `role` and `expiresAt`, or null. */
 export const currentTokens = () => current;
+
+/** What the server said, if it was the server that ended the last session. */
+export const sessionEndReason = () => endReason;
 
 /** Aborts at sign-out, so that nothing asked for by one user reaches the next. */
 export const sessionSignal = () => lifetime.signal;
@@ -41,8 +45,9 @@ export async function saveTokens({ accessToken, refreshToken }) {
   await inOrder(() => tokenStorage.write(JSON.stringify({ accessToken, refreshToken })));
 }
 
-export async function clearTokens() {
+export async function clearTokens(reason = null) {
   current = null;
+  endReason = reason;
   lifetime.abort();
   lifetime = new AbortController();
   await Promise.all([

@@ -96,15 +96,25 @@ test.describe('leaving', () => {
   });
 
   for (const offline of [false, true]) {
-    test(`signing out ${offline ? 'offline' : 'online'} leaves nothing on the device`, async ({
+    test(`signing out ${offline ? 'offline' : 'online'} clears the device and ends the session`, async ({
       page,
       context,
+      server,
+      cook,
     }) => {
       await context.setOffline(offline);
       await button(page, /^Sign out/).click();
       await confirm(page, 'Sign out');
       await expect(button(page, 'Sign in')).toBeVisible();
+      if (offline) {
+        const onlyNote = { ...NOTHING, text: expect.stringMatching(/^\S+signOuts\/[\w-]{36}\n1$/) };
+        await expect.poll(() => storedOn(page)).toEqual(onlyNote);
+        await context.setOffline(false);
+      }
+
       await expect.poll(() => storedOn(page)).toEqual(NOTHING);
+      const { refreshToken } = cook;
+      expect((await server.call('POST', '/auth/refresh', { refreshToken })).status).toBe(401);
     });
   }
 

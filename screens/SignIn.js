@@ -2,7 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, Text, View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
+import CodeAloneOffer from '../components/account/CodeAloneOffer';
+import { offerToKeep, STEPS } from '../components/account/signInSteps';
+import { useNotedSignOuts } from '../components/account/useNotedSignOuts';
 import WelcomeCard from '../components/account/WelcomeCard';
 import Banner from '../components/Banner';
 import { useTask } from '../components/hooks/useTask';
@@ -10,120 +13,73 @@ import { notify } from '../components/notices';
 import PillButton from '../components/PillButton';
 import Screen from '../components/Screen';
 import TextField from '../components/TextField';
-import {
-  CODE_LENGTH,
-  MIN_PASSWORD_LENGTH,
-  oneTimeCodeSchema,
-  signInSchema,
-  signUpSchema,
-} from '../core/validation/account.js';
-import { requestCode, signIn, signInWithCode, signUp } from '../store/account';
+import { signInWithCode } from '../store/account';
+import { selectSession } from '../store/session';
 import { space, type } from '../styles/theme';
 
-const PASSWORD_REMOVED =
-  'You signed in with a code, so your old password no longer works. You can set a new one in Settings.';
-
-const MODES = {
-  signIn: { title: 'Welcome back', submit: 'Sign in', schema: signInSchema, send: signIn },
-  signUp: {
-    title: 'Create your account',
-    intro: 'Every recipe is free, with no adverts or subscription.',
-    submit: 'Sign up',
-    schema: signUpSchema,
-    send: signUp,
-  },
-  askForCode: {
-    title: 'Use a one-time code',
-    intro: "We'll e-mail you a code. If you're new, it creates your account.",
-    submit: 'Send code',
-    schema: oneTimeCodeSchema.pick({ email: true }),
-    send: requestCode,
-  },
-  enterCode: {
-    title: 'Check your e-mail',
-    submit: 'Sign in',
-    schema: oneTimeCodeSchema.required(),
-    send: signInWithCode,
-  },
-};
+const PASSWORD_REMOVED = 'Your old password no longer works. You can set a new one in Settings.';
 
 export default function SignIn() {
   const dispatch = useDispatch();
-  const [mode, setMode] = useState('signIn');
-  const { title, intro, submit, schema, send } = MODES[mode];
+  const { endReason } = useSelector(selectSession);
+  const [step, setStep] = useState(STEPS.signIn);
+  // What was sent with a right code, while the user decides whether to give the password too.
+  const [withCode, setWithCode] = useState(null);
   const { control, handleSubmit, getValues, reset, setFocus } = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: { email: '', password: '', code: '' },
+    resolver: zodResolver(step.schema),
+    defaultValues: { email: '', password: '', code: '', newPassword: '' },
   });
-  const withPassword = mode === 'signIn' || mode === 'signUp';
+  useNotedSignOuts();
 
-  const attempt = useTask(async (values) => {
-    const outcome = await dispatch(send(values));
-    if (mode === 'askForCode') switchTo('enterCode');
-    if (outcome?.passwordRemoved) notify(PASSWORD_REMOVED, { sticky: true });
+  const attempt = useTask(async (send, values) => {
+    try {
+      const outcome = await dispatch(send(values));
+      if (step.next) goTo(step.next);
+      else if (values.newPassword) notify('Your new password is saved');
+      else if (outcome.passwordRemoved) notify(PASSWORD_REMOVED, { sticky: true });
+    } catch (error) {
+      if (error.code !== 'password_wanted' || withCode) throw error;
+      reset({ ...getValues(), ...values, password: '' });
+      setWithCode(values);
+      setStep(offerToKeep(step));
+    }
   });
-  const onSubmit = handleSubmit(attempt.run);
+  const onSubmit = handleSubmit((values) => attempt.run(step.send, values));
 
-  function switchTo(next) {
+  function goTo(name) {
     reset({ ...getValues(), code: '' });
     attempt.reset();
-    setMode(next);
+    setWithCode(null);
+    setStep(STEPS[name]);
   }
 
-  const link = (label, next, variant = 'text') => (
-    <PillButton variant={variant} label={label} onPress={() => switchTo(next)} />
-  );
-  const canRetry = attempt.error?.status === null; // the server never answered
+  // The server never answered. With two ways on, Retry couldn't say which it meant.
+  const canRetry = attempt.error?.status === null && !withCode;
 
   return (
     <Screen scroll headerless contentStyle={styles.page}>
       <WelcomeCard />
+      {endReason && step === STEPS.signIn && <Banner message={endReason} />}
       <View style={styles.heading}>
         <Text role="heading" aria-level={2} style={type.title}>
-          {title}
+          {step.title}
         </Text>
-        {intro && <Text style={type.hint}>{intro}</Text>}
+        {step.intro && <Text style={type.hint}>{step.intro(getValues('email').trim())}</Text>}
       </View>
 
-      {mode === 'enterCode' ? (
-        <TextField
-          key="code"
-          control={control}
-          name="code"
-          label="One-time code"
-          hint={`Enter the ${CODE_LENGTH} digits sent to ${getValues('email').trim()}.`}
-          inputMode="numeric"
-          autoComplete="one-time-code"
-          autoFocus
-          onSubmitEditing={onSubmit}
-        />
-      ) : (
-        <TextField
-          key="email"
-          control={control}
-          name="email"
-          label="E-mail"
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint={withPassword ? 'next' : 'send'}
-          submitBehavior="submit"
-          onSubmitEditing={withPassword ? () => setFocus('password') : onSubmit}
-        />
-      )}
-      {withPassword && (
-        <TextField
-          secret
-          control={control}
-          name="password"
-          label="Password"
-          hint={mode === 'signUp' ? `At least ${MIN_PASSWORD_LENGTH} characters.` : undefined}
-          autoComplete={mode === 'signUp' ? 'new-password' : 'current-password'}
-          enterKeyHint="go"
-          onSubmitEditing={onSubmit}
-        />
-      )}
+      {step.fields.map((field, index) => {
+        const following = step.fields[index + 1];
+        return (
+          <TextField
+            key={field.name}
+            {...field}
+            control={control}
+            enterKeyHint={following ? 'next' : 'go'}
+            submitBehavior={following ? 'submit' : 'blurAndSubmit'}
+            onSubmitEditing={following ? () => setFocus(following.name) : onSubmit}
+          />
+        );
+      })}
 
       {attempt.error && (
         <Banner
@@ -133,13 +89,22 @@ export default function SignIn() {
         />
       )}
       <View style={styles.actions}>
-        <PillButton label={submit} busy={attempt.busy} onPress={onSubmit} />
-        {mode === 'signIn' && link('Create an account', 'signUp', 'outline')}
-        {mode === 'signUp' && link('I already have an account', 'signIn', 'outline')}
-        {mode === 'enterCode' && link('Get a new code', 'askForCode', 'outline')}
-        {withPassword
-          ? link('E-mail me a code instead', 'askForCode')
-          : link('Use a password instead', 'signIn')}
+        <PillButton label={step.submit} busy={attempt.busy} onPress={onSubmit} />
+        {withCode && (
+          <CodeAloneOffer
+            disabled={attempt.busy}
+            onAccept={() => attempt.run(signInWithCode, withCode)}
+          />
+        )}
+        {step.links.map(({ label, to, variant = 'outline' }) => (
+          <PillButton
+            key={label}
+            variant={variant}
+            label={label}
+            disabled={attempt.busy}
+            onPress={() => goTo(to)}
+          />
+        ))}
       </View>
     </Screen>
   );

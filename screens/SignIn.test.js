@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { CODE } from '../testing/accountsFake';
+import { noteSignOut } from '../api/signOuts';
+import { CODE, refusal } from '../testing/accountsFake';
 import { EMAIL, fill, launchApp, PASSWORD, press } from '../testing/app';
 import { installFakeApi, listOf, TIMED_OUT } from '../testing/fakeApi';
 
@@ -38,6 +39,41 @@ test('a time-out offers Retry', async () => {
   api.on('POST /auth/login', api.routes['POST /auth/login']);
   await press('Retry');
   expect(await screen.findByText('Where do you shop?')).toBeVisible();
+});
+
+test('a sign-out is sent again until the server is back, and then no more', async () => {
+  const wait = () => act(() => jest.advanceTimersByTimeAsync(30000));
+  await noteSignOut('earlier');
+  api.on('POST /auth/logout', () => Promise.reject(TIMED_OUT));
+  await wait();
+  api.on('POST /auth/logout', api.routes['POST /auth/logout']);
+  await wait();
+  await wait();
+  expect(api.count('POST /auth/logout')).toBe(2);
+});
+
+test('a password typed earlier is never sent with a code, which alone needs a yes', async () => {
+  const sent = [];
+  api.on('POST /auth/otp', (request) => {
+    sent.push(request.body);
+    if (request.body.warnFirst) throw refusal(409, 'password_wanted');
+    return api.routes['POST /auth/otp'](request);
+  });
+  await signInWith(EMAIL, 'not it');
+  await press('E-mail me a code instead');
+  await press('Send code');
+  await fill('One-time code', CODE);
+  await press('Sign in');
+  expect(await screen.findByLabelText('Current password')).toHaveDisplayValue('');
+  await press("I don't know the password");
+  await press('Remove and sign in');
+
+  expect(await screen.findByText('Where do you shop?')).toBeVisible();
+  expect(sent).toEqual([
+    { email: EMAIL },
+    { email: EMAIL, code: CODE, warnFirst: true },
+    { email: EMAIL, code: CODE },
+  ]);
 });
 
 test("a code signs in, and a supermarket links through the app's scheme", async () => {

@@ -1,7 +1,14 @@
 import { client } from '../api/client';
 import { SIGNED_OUT } from '../api/errors';
 import { clearPictures, restorePictures } from '../api/pictures';
-import { clearTokens, currentTokens, restoreTokens, saveTokens } from '../api/tokens';
+import { noteSignOut, sendNotedSignOuts, sendSignOut } from '../api/signOuts';
+import {
+  clearTokens,
+  currentTokens,
+  restoreTokens,
+  saveTokens,
+  sessionEndReason,
+} from '../api/tokens';
 import { clearCache, readCache } from './deviceCache';
 import { syncFavourites } from './favourites';
 import { fetchMe, syncMe, userChanged } from './me';
@@ -14,7 +21,7 @@ const ANONYMOUS = { anonymous: true };
 
 /** Removes everything of the user's from memory and from the device. */
 export const forgetUser = () => async (dispatch) => {
-  dispatch(signedOut());
+  dispatch(signedOut(sessionEndReason()));
   dispatch(serverApi.util.resetApiState());
   await Promise.allSettled([clearCache(), clearPictures()]);
 };
@@ -33,7 +40,12 @@ export const restoreSession = () => async (dispatch) => {
 
 /** Catches up with the server. What can't be fetched stays as it is. */
 export const syncAccount = () => (dispatch) =>
-  Promise.allSettled([dispatch(syncMe()), dispatch(syncFavourites()), dispatch(syncPlan())]);
+  Promise.allSettled([
+    dispatch(syncMe()),
+    dispatch(syncFavourites()),
+    dispatch(syncPlan()),
+    sendNotedSignOuts(),
+  ]);
 
 const enterThrough = (url) => (credentials) => async (dispatch) => {
   const { data } = await client.post(url, credentials, ANONYMOUS);
@@ -58,15 +70,24 @@ export const requestCode =
   };
 
 export const setPassword = (passwords) => async (dispatch) => {
-  const { data } = await client.put('/me/password', passwords);
+  const { data } = await client.put('/me/password', passwords).catch((error) => {
+    // The code that stood in for the current password has grown too old.
+    if (error.details?.field === 'currentPassword')
+      dispatch(userChanged({ justEnteredCode: false }));
+    throw error;
+  });
   await saveTokens(data);
   dispatch(userChanged({ hasPassword: true }));
 };
 
-/** Works offline too: the server is told if it can be, and the device never waits for it. */
+/** Works offline too: the device never waits for the server, which is told when it can be. */
 export const signOut = () => async () => {
-  const refreshToken = currentTokens()?.refreshToken;
-  client.post('/auth/logout', { refreshToken }, ANONYMOUS).catch(() => {});
+  const tokens = currentTokens();
+  if (!tokens) return;
+  // A device too full to take the note gets one try.
+  noteSignOut(tokens.sessionId)
+    .then(sendNotedSignOuts, () => sendSignOut(tokens.sessionId))
+    .catch(() => {});
   await clearTokens();
 };
 

@@ -1,4 +1,6 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
+import { currentTokens } from '../api/tokens';
 import { today } from '../core/calendar.js';
 import { EMAIL, launchStore, PASSWORD, signInDevice, storedText } from '../testing/app';
 import { device } from '../testing/device';
@@ -13,6 +15,12 @@ import { selectIsEditor } from './session';
 const rice = recipeOf();
 let api, store, user;
 
+function expectSignedOut() {
+  expect(store.getState().session).toMatchObject({ status: 'signedOut', endReason: null });
+  expect(JSON.stringify(store.getState())).not.toMatch(/sam@|\brice/i);
+  expect([device.keychain.size, device.files.size]).toEqual([0, 0]);
+}
+
 beforeEach(async () => {
   api = installFakeApi();
   api.on('GET /favourites', () => listOf([{ recipe: summaryOf(rice) }]));
@@ -24,17 +32,38 @@ beforeEach(async () => {
 });
 
 test.each([
-  ['signing out', true, signOut],
-  ['signing out offline', false, signOut],
-  ['deleting the account', true, deleteAccount],
-])('%s leaves nothing in memory or on the device', async (_case, online, leave) => {
+  ['signing out', signOut],
+  ['deleting the account', deleteAccount],
+])('%s leaves nothing in memory or on the device', async (_case, leave) => {
   expect([device.keychain.size, device.files.size]).toEqual([1, 1]);
-  device.setOnline(online);
   await store.dispatch(leave());
 
-  expect(store.getState().session.status).toBe('signedOut');
-  expect(JSON.stringify(store.getState())).not.toMatch(/sam@|\brice/i);
-  expect([device.keychain.size, device.files.size, await storedText()]).toEqual([0, 0, '']);
+  expectSignedOut();
+  await waitFor(async () => expect(await storedText()).toBe(''));
+});
+
+test("signing out offline keeps only the session's id, until the server has been told", async () => {
+  const { sessionId, refreshToken } = currentTokens();
+  const refresh = () => api.routes['POST /auth/refresh']({ body: { refreshToken } });
+  device.setOnline(false);
+  await store.dispatch(signOut());
+  expectSignedOut();
+  expect(await storedText()).toBe(`recipe-grocery.signOuts/${sessionId}\n1`);
+  expect(refresh).not.toThrow();
+
+  store = await launchStore();
+  device.setOnline(true);
+  await store.dispatch(signUp({ email: 'alex@example.com', password: PASSWORD }));
+  await store.dispatch(syncAccount());
+  expect(refresh).toThrow();
+  expect(await storedText()).not.toContain(sessionId);
+});
+
+test('a device too full to note a sign-out still signs out, and tells the server', async () => {
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk full'));
+  await store.dispatch(signOut());
+  expectSignedOut();
+  await waitFor(() => expect(api.count('POST /auth/logout')).toBe(1));
 });
 
 test('a deletion that fails keeps the user signed in', async () => {

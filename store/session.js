@@ -5,6 +5,7 @@ const initialState = {
   userId: null,
   role: null,
   offerSetup: false, // a new sign-in with no supermarket opens on Supermarket Setup
+  endReason: null, // why the user was signed out, unless they chose it
 };
 
 export const sessionSlice = createSlice({
@@ -13,6 +14,7 @@ export const sessionSlice = createSlice({
   reducers: {
     /** `stored` is the device cache, which the root reducer hands to the other slices. */
     signedIn: (_state, { payload: { userId, role, offerSetup = false } }) => ({
+      ...initialState,
       status: 'signedIn',
       userId,
       role,
@@ -21,7 +23,11 @@ export const sessionSlice = createSlice({
     roleChanged(state, { payload }) {
       state.role = payload;
     },
-    signedOut: () => ({ ...initialState, status: 'signedOut' }),
+    signedOut: (_state, { payload: endReason = null }) => ({
+      ...initialState,
+      status: 'signedOut',
+      endReason,
+    }),
   },
 });
 

@@ -32,9 +32,10 @@ export function createAccountsFake() {
 
   function issueTokens(user, lifetimeSeconds = 900) {
     const exp = Math.floor(Date.now() / 1000) + lifetimeSeconds;
-    const claims = { sub: user.id, role: user.role, exp, jti: ++serial };
+    const sid = `session-${++serial}`;
+    const claims = { sub: user.id, sid, role: user.role, exp };
     const accessToken = `${encode({ alg: 'none' })}.${encode(claims)}.`;
-    const refreshToken = `refresh-${serial}`;
+    const refreshToken = `refresh-${sid}`;
     if (lifetimeSeconds > 0) accessTokens.set(accessToken, user);
     refreshTokens.set(refreshToken, user);
     return { accessToken, refreshToken };
@@ -59,7 +60,7 @@ export function createAccountsFake() {
       return issueTokens(accounts.get(email)?.user ?? addAccount(email));
     },
     'POST /auth/refresh': ({ body }) => issueTokens(known(refreshTokens, body.refreshToken)),
-    'POST /auth/logout': ({ body }) => void refreshTokens.delete(body.refreshToken),
+    'POST /auth/logout': ({ body }) => void refreshTokens.delete(`refresh-${body.sessionId}`),
     'GET /me': ({ user }) => user,
     'PATCH /me': ({ user, body }) => Object.assign(user, body),
     'DELETE /account': ({ user }) => void accounts.delete(user.email),

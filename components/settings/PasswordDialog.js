@@ -12,12 +12,13 @@ import TextField from '../TextField';
 import TaskDialog from './TaskDialog';
 
 const replacingSchema = newPasswordSchema.extend({ currentPassword: existingPasswordSchema });
-const firstSchema = newPasswordSchema.pick({ password: true });
+const newOnlySchema = newPasswordSchema.pick({ password: true });
 
 export default function PasswordDialog({ user, onDismiss }) {
   const dispatch = useDispatch();
+  const needsCurrent = user.hasPassword && !user.justEnteredCode;
   const form = useForm({
-    resolver: zodResolver(user.hasPassword ? replacingSchema : firstSchema),
+    resolver: zodResolver(needsCurrent ? replacingSchema : newOnlySchema),
     defaultValues: { currentPassword: '', password: '' },
   });
 
@@ -36,12 +37,13 @@ export default function PasswordDialog({ user, onDismiss }) {
     >
       {(confirm) => (
         <>
-          {user.hasPassword && (
+          {needsCurrent && (
             <TextField
               secret
               control={form.control}
               name="currentPassword"
               label="Current password"
+              hint="Forgotten it? Sign out, then tap “Forgot password?”."
               autoComplete="current-password"
               onSubmitEditing={() => form.setFocus('password')}
             />

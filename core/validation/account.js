@@ -12,11 +12,18 @@ export const DEFAULT_SERVINGS = 2;
 
 const withoutSpaces = (text) => text.replace(/[\s\u200b-\u200d\u2060]/g, '');
 
+// zod's own pattern refuses marks that mail allows, such as & and =. The browsers' takes sam@gmail.
+const WORD = "[\\w!#$%&'*+/=?^`{|}~-]+";
+const EMAIL = new RegExp(
+  `^${WORD}(\\.${WORD})*@([a-z\\d][a-z\\d-]*\\.)+([a-z]{2,}|xn--[a-z\\d-]+)$`,
+);
+
 export const emailSchema = requiredText('An e-mail address', 254, 'Enter your e-mail address')
   .toLowerCase()
   // Phone keyboards curl the apostrophe in o'neill@….
   .overwrite((text) => text.replace(/’/g, "'"))
-  .pipe(z.email('Enter an e-mail address like name@example.com'));
+  .regex(/^[\0-\x7f]*$/, "An e-mail address can't have accents or other special letters here")
+  .pipe(z.email({ pattern: EMAIL, error: 'Enter an e-mail address like name@example.com' }));
 
 const TOO_LONG = `A password can have at most ${MAX_PASSWORD_LENGTH} characters`;
 
@@ -60,7 +67,13 @@ export const dietDefaultsSchema = z
 
 export const signUpSchema = z.object({ email: emailSchema, password: passwordSchema });
 export const signInSchema = z.object({ email: emailSchema, password: existingPasswordSchema });
-export const oneTimeCodeSchema = z.object({ email: emailSchema, code: codeSchema.optional() });
+export const oneTimeCodeSchema = z.object({
+  email: emailSchema,
+  code: codeSchema.optional(),
+  password: existingPasswordSchema.optional(),
+  newPassword: passwordSchema.optional(),
+  warnFirst: z.boolean().optional(),
+});
 
 export const newPasswordSchema = z.object({
   password: passwordSchema,

@@ -1,68 +1,70 @@
+// Each network address that asks gets a code of its own, with attempts of its own, so a stranger
+// can neither replace nor spend the owner's. A guess is only ever checked against one code.
 import { randomInt } from 'node:crypto';
 import { CODE_LENGTH } from '../../core/validation/account.js';
-import { lockUser } from '../database/transactions.js';
-import { now } from '../time.js';
+import { minutesFromNow, now } from '../time.js';
 import { hashSecret, secretMatches } from './secrets.js';
-import { endSessions, startSession } from './sessions.js';
-import { findUserRow, insertUser, updateUserRow } from './users.js';
 
 export const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPTS = 5;
 
-/** Makes the address's one live code, without looking at whether it has an account. */
-export async function createCode(db, email) {
-  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  const values = {
-    codeHash: await hashSecret(code),
-    attempts: 0,
-    expiresAt: new Date(Date.now() + CODE_LIFETIME_MINUTES * 60_000).toISOString(),
-  };
+/**
+ * Makes a code and hands it to `send(email, code)`, without looking at whether there is an account.
+ * It replaces the asker's earlier code only once it has been sent.
+ */
+export async function issueCode(db, { email, address }, send) {
   await db.deleteFrom('oneTimeCodes').where('expiresAt', '<=', now()).execute();
+  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  const codeHash = await hashSecret(code);
+  await send(email, code);
+
+  const expiresAt = minutesFromNow(CODE_LIFETIME_MINUTES);
+  const values = { codeHash, attempts: 0, attemptsElsewhere: 0, expiresAt };
   await db
     .insertInto('oneTimeCodes')
-    .values({ email, ...values })
-    .onConflict((conflict) => conflict.column('email').doUpdateSet(values))
+    .values({ email, askedFrom: address, ...values })
+    .onConflict((conflict) => conflict.columns(['email', 'askedFrom']).doUpdateSet(values))
     .execute();
-  return code;
 }
 
-/** Uses up one attempt and returns the live code's hash, if there is any attempt left. */
-const takeAttempt = (db, email) =>
+/** The code asked for from this address, or else the newest, since phones change networks. */
+async function codeMeantBy(db, { email, address }) {
+  const live = await db
+    .selectFrom('oneTimeCodes')
+    .select(['askedFrom', 'codeHash'])
+    .where('email', '=', email)
+    .where('expiresAt', '>', now())
+    .orderBy('expiresAt', 'desc')
+    .execute();
+  return live.find(({ askedFrom }) => askedFrom === address) ?? live[0];
+}
+
+const countAttempts = (db, key, counter, change) =>
   db
     .updateTable('oneTimeCodes')
-    .set((eb) => ({ attempts: eb('attempts', '+', 1) }))
-    .where('email', '=', email)
-    .where('attempts', '<', MAX_ATTEMPTS)
-    .where('expiresAt', '>', now())
+    .set((eb) => ({ [counter]: eb(counter, '+', change) }))
+    .where((eb) => eb.and(key))
+    .where(counter, '<=', MAX_ATTEMPTS - change)
     .returning('codeHash')
     .executeTakeFirst();
 
-/** Until now anyone could have signed up with this address, so what they set up stops working. */
-async function proveAddress(trx, user) {
-  await updateUserRow(trx, user.id, { emailProven: 1, passwordHash: null });
-  await endSessions(trx, user.id);
+/** Returns a right code's key for `spendCode`, or null. Only a wrong code uses up an attempt. */
+export async function checkCode(db, { email, code, address }) {
+  const meant = await codeMeantBy(db, { email, address });
+  const key = meant && { email, codeHash: meant.codeHash };
+  const counter = meant?.askedFrom === address ? 'attempts' : 'attemptsElsewhere';
+  // Counted before it is checked, so sending many at once gains nothing.
+  const allowed = key && (await countAttempts(db, key, counter, 1));
+  if (!(await secretMatches(allowed?.codeHash, code))) return null;
+  await countAttempts(db, key, counter, -1);
+  return key;
 }
 
-/** Signs in or up. Returns `{user, session, passwordRemoved}`, or null for a wrong or spent code. */
-export async function signInWithCode(db, { email, code }) {
-  const live = await takeAttempt(db, email);
-  if (!(await secretMatches(live?.codeHash, code))) return null;
-
-  return db.transaction().execute(async (trx) => {
-    const { numDeletedRows } = await trx
-      .deleteFrom('oneTimeCodes')
-      .where('email', '=', email)
-      .where('codeHash', '=', live.codeHash)
-      .executeTakeFirst();
-    if (!numDeletedRows) return null;
-
-    const { id } = (await insertUser(trx, { email })) ?? (await findUserRow(trx, email));
-    const user = await lockUser(trx, id);
-    if (!user.emailProven) await proveAddress(trx, user);
-    return {
-      user,
-      session: await startSession(trx, id, { byCode: true }),
-      passwordRemoved: !user.emailProven && user.passwordHash !== null,
-    };
-  });
+/** Says whether the code was still there to spend. */
+export async function spendCode(db, key) {
+  const { numDeletedRows } = await db
+    .deleteFrom('oneTimeCodes')
+    .where((eb) => eb.and(key))
+    .executeTakeFirst();
+  return numDeletedRows > 0;
 }

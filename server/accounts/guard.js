@@ -1,6 +1,6 @@
 import { ApiError } from '../errors.js';
 import { MINUTE, addressOf, createAllowance } from '../http/rateLimits.js';
-import { findSessionUser } from './sessions.js';
+import { findSessionUser, justEnteredCode } from './sessions.js';
 import { readToken, signedOut } from './tokens.js';
 import { toUser } from './users.js';
 
@@ -38,7 +38,7 @@ export function guardRoutes(app) {
     const row = claims && (await findSessionUser(app.db, claims.sid));
     if (!row) throw signedOut();
 
-    request.user = toUser(row);
+    request.user = { ...toUser(row), justEnteredCode: justEnteredCode(row) };
     request.sessionId = claims.sid;
     await perAccount.take(request);
     if (access === 'editor') assertEditor(request.user);

@@ -1,11 +1,9 @@
 import { lockUser } from '../database/transactions.js';
 import { ApiError } from '../errors.js';
 import { hashSecret, secretMatches } from './secrets.js';
-import { endSessions, findSessionUser, startSession } from './sessions.js';
+import { endSessions, findSessionUser, justEnteredCode, startSession } from './sessions.js';
 import { signedOut } from './tokens.js';
 import { findUserRow, insertUser, updateUserRow } from './users.js';
-
-const CODE_STANDS_FOR_PASSWORD_MS = 15 * 60 * 1000;
 
 export async function signUp(db, { email, password }) {
   const passwordHash = await hashSecret(password);
@@ -35,10 +33,6 @@ export async function signInWithPassword(db, { email, password }) {
   });
 }
 
-/** Someone who has forgotten their password signs in with a code, and can then replace it. */
-const justEnteredCode = ({ codeEnteredAt }) =>
-  Date.now() - Date.parse(codeEnteredAt) < CODE_STANDS_FOR_PASSWORD_MS;
-
 /**
  * Sets the password and signs other devices out. This device's session carries on, so a lost reply
  * doesn't sign it out. Returns `{user, session}`, or null if the current password is wrong.
@@ -61,7 +55,7 @@ export async function changePassword(db, sessionId, { password, currentPassword 
     // Rolls back if this device was signed out in the meantime.
     const user = await findSessionUser(trx, sessionId);
     if (!user) throw signedOut();
-    await endSessions(trx, user.id, { except: sessionId });
+    await endSessions(trx, user.id, 'passwordChanged', { except: sessionId });
     return { user, session: { id: sessionId, generation: user.generation } };
   });
 }

@@ -30,7 +30,10 @@ test('a double-tapped sign-up makes one account', async () => {
 test('a bad address or password is refused with its cause', async () => {
   const cases = [
     [{ password: PASSWORD }, /Enter your e-mail/],
-    [{ email: 'ada', password: PASSWORD }, /name@example.com/],
+    ...['ada', 'ada@gmail', 'a..b@example.com', 'a,b@example.com', 'a b@example.com'].map(
+      (email) => [{ email, password: PASSWORD }, /name@example.com/],
+    ),
+    [{ email: 'zoë@example.com', password: PASSWORD }, /accents/],
     [{ email: 'a@example.com\r\nBcc: b@example.com', password: PASSWORD }, /name@example.com/],
     [{ email: 'a@example.com', password: 'short' }, /at least 8/],
     [{ email: 'a@example.com', password: 'x'.repeat(201) }, /at most 200/],

@@ -23,6 +23,7 @@ test('a new user has the default settings and no secrets', async () => {
     email: cook.email,
     role: 'cook',
     hasPassword: true,
+    justEnteredCode: false,
     ...DEFAULTS,
   });
 });

@@ -3,7 +3,7 @@ import { dropSlots } from '../baskets/follow.js';
 import { ApiError } from '../errors.js';
 import { revokeToken } from '../retailers/linking.js';
 import { currentLink } from '../retailers/links.js';
-import { limitGuesses } from './guessLimits.js';
+import { limitPasswordGuesses } from './limits.js';
 import { changePassword } from './passwords.js';
 import signInRoutes from './signInRoutes.js';
 import { issueTokens, signedOut } from './tokens.js';
@@ -11,7 +11,7 @@ import { deleteUser, updateProfile } from './users.js';
 
 export default async function accountRoutes(app) {
   const { db } = app;
-  const passwordAttempt = limitGuesses(app);
+  const passwordAttempt = limitPasswordGuesses(app);
 
   app.register(signInRoutes);
 
@@ -26,7 +26,7 @@ export default async function accountRoutes(app) {
       if (user.postcode !== request.user.postcode) {
         await dropSlots(app, user, 'Your postcode changed, so choose a new delivery slot.');
       }
-      return user;
+      return { ...request.user, ...user };
     },
   );
 

@@ -75,6 +75,27 @@ test('signing out ends that device at once and no other, and can be repeated', a
   assert.equal((await tablet.get('/me')).status, 200);
 });
 
+test("a session's id ends it, and does nothing else", async () => {
+  const phone = await server.signUp();
+  const tablet = await server.signIn(phone.email);
+  const sessionId = jwtDecode(phone.accessToken).sid;
+  assertRefused(await refresh(sessionId), 401, 'unauthorized');
+  assert.equal((await server.call('POST', '/auth/logout', { sessionId })).status, 204);
+  assertRefused(await refresh(phone.refreshToken), 401, 'unauthorized', /session has ended/);
+  assert.equal((await tablet.get('/me')).status, 200);
+});
+
+test('a device signed out from another is told why', async () => {
+  const phone = await server.signUp();
+  const tablet = await server.signIn(phone.email);
+  await tablet.put('/me/password', { password: 'a newer one', currentPassword: PASSWORD });
+  await server.signIn(phone.email, 'a newer one');
+  assertRefused(await refresh(phone.refreshToken), 401, 'unauthorized', /password was changed/);
+
+  await tablet.delete('/account');
+  assertRefused(await refresh(phone.refreshToken), 401, 'unauthorized', /has been deleted/);
+});
+
 test('a session that has lain idle past its expiry is over', async () => {
   const cook = await server.signUp();
   await server.db
@@ -82,7 +103,7 @@ test('a session that has lain idle past its expiry is over', async () => {
     .set({ expiresAt: '2020-01-01T00:00:00.000Z' })
     .where('userId', '=', cook.id)
     .execute();
-  assertRefused(await refresh(cook.refreshToken), 401, 'unauthorized');
+  assertRefused(await refresh(cook.refreshToken), 401, 'unauthorized', /180 days/);
 });
 
 test('a second server on the database accepts the same tokens', async () => {

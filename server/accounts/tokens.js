@@ -3,7 +3,8 @@ import jwt from '@fastify/jwt';
 import { readSetting, setOnce } from '../database/settings.js';
 import { ApiError } from '../errors.js';
 
-export const signedOut = () => new ApiError(401, 'unauthorized', 'Please sign in again');
+export const signedOut = (message = 'Please sign in again') =>
+  new ApiError(401, 'unauthorized', message);
 
 /** Kept in the database, so that every server on it accepts the others' tokens. */
 async function storedSecret(db) {
@@ -25,7 +26,12 @@ export const issueTokens = (app, user, session) => ({
     { kind: 'access', sub: user.id, sid: session.id, role: user.role },
     { algorithm: 'HS256', expiresIn: app.config.accessTokenLifetime ?? '15m' },
   ),
-  refreshToken: app.jwt.sign({ kind: 'refresh', sid: session.id, generation: session.generation }),
+  refreshToken: app.jwt.sign({
+    kind: 'refresh',
+    sub: user.id,
+    sid: session.id,
+    generation: session.generation,
+  }),
 });
 
 /** The claims of a genuine, unexpired token of that kind, or null. */
