@@ -55,6 +55,9 @@ const LABEL_AFTER =
   /^ (?:days?|weeks?|months?|years?|hours?|min(?:ute)?s?|spices?|beans?|cheese|seeds?|grains?|inch|in|cm|cup|servings?|percent|fat)\b/i;
 const PLURAL = /[a-z][^\Wsu]s\b/i;
 
+const A_DRINK = /\b(?:cans?|bottles?|beer|lager|ale|ipa|stout|cider)\b/i;
+const SMALLEST_CAN = 170;
+
 const MAX_TEXT = 300;
 const MAX_REMEMBERED = 2000;
 
@@ -119,7 +122,12 @@ function countIn(text) {
 
 /** The pack that a size or a whole product name describes, and the words that say so. */
 function read(original) {
-  const text = original.slice(-MAX_TEXT).replace(/\s+/g, ' ').trim();
+  // The stop in "Approx.550g" is no decimal point.
+  const text = original
+    .slice(-MAX_TEXT)
+    .replace(/([a-z]\.)(?=\d)/gi, '$1 ')
+    .replace(/\s+/g, ' ')
+    .trim();
   const measures = measuresIn(text);
   const main = mainMeasure(measures);
   const pack = {};
@@ -157,10 +165,20 @@ export const parsePackSize = remembering(
   MAX_REMEMBERED,
 );
 
+// "Cans x4 440ml" gives the size of one can, where "Lollies x4 440ml" gives the whole box.
+const isSizeOfEach = ({ count, millilitres }, productName) =>
+  A_DRINK.test(productName) &&
+  millilitres / count < SMALLEST_CAN &&
+  !/\d ?[x×] ?\d/i.test(productName);
+
 /** The printed size, with the count from the name where only the name has it ("8 Sausages"). */
 export function packOf({ packSize, productName = '' }) {
   const pack = parsePackSize(packSize);
-  if (!pack || pack.count) return pack;
+  if (!pack) return null;
+  if (pack.count)
+    return isSizeOfEach(pack, productName)
+      ? { ...pack, millilitres: pack.millilitres * pack.count }
+      : pack;
   const named = parsePackSize(productName);
   const hasSameWeight = !named?.grams || !pack.grams || named.grams === pack.grams;
   return named?.count > 1 && hasSameWeight ? { ...pack, count: named.count } : pack;

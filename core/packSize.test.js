@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { parsePackSize, sizeInName } from './packSize.js';
+import { packOf, parsePackSize, sizeInName } from './packSize.js';
 
 // prettier-ignore
 const PRINTED = [
@@ -15,7 +15,8 @@ const PRINTED = [
   ['x6', { count: 6 }], ['6 Pack', { count: 6 }], ['8 Pk', { count: 8 }], ['2 per pack', { count: 2 }],
   ['Minimum 4 Pack', { count: 4 }], ['Pack of 12', { count: 12 }], ['6 x 3 Pack', { count: 18 }],
   ['Twin Pack', { count: 2 }], ['Half Dozen', { count: 6 }], ['Each', { count: 1 }], ['Loose', { count: 1 }],
-  ['Typically: 500g', { grams: 500 }], ['Approx. 290g', { grams: 290 }], ['1.2kg - 1.6kg', { grams: 1200 }],
+  ['Typically: 500g', { grams: 500 }], ['Approx. 290g', { grams: 290 }],
+  ['(Approx.550g)', { grams: 550 }], ['1.2kg - 1.6kg', { grams: 1200 }],
   ['400g (240g*)', { grams: 400, drainedGrams: 240 }],
   ['400g (drained weight 240g)', { grams: 400, drainedGrams: 240 }],
   ['400g (240g drained)', { grams: 400, drainedGrams: 240 }],
@@ -44,6 +45,14 @@ test('finds the size wherever a name has it', () => {
     ['Pears Class 1 Loose', 'Loose'],
   ];
   for (const [name, size] of names) assert.equal(sizeInName(name), size, name);
+});
+
+test('a count before a size multiplies it for cans and bottles alone', () => {
+  const millilitres = (productName) =>
+    packOf({ productName, packSize: sizeInName(productName) }).millilitres;
+  assert.equal(millilitres('Zorba Lager Cans x4 440ml'), 1760);
+  assert.equal(millilitres('Zorba Tonic Cans 8 x 150ml'), 1200);
+  assert.equal(millilitres('Zorba Ice Lollies x4 440ml'), 440);
 });
 
 test('what is not a size is unreadable', () => {

@@ -5,7 +5,7 @@ import { countPacks, packsUsed } from './basket/count.js';
 import { packsFor, wholePacks } from './packs.js';
 
 /** Whole packs for amounts written as "2 tbsp + 1 tsp", or null for "Check amount". */
-function count(term, need, packSize, productName = term, unitPricePence = 100) {
+function count(term, need, packSize, productName = term, unitPricePence = 70) {
   const amounts = need.split(' + ').map((amount) => {
     const [quantity, unit] = amount.split(' ');
     return { quantity: Number(quantity), unit };
@@ -56,7 +56,9 @@ const CASES = {
     ['chicken thighs boneless', '8 piece', '600g', 2], ['pork chops on the bone', '2 piece', '700g', 1],
     ['fish stock or water', '3000 ml', '4 x 28g', 2, 'Fish Stock Pots'], ['yuzu or limes', '2 piece', 'Each', 2, 'Limes'],
     ['beef stock made with 1 stock cube', '500 ml', '8 x 10g', 1, 'Beef Stock Cubes'], ['bok choys', '4 piece', '250g', 2, 'Pak Choi'],
-    ['pumkpin', '1 piece', '2kg', 1, 'Pumpkin'],
+    ['vegetable or chicken stock', '600 ml', '150g', 1, 'Vegetable Bouillon Powder'],
+    ['fish or chicken stock', '250 ml', '4 x 28g', 1, 'Stock Pot Fish'],
+    ['stock or water', '600 ml', '4 x 28g', 1, 'Chicken Stock Pots'], ['pumkpin', '1 piece', '2kg', 1, 'Pumpkin'],
   ],
   'counts produce with no printed size singly, where its name or price says so': [
     ['red peppers', '2 piece', '', 2, 'Red Pepper', 70], ['red pepper', '400 g', '', 3, 'Red Pepper', 70],
@@ -66,11 +68,18 @@ const CASES = {
   'takes any other pack with no size to hold a little, and marks a need for more': [
     ['lemons', '3 piece', '', 1, 'Unwaxed Lemons', 95], ['lemons', '9 piece', '', null, 'Unwaxed Lemons', 95],
     ['kiwi', '2 piece', '', 1, 'Gold Kiwi', 275], ['gloop', '1 tsp', '', 1], ['gloop', '400 g', '', null],
-    ['haggis', '1 piece', '454g', 1], ['gloop', '1 piece', '500g', 1], ['mushrooms', '250 g', 'Loose', null, 'Mushrooms', 323],
+    ['haggis', '1 piece', '454g', 1], ['gloop', '1 piece', '500g', 1], 
+    ['gin', '170 ml', '', 1, 'Zorba Gin', 2400], ['smoked mackerel', '400 g', '', null, 'Smoked Mackerel', 360],
+    ['leg of lamb', '1000 g', '', 1, 'Lamb Whole Leg Joint', 1570], ['leg of lamb', '1800 g', '', null, 'Lamb Half Leg Joint', 800],
+  ],
+  'marks loose produce whose price may be for a kilo': [
+    ['mushrooms', '250 g', 'Loose', null, 'Mushrooms', 323], ['onions', '3 piece', 'Loose', null, 'Onions', 99],
+    ['onions', '1 piece', 'Loose', 1, 'Onions', 99], ['onions', '3 piece', 'Loose', 3, 'Onions', 12],
   ],
   'reads what is left of a size that was cut short': [
     ['plum tomatoes', '800 g', '', 2, 'Peeled Plum Tomatoes 400...'], ['prawns', '300 g', '', 2, 'King Prawns 18...'],
-    ['prawns', '2000 g', '', null, 'King Prawns 18...'],
+    ['prawns', '2000 g', '', null, 'King Prawns 18...'], ['white wine', '700 ml', '', 1, 'White Wine 75c...'],
+    ['lager', '1000 ml', '', 1, 'Lager Cans 4x33...'],
   ],
   'marks an implausible count or cost': [
     ['saffron', '2 tbsp', '0.4g', null, 'Saffron', 395], ['saffron', '3 tsp', '0.4g', null, 'Saffron', 595],
@@ -89,7 +98,8 @@ const CASES = {
   'converts pieces by typical weight': [
     ['onions', '3 piece', '1kg', 1], ['red onion', '7 piece', '1kg', 2], ['onion', '400 g', 'Loose', 3],
     ['onion', '2 piece + 300 g', '3 Pack', 2], ['cherry tomatoes', '20 piece', '2 x 250g', 1],
-    ['cucumber', '1 piece', 'Each', 2, 'Half Cucumber'],
+    ['cucumber', '1 piece', 'Each', 2, 'Half Cucumber'], ['king prawns', '16 piece', '150g', 1],
+    ['king prawns', '16 piece', '150g', 2, 'Jumbo King Prawns'],
   ],
   'counts garlic in cloves, unless the recipe says bulbs': [
     ['garlic', '4 piece', 'Each', 1], ['garlic cloves', '11 piece', 'Each', 2], ['garlic', '30 piece', '4 Pack', 1],

@@ -32,7 +32,7 @@ const HEAVIEST_COUNTED_FROM_A_TIN = 60;
 
 // Words that say which piece is meant, and leave its weight to the thing: "garlic clove".
 const PIECE_WORD =
-  /^(?:clove|stick|stalk|stem|sprig|rasher|fillet|spear|pod|sheet|ball|nest|block|root|bulb|head|heart|bunch|zest|rind|peel|piece|bark|quill|blade|strand|thread|sausage|cheese|chilli|pepper|round|tail|tin|can|pot)$/;
+  /^(?:clove|stick|stalk|stem|sprig|rasher|fillet|spear|pod|sheet|ball|nest|block|root|bulb|head|heart|bunch|zest|rind|peel|piece|bark|quill|blade|strand|thread|cheese|joint|round|tail|tin|can|pot)$/;
 const ALL_OF_ONE = /\b(?:bulb|head|bunch|loaf|whole garlic)\b/;
 const FISH = /\b(?:fish|bass|seabass|bream|trout|mackerel|herring|plaice|sole|mullet)$/;
 const GROUND = /\b(?:ground|powdered)\b/;
@@ -47,31 +47,28 @@ function longestEnding(table, words) {
   return null;
 }
 
+/** A piece cut from a thing. What is already counted in parts or slices is not cut smaller. */
+function cutFrom(thing, share) {
+  const isPart = thing.sold > thing.piece && !thing.herb;
+  return isPart ? thing : { ...thing, piece: thing.piece * share, whole: false };
+}
+
+/** A listed weight as the words `before` its name change it: dried, baby, or a whole fish. */
+function asDescribed({ found, before }, name) {
+  if (found.herb || found.container) return found;
+  if (before.includes('dried') && found.piece > 5) return cutFrom(found, DRIED_SHARE);
+  const isBaby = before.includes('baby') || before.includes('mini');
+  if (isBaby && found.piece > 100) return cutFrom(found, BABY_SHARE);
+  return before.includes('whole') && FISH.test(name) ? ofPiece(WHOLE_FISH, { whole: true }) : found;
+}
+
 function listedWeight(words) {
   const listed = longestEnding(WEIGHTS, words);
   const last = words.at(-1);
-  if (words.length > 1 && !(listed?.length > 1) && (CUTS.has(last) || PIECE_WORD.test(last))) {
-    const thing = listedWeight(words.slice(0, -1));
-    if (thing && CUTS.has(last) && !thing.sliced) {
-      const share = thing.sold > thing.piece && !thing.herb ? 1 : CUTS.get(last);
-      return { ...thing, piece: thing.piece * share, whole: false };
-    }
-    // "Garlic sausage" is a sausage, but "chorizo sausage" a chorizo.
-    const namesKind = listed && last !== 'clove' && !(thing?.whole && thing.piece < WHOLE_FISH);
-    if (thing && (!namesKind || (last === 'fillet' && thing.piece < WHOLE_FISH))) return thing;
-    if (thing && /^(?:chilli|pepper)$/.test(last) && thing.piece < listed.found.piece) return thing;
-  }
-  if (!listed) return null;
-  const { found, before } = listed;
-  const sized = (share) => ({ ...found, piece: found.piece * share, whole: false });
-  if (found.herb || found.container) return found;
-  if (before.includes('dried') && found.piece > 5) return sized(DRIED_SHARE);
-  if (found.piece > 100 && before.some((word) => word === 'baby' || word === 'mini')) {
-    return words.includes('gem') ? found : sized(BABY_SHARE);
-  }
-  return before.includes('whole') && FISH.test(words.join(' '))
-    ? ofPiece(WHOLE_FISH, { whole: true })
-    : found;
+  const mayNameAPiece = !(listed?.length > 1) && (CUTS.has(last) || PIECE_WORD.test(last));
+  const thing = mayNameAPiece && listedWeight(words.slice(0, -1));
+  if (thing) return CUTS.has(last) ? cutFrom(thing, CUTS.get(last)) : thing;
+  return listed && asDescribed(listed, words.join(' '));
 }
 
 function tinOf(words, weight) {
@@ -108,7 +105,7 @@ export function densityOf(key) {
   const words = thingLast(key).split(' ');
   const last = words.at(-1);
   const listed = longestEnding(DENSITY, words);
-  const isPart = (last === 'leaf' || PIECE_WORD.test(last)) && !listed;
+  const isPart = !listed && PIECE_WORD.test(last);
   const density = (isPart ? longestEnding(DENSITY, words.slice(0, -1)) : listed)?.found ?? null;
   return GROUND.test(key) && !(density > GROUND_DENSITY) ? GROUND_DENSITY : density;
 }

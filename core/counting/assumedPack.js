@@ -5,50 +5,74 @@ import { foldText } from '../terms.js';
 const DEAREST_UNDER_A_PLURAL = 60;
 // Above this, "Gold Kiwi" is a pack of them.
 const MOST_PENCE_A_GRAM_SINGLY = 1.05;
-const LIGHTEST_SOLD_SINGLY = 30;
-const LEAST_GRAMS = 30;
+// Above this, the price of "Onions Loose" may be for a kilo.
+const MOST_PENCE_A_GRAM_LOOSE = 0.6;
 
-// "Sirloin Steak 22...": the digits that are left start a size of hundreds of grams or millilitres.
-const CUT_SHORT = /(?:^|[a-z,)] )([1-9]\d{0,2})(m)?(?:\.{3}|…)$/i;
+// The smallest usual pack, in grams or millilitres.
+const LEAST_JAR = 30;
+const LEAST_PUNNET = 100;
+const LEAST_BOTTLE = 180;
+const LEAST_DEAR_BOTTLE = 500;
+const DEAR_BOTTLE_PENCE = 700;
 
-/** Whether a name's last word for the thing, `noun`, is written as the singular. */
-export const namesOne = (productName, noun) =>
+// "Steak 22...", "Cans 4x33...", "Wine 75c...": the shop's own list has cut the size short.
+const CUT_SHORT = /[a-z,)] (?:(\d{1,2})x)?([1-9]\d{0,2})(\.\d?)?([mc])?(?:\.{3}|…)$/i;
+
+/** Whether a name's word for the thing, `noun`, is written as the singular. */
+const namesOne = (productName, noun) =>
   foldText(productName)
     .split(/[^a-z]+/)
     .includes(noun);
 
-function isSoldSingly({ productName, unitPricePence }, { key, weight }) {
+/** Whether a product is one steak, fillet or joint. `sold` is as for assumedPack. */
+export function isOneCut(productName, sold) {
+  const cut = /\b(?:steak|fillet|joint)$/.exec(sold.key)?.[0];
+  return Boolean(cut) && namesOne(productName, cut);
+}
+
+function isSoldSingly({ productName, unitPricePence }, sold) {
+  const { key, weight } = sold;
   if (!weight || weight.container || weight.sliced) return false;
-  if (unitPricePence <= DEAREST_UNDER_A_PLURAL) return true;
-  if (weight.sold < LIGHTEST_SOLD_SINGLY || !namesOne(productName, key.split(' ').at(-1)))
-    return false;
-  const isOneOfItsParts = weight.whole || weight.sold > weight.piece;
-  return isOneOfItsParts || !(unitPricePence > weight.sold * MOST_PENCE_A_GRAM_SINGLY);
+  if (unitPricePence <= DEAREST_UNDER_A_PLURAL || isOneCut(productName, sold)) return true;
+  const isDear = !weight.herb && unitPricePence > weight.sold * MOST_PENCE_A_GRAM_SINGLY;
+  return !isDear && namesOne(productName, key.split(' ').at(-1));
+}
+
+const mayBeByTheKilo = ({ packSize, unitPricePence }, { weight }) =>
+  /^loose$/i.test(packSize) &&
+  unitPricePence > Math.max(DEAREST_UNDER_A_PLURAL, weight?.sold * MOST_PENCE_A_GRAM_LOOSE);
+
+function cutShortPack(productName) {
+  const [, times = 1, digits, fraction, unit] = CUT_SHORT.exec(productName) ?? [];
+  if (!digits) return null;
+  // What is left is nearly always the start of some hundreds of grams or millilitres.
+  const size = fraction ? null : Number(digits.padEnd(3, '0'));
+  const each = unit === 'c' ? Number(digits + (fraction ?? '')) * 10 : size;
+  if (!each) return null;
+  return { [unit ? 'millilitres' : 'grams']: each * times, ...(times > 1 && { count: +times }) };
+}
+
+function leastGrams({ productName, unitPricePence }, { key, weight, density }) {
+  if (!weight) {
+    if (!(density > 0.9)) return LEAST_JAR;
+    return unitPricePence >= DEAR_BOTTLE_PENCE ? LEAST_DEAR_BOTTLE : LEAST_BOTTLE;
+  }
+  if (weight.container || weight.sold > weight.piece) return weight.sold;
+  if (weight.whole) return weight.piece * (namesOne(productName, key.split(' ').at(-1)) ? 1 : 2);
+  if (weight.piece < 1) return weight.piece * 10;
+  return Math.max(weight.piece * 3, weight.piece > 10 ? LEAST_PUNNET : LEAST_JAR);
 }
 
 /**
- * A product's pack, also where the shop prints no size. `sold` is `{key, weight}` of what the
- * product's name says it is. A pack that `isGuess` is about that size, and one that `isLeast` holds
- * at least that much.
+ * A product's pack, also where the shop prints no size. `sold` is the `{key, weight, density}` of
+ * what the product's name says it is. A pack that `isGuess` is about that size, and one that
+ * `isLeast` holds at least that much.
  */
 export function assumedPack(product, sold) {
-  const { weight } = sold;
   const printed = packOf(product);
-  // Nobody sells one "Loose" mushroom for £3.
-  const isLooseByWeight =
-    printed?.count === 1 &&
-    !(printed.grams ?? printed.millilitres) &&
-    weight?.sold < LIGHTEST_SOLD_SINGLY &&
-    product.unitPricePence > DEAREST_UNDER_A_PLURAL;
-  if (printed && !isLooseByWeight) return printed;
-
-  const [, digits, isLiquid] = CUT_SHORT.exec(product.productName) ?? [];
-  if (digits) {
-    return { [isLiquid ? 'millilitres' : 'grams']: Number(digits.padEnd(3, '0')), isGuess: true };
-  }
+  if (printed) return mayBeByTheKilo(product, sold) ? { ...printed, isLeast: true } : printed;
+  const cutShort = cutShortPack(product.productName);
+  if (cutShort) return { ...cutShort, isGuess: true };
   if (isSoldSingly(product, sold)) return { count: 1 };
-  if (!weight) return { grams: LEAST_GRAMS, isLeast: true };
-  const isOnePack = weight.container || weight.sold > weight.piece;
-  const least = isOnePack ? weight.sold : weight.piece * (weight.whole ? 2 : 3);
-  return { grams: Math.max(least, weight.piece > 1 ? LEAST_GRAMS : 0), isLeast: true };
+  return { grams: leastGrams(product, sold), isLeast: true };
 }

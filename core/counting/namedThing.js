@@ -8,6 +8,7 @@ const DESCRIBES_AFTERWARDS =
   /(?: (?:\w+less|and|each|loose|single|pack|class \d|minimum|min|large|medium|small|fresh|ripe|only|\d+))+$/;
 const PIECE_FIRST =
   /^(clove|stick|stalk|sprig|rasher|slice|fillet|sheet|ball|bulb|head|bunch|handful|knob|leg|shoulder|breast|rack|tin|can) (.+)/;
+const HOW_MUCH_OF_IT = /\b(lamb|pork) (?:whole|half|boneless|butterflied) (leg|shoulder)/;
 const ONE_OF = /(\S+) of (?:an? |the )?(.+)/;
 
 /** "Leg of lamb on the bone" as "lamb leg", and "sprig fresh thyme" as "fresh thyme sprig". */
@@ -20,16 +21,22 @@ export function thingLast(key) {
 
 /** The key of what a product is, without its size and remarks: "Lettuce, Round" is "lettuce". */
 export function productKey(productName) {
-  // A size may stand anywhere, and leaves a comma of its own.
   const [main] = productName.replace(/\(.*?\)/g, '').split(/, | - /);
-  return thingLast(termKey(withoutSize(main)));
+  return thingLast(termKey(withoutSize(main)).replace(HOW_MUCH_OF_IT, '$1 $2'));
 }
 
-/** Of "stock or water", the choice that the product's name answers. */
-export function chosenOf(key, nameKey) {
+/**
+ * Of "yuzu or limes", the choice that a product's name answers. The last is tried first, as the
+ * whole key, since "fish or chicken stock" ends in the thing.
+ */
+export function chosenOf(key, nameKey, soldKey) {
   if (!key.includes(' or ')) return key;
-  const nameWords = nameKey.split(' ');
-  const isNamed = (choice) => nameWords.includes(thingLast(choice).split(' ').at(-1));
-  const choices = key.split(' or ');
-  return choices.findLast(isNamed) ?? key;
+  const lastWords = (choice, count) => thingLast(choice).split(' ').slice(-count).join(' ');
+  const has = (words) => ` ${nameKey} `.includes(` ${words} `);
+  if (has(lastWords(key, 1))) return key;
+  // One word of a longer name says little: "Vegetable Bouillon" is no vegetable.
+  const isNamed = (choice) =>
+    ` ${soldKey}`.endsWith(` ${lastWords(choice, 1)}`) ||
+    (choice.includes(' ') && has(lastWords(choice, 2)));
+  return key.split(' or ').find(isNamed) ?? key;
 }

@@ -1,6 +1,7 @@
-import { assumedPack, namesOne } from './assumedPack.js';
+import { assumedPack, isOneCut } from './assumedPack.js';
 import { chosenOf, productKey, thingLast } from './namedThing.js';
 import { madeFrom, strengthOf } from './yields.js';
+import { remembering } from '../remember.js';
 import { termKey } from '../terms.js';
 import { densityOf, typicalWeight } from '../typicalWeights.js';
 
@@ -18,12 +19,17 @@ const MOST_PACKS_A_PIECE = 2.5;
 const MOST_PACKS_A_TABLESPOON = 0.5;
 const MOST_PENCE_A_TABLESPOON = 300;
 
+// Above this, one of something that has no printed weight is a cut of meat or fish of any size.
+const DEAREST_OF_A_USUAL_SIZE = 300;
+const SMALLEST_SHARE_OF_USUAL = 0.6;
+const MAX_REMEMBERED = 5000;
+
 const A_PACK = /\b(?:pack|packet|jar|bottle|tub|bag|punnet|carton|box|pouch|bar) of\b/;
 const BY_THE_TIN = /\b(?:tin|tinned|can|canned|anchovy|sardine)\b/;
 const AS_EATEN = /\b(?:drained|cooked|dried)\b/;
-const ONE_CUT = /\b(?:steak|fillet|joint)$/;
 
 const holding = (held, believedUpTo = SURE) => ({ held, believedUpTo });
+const contentsOf = (pack) => pack.grams ?? pack.millilitres;
 
 function gramsIn(pack, facts) {
   if (pack.grams) return (pack.drainedGrams ?? pack.grams) * strengthOf(pack, facts);
@@ -33,7 +39,7 @@ function gramsIn(pack, facts) {
 
 function piecesOfUnknownWeight(pack, { key, name }) {
   // A count with no weight is of the things themselves, but "2 x 200g" and "Each" may be of packs.
-  if (pack.count > 1 && !(pack.grams ?? pack.millilitres)) return holding(pack.count);
+  if (pack.count > 1 && !contentsOf(pack)) return holding(pack.count);
   if (pack.count) return holding(pack.count, pack.count > 3 ? SURE : GUESS);
   return name.split(' ').includes(key.split(' ').at(-1)) ? holding(1, AT_LEAST) : null;
 }
@@ -41,7 +47,7 @@ function piecesOfUnknownWeight(pack, { key, name }) {
 function piecesIn(pack, facts) {
   const { weight, sold, productName } = facts;
   if (!weight) return piecesOfUnknownWeight(pack, facts);
-  const contents = pack.grams ?? pack.millilitres;
+  const contents = contentsOf(pack);
   if (!contents) {
     // Two onions are two of any kind, but a clove, a leaf or a baby onion is part of one.
     const isLikeForLike = weight.piece === weight.sold && weight.piece * 3 > facts.gramsOfOneSold;
@@ -55,13 +61,15 @@ function piecesIn(pack, facts) {
     const tins = isUsualTin ? (pack.count ?? 1) : contents / weight.piece;
     return holding(tins, weight.mayBeOne ? GUESS : SURE);
   }
+  // Jumbo prawns and king scallops are heavier than the usual ones.
+  const isLargerKind = sold.weight?.piece > weight.piece && sold.weight.piece <= weight.piece * 2;
+  const { piece } = isLargerKind ? sold.weight : weight;
   // "2 x 250g" of cherry tomatoes counts punnets, not tomatoes.
-  if (pack.count && each < weight.piece * 3 && each * 3 > weight.piece) return holding(pack.count);
-  const pieces = ((pack.drainedGrams ?? contents) * strengthOf(pack, facts)) / weight.piece;
+  if (pack.count && each < piece * 3 && each * 3 > piece) return holding(pack.count);
+  const pieces = ((pack.drainedGrams ?? contents) * strengthOf(pack, facts)) / piece;
   if (!weight.whole || pieces < 0.45) return holding(pieces);
-  const cut = ONE_CUT.exec(sold.key)?.[0];
-  const isOneCut = cut && pieces < 2 && namesOne(productName, cut);
-  return holding(isOneCut ? 1 : Math.max(1, Math.round(pieces)));
+  const isOne = pieces < 1 || (pieces < 2 && isOneCut(productName, sold));
+  return holding(isOne ? facts.share : Math.round(pieces));
 }
 
 function spoonsIn(pack, facts) {
@@ -72,41 +80,57 @@ function spoonsIn(pack, facts) {
   return holding(Math.max(grams, JAR_MILLILITRES) / spoon, grams < JAR_MILLILITRES ? GUESS : SURE);
 }
 
-function measureIn(pack, facts) {
-  const { unit, term, weight, density } = facts;
-  if (unit === 'piece') return piecesIn(pack, facts);
-  if (unit in SPOON_MILLILITRES) return spoonsIn(pack, facts);
-  if (unit === 'ml')
-    return holding(pack.millilitres ?? (density && gramsIn(pack, facts) / density));
+function weightIn(pack, facts) {
+  const { term, weight, unitPricePence } = facts;
   // Recipes give beans and tuna by the tin's printed weight, but olives and mozzarella as eaten.
   const isByTheTin = (weight?.container || BY_THE_TIN.test(term)) && !AS_EATEN.test(term);
-  return holding((isByTheTin && pack.grams) || gramsIn(pack, facts));
+  const grams = (isByTheTin && pack.grams) || gramsIn(pack, facts);
+  const isAnySize =
+    pack.count === 1 && !contentsOf(pack) && unitPricePence > DEAREST_OF_A_USUAL_SIZE;
+  return isAnySize ? holding(grams * SMALLEST_SHARE_OF_USUAL, AT_LEAST) : holding(grams);
+}
+
+function measureIn(pack, facts) {
+  const { unit, density } = facts;
+  if (unit === 'piece') return piecesIn(pack, facts);
+  if (unit in SPOON_MILLILITRES) return spoonsIn(pack, facts);
+  if (unit === 'g') return weightIn(pack, facts);
+  return holding(pack.millilitres ?? (density && gramsIn(pack, facts) / density));
 }
 
 const measureInMade = ({ count, millilitres }, unit) =>
   holding(unit === 'piece' ? count : millilitres / (SPOON_MILLILITRES[unit] ?? 1));
 
-/** What is known of a term and of the product that is to supply it. */
-function factsFor(text, unit, productName) {
-  const name = termKey(productName);
-  const term = chosenOf(termKey(text), name);
-  const soldKey = productKey(productName);
-  const sold = { key: soldKey, weight: typicalWeight(soldKey) };
-  const ownWeight = typicalWeight(term);
-  const weight = ownWeight ?? (sold.weight?.container ? null : sold.weight);
-  const share = /\b(?:half|cucumber portion)\b/.test(name) && !name.includes('half fat') ? 0.5 : 1;
+const described = (key) => ({ key, weight: typicalWeight(key), density: densityOf(key) });
+const describedTerm = remembering(described, MAX_REMEMBERED);
+const describedProduct = remembering(
+  (productName) => ({ ...described(productKey(productName)), name: termKey(productName) }),
+  MAX_REMEMBERED,
+);
+
+/** What is known of a term, filled in from the product that is to supply it. */
+function factsFor(text, unit, { productName, unitPricePence }) {
+  const sold = describedProduct(productName);
+  const { name } = sold;
+  const term = chosenOf(termKey(text), name, sold.key);
+  const wanted = describedTerm(term);
+  const weight = wanted.weight ?? (sold.weight?.container ? null : sold.weight);
+  const share = /\b(?:half(?! fat| shell)|cucumber portion)\b/.test(name) ? 0.5 : 1;
   return {
-    ...{ term, unit, productName, name, sold, weight, share },
+    ...{ term, unit, productName, unitPricePence, name, sold, weight, share },
     key: thingLast(term),
-    isWeightBorrowed: !ownWeight && Boolean(weight),
-    density: densityOf(term) ?? densityOf(soldKey),
+    isWeightBorrowed: !wanted.weight && Boolean(weight),
+    density: wanted.density ?? sold.density,
     gramsOfOneSold: (sold.weight?.sold ?? weight?.sold) * share,
   };
 }
 
-/** Whether one piece or spoon takes so much of a pack that the conversion has probably gone wrong. */
-function isImplausible(held, unit, { unitPricePence }) {
-  if (unit === 'piece') return held * MOST_PACKS_A_PIECE < 1;
+/** Whether a conversion rests on little, or one piece or spoon takes so much that it is suspect. */
+function isDoubtful(held, pack, { unit, isWeightBorrowed, unitPricePence }) {
+  if (pack.isGuess) return true;
+  if (unit === 'piece') {
+    return held * MOST_PACKS_A_PIECE < 1 || (isWeightBorrowed && !(pack.count > 1));
+  }
   if (!(unit in SPOON_MILLILITRES)) return false;
   const packs = SPOON_MILLILITRES.tbsp / SPOON_MILLILITRES[unit] / held;
   return packs > MOST_PACKS_A_TABLESPOON || packs * unitPricePence > MOST_PENCE_A_TABLESPOON;
@@ -116,17 +140,14 @@ function isImplausible(held, unit, { unitPricePence }) {
  * How many of `unit` of a term one pack of a product has `held`, and the number of packs that this
  * is to be `believedUpTo`. Null when there is no honest conversion.
  */
-export function packHolds(term, unit, { productName = '', packSize, unitPricePence }) {
-  if (unit === 'piece' && A_PACK.test(termKey(term))) return holding(1);
-  const product = { productName: productName ?? '', packSize, unitPricePence };
-  const facts = factsFor(term, unit, product.productName);
-  const pack = assumedPack(product, facts.sold);
+export function packHolds(term, unit, product) {
+  const facts = factsFor(term, unit, product);
+  if (unit === 'piece' && A_PACK.test(facts.term)) return holding(1);
+  const pack = assumedPack(product, { ...facts.sold, density: facts.density });
   const made = madeFrom(pack, facts);
   const found = made ? measureInMade(made, unit) : measureIn(pack, facts);
   if (!(found?.held > 0)) return null;
-
-  const isBorrowed = facts.isWeightBorrowed && unit === 'piece' && !made && !(pack.count > 1);
-  const isGuess = pack.isGuess || isBorrowed || isImplausible(found.held, unit, product);
-  const limits = [found.believedUpTo, isGuess ? GUESS : SURE, pack.isLeast ? AT_LEAST : SURE];
-  return holding(found.held, Math.min(...limits));
+  if (pack.isLeast) return holding(found.held, AT_LEAST);
+  const isGuess = isDoubtful(found.held, pack, facts);
+  return isGuess ? holding(found.held, Math.min(found.believedUpTo, GUESS)) : found;
 }

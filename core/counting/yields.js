@@ -8,7 +8,7 @@ const STOCK_PER_GRAM_OF_POWDER = 50;
 // Millilitres from one fruit.
 // prettier-ignore
 const CITRUS = {
-  lemon: { juice: 40, zest: 15 }, lime: { juice: 25, zest: 10 }, orange: { juice: 80, zest: 25 },
+  lemon: { juice: 45, zest: 15 }, lime: { juice: 30, zest: 10 }, orange: { juice: 80, zest: 25 },
   grapefruit: { juice: 150, zest: 30 }, clementine: { juice: 35, zest: 8 }, satsuma: { juice: 35, zest: 8 },
 };
 const A_CITRUS = new RegExp(`\\b(?:${Object.keys(CITRUS).join('|')})\\b`);
@@ -30,7 +30,7 @@ const DRAINED_SHARE = 0.6;
 
 /** Cubes, pots and powder, as the cubes they stand for and the stock they make. */
 function stock(pack, { key, name, unit }) {
-  const isStock = /\b(?:stock|broth|bouillon|dashi|jus|consomme)$/.test(key);
+  const isStock = /\b(?:stock|broth|bouillon|dashi|jus|consomme)(?:$| or )/.test(key);
   if (!isStock && !(unit === 'ml' && /\bstock\b/.test(key))) return null;
   if (pack.millilitres >= 250) return null;
   const isPowder =
