@@ -81,6 +81,31 @@ test('what is not a whole picture is refused with a reason', async () => {
   assertRefused(await editor.get('/media/unknown'), 404, 'not_found');
 });
 
+test('a picture that must be unpacked whole is refused past a size that phones keep within', async () => {
+  const progressive = (width, height, options) =>
+    picture(width, height)
+      .jpeg({ progressive: true, ...options })
+      .toBuffer();
+  const tooCostly = await Promise.all([
+    progressive(5000, 4000),
+    progressive(4000, 3000, { chromaSubsampling: '4:4:4' }),
+    picture(4200, 3200).png({ progressive: true }).toBuffer(),
+    picture(10000, 1500).png().toBuffer(),
+    picture(4200, 3200).webp({ effort: 0 }).toBuffer(),
+    picture(2000, 1500).avif({ effort: 0 }).toBuffer(),
+  ]);
+  for (const reply of await Promise.all(tooCostly.map(upload))) {
+    assertRefused(reply, 413, 'too_large', /ordinary JPEG/);
+  }
+
+  const fromPhones = await Promise.all([
+    progressive(4624, 3472),
+    picture(8160, 6120).jpeg({ optimiseCoding: false }).toBuffer(),
+    picture(4032, 3024).png().toBuffer(),
+  ]);
+  for (const reply of await Promise.all(fromPhones.map(upload))) assert.equal(reply.status, 201);
+});
+
 test('too many bytes or pixels are refused with the limit', async () => {
   assertRefused(await upload(Buffer.alloc(20 * 1024 * 1024 + 1)), 413, 'too_large', /20 MB/);
 

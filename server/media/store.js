@@ -4,11 +4,11 @@ import { now } from '../time.js';
 import { preparePicture } from './pictures.js';
 
 /**
- * Stores a picture file's bytes in the database, where every server can serve them, and returns its
- * `imageKey`. The key is a hash of the picture, so a retried upload stores nothing twice.
+ * Stores a picture, given as a path or as bytes, in the database, where every server can serve it.
+ * Returns its `imageKey`, which is a hash of the picture, so a retried upload stores nothing twice.
  */
-export async function savePicture(db, bytes) {
-  const { full, thumb } = await preparePicture(bytes);
+export async function savePicture(db, source) {
+  const { full, thumb } = await preparePicture(source);
   const key = createHash('sha256').update(full).digest('hex').slice(0, 32);
   await db
     .insertInto('media')
