@@ -2,7 +2,6 @@ import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
-import { sql } from 'kysely';
 import { MAX_ID_LENGTH } from '../core/validation/basket.js';
 import { guardRoutes } from './accounts/guard.js';
 import accountRoutes from './accounts/routes.js';
@@ -10,6 +9,7 @@ import { registerTokens } from './accounts/tokens.js';
 import basketRoutes from './baskets/routes.js';
 import { notFound } from './errors.js';
 import { replyToUnreadableHttp, replyWithError } from './http/errorReplies.js';
+import { reportHealth } from './http/health.js';
 import { MAX_BODY_BYTES, limitInput } from './http/inputLimits.js';
 import { loggerOptions } from './http/logging.js';
 import { describeApi } from './http/openapi.js';
@@ -61,14 +61,7 @@ export async function buildApp({ db, config }) {
   limitInput(app);
   await describeApi(app);
 
-  app.get(
-    '/health',
-    { config: { access: 'public' }, schema: { summary: 'Whether the server and database answer' } },
-    async () => {
-      await sql`select 1`.execute(db);
-      return { status: 'ok' };
-    },
-  );
+  reportHealth(app);
   app.register(retailerRoutes);
   app.register(slotRoutes);
   app.register(orderRoutes);

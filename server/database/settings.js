@@ -9,6 +9,13 @@ export async function setOnce(db, name, value) {
   return Boolean(stored);
 }
 
+export const writeSetting = (db, name, value) =>
+  db
+    .insertInto('settings')
+    .values({ name, value })
+    .onConflict((conflict) => conflict.column('name').doUpdateSet({ value }))
+    .execute();
+
 export async function readSetting(db, name) {
   const row = await db
     .selectFrom('settings')

@@ -1,8 +1,7 @@
-import { mkdirSync } from 'node:fs';
-import path from 'node:path';
 import Database from 'better-sqlite3';
 import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { privateFile } from './privateFile.js';
 
 export const SQLITE_FILE = 'recipe-grocery.sqlite';
 
@@ -21,15 +20,22 @@ class TransactionalAdapter extends SqliteAdapter {
 }
 
 function openFile(dataDir) {
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const file = new Database(path.join(dataDir, SQLITE_FILE));
+  const file = new Database(privateFile(dataDir, SQLITE_FILE));
   file.pragma('journal_mode = WAL');
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
+  file.pragma('secure_delete = ON');
 
   // Kysely prepares each query afresh, which costs more than running most of them.
   const statements = new LRUCache({ max: 500, memoMethod: (sql) => file.prepare(sql) });
-  return { prepare: (sql) => statements.memo(sql), close: () => file.close() };
+  return {
+    prepare: (sql) => statements.memo(sql),
+    close: () => file.close(),
+    // How Kysely learns that SQLite has rolled back by itself, as it does on a full disk.
+    get inTransaction() {
+      return file.inTransaction;
+    },
+  };
 }
 
 export function sqliteDialect(dataDir) {

@@ -1,4 +1,5 @@
 import { STATUS_CODES } from 'node:http';
+import { isDatabaseOutage } from '../database/outages.js';
 import { ApiError } from '../errors.js';
 
 const tooLarge = () => new ApiError(413, 'too_large', 'That is too much to send at once');
@@ -6,12 +7,6 @@ const unreadable = (status = 400) =>
   new ApiError(status, 'bad_request', "That request couldn't be read");
 
 const FOREIGN_KEY_CODES = ['23503', 'SQLITE_CONSTRAINT_FOREIGNKEY'];
-
-// Socket failures, PostgreSQL's connection and shutdown classes, and a locked SQLite file.
-const OUTAGE_CODE =
-  /^(E(CONN\w+|PIPE|TIMEDOUT|HOSTUNREACH|NOTFOUND|AI_AGAIN)$|08|53|57P|SQLITE_BUSY)/;
-// pg gives these no code.
-const OUTAGE_MESSAGE = /^Connection terminated|is not queryable$|when trying to connect$/;
 
 function invalidInput([issue]) {
   const field = issue.instancePath.slice(1).replaceAll('/', '.');
@@ -29,7 +24,7 @@ function toApiError(error) {
   if (FOREIGN_KEY_CODES.includes(error.code)) {
     return new ApiError(409, 'conflict', 'Something this depends on was just deleted');
   }
-  if (OUTAGE_CODE.test(error.code) || OUTAGE_MESSAGE.test(error.message)) {
+  if (isDatabaseOutage(error)) {
     return new ApiError(503, 'unavailable', "We can't do that right now. Try again in a moment.");
   }
   return new ApiError(500, 'server_error', 'Something went wrong on our side. Try again.');
