@@ -9,8 +9,7 @@ const MOST_DOUBTFUL_PENCE = 1500;
 const MAX_REMEMBERED = 20_000;
 
 const rememberedHolds = remembering(
-  (term, unit, product) =>
-    packHolds(term, unit, { ...product, productName: product.productName ?? '' }),
+  packHolds,
   MAX_REMEMBERED,
   (term, unit, { packSize, productName, unitPricePence }) =>
     `${term}\n${unit}\n${packSize}\n${productName}\n${unitPricePence}`,

@@ -112,7 +112,7 @@ const CASES = {
   'counts rashers, fillets and whole birds': [
     ['bacon rashers', '12 piece', '300g', 2], ['salmon fillets', '4 piece', '240g', 2], ['chicken', '1 piece', '1.35kg', 1],
     ['sausages', '12 piece', '400g', 2, '6 Pork Sausages'], ['sausages', '7 piece', '400g', 2, '6 Pork Sausages'],
-    ['chicken breasts', '4 piece', '650g', 1], ['mozzarella', '2 piece', '125g', 2],
+    ['chicken breasts', '4 piece', '650g', 1], ['mozzarella', '2 piece', '125g', 2], ['venison steaks', '4 piece', '250g', 2],
   ],
   'counts tins': [
     ['chopped tomatoes', '2 piece', '390g', 2], ['chopped tomatoes', '4 piece', '4 x 400g', 1], ['chopped tomatoes', '1 piece', '227g', 2],

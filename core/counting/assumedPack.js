@@ -24,16 +24,18 @@ const namesOne = (productName, noun) =>
     .split(/[^a-z]+/)
     .includes(noun);
 
-/** Whether a product is one steak, fillet or joint. `sold` is as for assumedPack. */
-export function isOneCut(productName, sold) {
-  const cut = /\b(?:steak|fillet|joint)$/.exec(sold.key)?.[0];
-  return Boolean(cut) && namesOne(productName, cut);
+/** Whether a name says 'one' steak, fillet or joint, or 'several'. Null for any other product. */
+export function cutsNamed(productName, { key }) {
+  const cut = /\b(?:steak|fillet|joint|chop)$/.exec(key)?.[0];
+  if (!cut) return null;
+  return namesOne(productName, cut) ? 'one' : 'several';
 }
 
 function isSoldSingly({ productName, unitPricePence }, sold) {
   const { key, weight } = sold;
   if (!weight || weight.container || weight.sliced) return false;
-  if (unitPricePence <= DEAREST_UNDER_A_PLURAL || isOneCut(productName, sold)) return true;
+  if (unitPricePence <= DEAREST_UNDER_A_PLURAL || cutsNamed(productName, sold) === 'one')
+    return true;
   const isDear = !weight.herb && unitPricePence > weight.sold * MOST_PENCE_A_GRAM_SINGLY;
   return !isDear && namesOne(productName, key.split(' ').at(-1));
 }
@@ -52,7 +54,7 @@ function cutShortPack(productName) {
   return { [unit ? 'millilitres' : 'grams']: each * times, ...(times > 1 && { count: +times }) };
 }
 
-function leastGrams({ productName, unitPricePence }, { key, weight, density }) {
+function leastGrams({ productName, unitPricePence }, { key, weight }, density) {
   if (!weight) {
     if (!(density > 0.9)) return LEAST_JAR;
     return unitPricePence >= DEAR_BOTTLE_PENCE ? LEAST_DEAR_BOTTLE : LEAST_BOTTLE;
@@ -64,15 +66,15 @@ function leastGrams({ productName, unitPricePence }, { key, weight, density }) {
 }
 
 /**
- * A product's pack, also where the shop prints no size. `sold` is the `{key, weight, density}` of
+ * A product's pack, also where the shop prints no size. `sold` is the `{key, weight}` of
  * what the product's name says it is. A pack that `isGuess` is about that size, and one that
  * `isLeast` holds at least that much.
  */
-export function assumedPack(product, sold) {
+export function assumedPack(product, { sold, density }) {
   const printed = packOf(product);
   if (printed) return mayBeByTheKilo(product, sold) ? { ...printed, isLeast: true } : printed;
   const cutShort = cutShortPack(product.productName);
   if (cutShort) return { ...cutShort, isGuess: true };
   if (isSoldSingly(product, sold)) return { count: 1 };
-  return { grams: leastGrams(product, sold), isLeast: true };
+  return { grams: leastGrams(product, sold, density), isLeast: true };
 }

@@ -7,7 +7,7 @@ const REMARK = / (?:in|with|without|from|made|including|on the (?:bone|vine)|ski
 const DESCRIBES_AFTERWARDS =
   /(?: (?:\w+less|and|each|loose|single|pack|class \d|minimum|min|large|medium|small|fresh|ripe|only|\d+))+$/;
 const PIECE_FIRST =
-  /^(clove|stick|stalk|sprig|rasher|slice|fillet|sheet|ball|bulb|head|bunch|handful|knob|leg|shoulder|breast|rack|tin|can) (.+)/;
+  /^(clove|stick|stalk|sprig|rasher|slice|fillet|sheet|ball|bulb|head|bunch|handful|part|knob|leg|shoulder|breast|rack|tin|can) (.+)/;
 const HOW_MUCH_OF_IT = /\b(lamb|pork) (?:whole|half|boneless|butterflied) (leg|shoulder)/;
 const ONE_OF = /(\S+) of (?:an? |the )?(.+)/;
 

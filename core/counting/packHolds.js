@@ -1,6 +1,7 @@
-import { assumedPack, isOneCut } from './assumedPack.js';
+import { assumedPack, cutsNamed } from './assumedPack.js';
 import { chosenOf, productKey, thingLast } from './namedThing.js';
-import { madeFrom, strengthOf } from './yields.js';
+import { madeFrom, mayDifferFromPack, strengthOf } from './yields.js';
+import { parsePackSize } from '../packSize.js';
 import { remembering } from '../remember.js';
 import { termKey } from '../terms.js';
 import { densityOf, typicalWeight } from '../typicalWeights.js';
@@ -51,9 +52,7 @@ function piecesIn(pack, facts) {
   if (!contents) {
     // Two onions are two of any kind, but a clove, a leaf or a baby onion is part of one.
     const isLikeForLike = weight.piece === weight.sold && weight.piece * 3 > facts.gramsOfOneSold;
-    return holding(
-      pack.count * (isLikeForLike ? facts.share : facts.gramsOfOneSold / weight.piece),
-    );
+    return holding(pack.count * (isLikeForLike ? sold.share : facts.gramsOfOneSold / weight.piece));
   }
   const each = contents / (pack.count ?? 1);
   if (weight.container) {
@@ -68,8 +67,10 @@ function piecesIn(pack, facts) {
   if (pack.count && each < piece * 3 && each * 3 > piece) return holding(pack.count);
   const pieces = ((pack.drainedGrams ?? contents) * strengthOf(pack, facts)) / piece;
   if (!weight.whole || pieces < 0.45) return holding(pieces);
-  const isOne = pieces < 1 || (pieces < 2 && isOneCut(productName, sold));
-  return holding(isOne ? facts.share : Math.round(pieces));
+  const cuts = cutsNamed(productName, sold);
+  if (cuts === 'several' && pieces >= 1) return holding(Math.max(2, Math.round(pieces)));
+  const isOne = pieces < 1 || (pieces < 2 && cuts === 'one');
+  return holding(isOne ? sold.share : Math.round(pieces));
 }
 
 function spoonsIn(pack, facts) {
@@ -101,28 +102,44 @@ function measureIn(pack, facts) {
 const measureInMade = ({ count, millilitres }, unit) =>
   holding(unit === 'piece' ? count : millilitres / (SPOON_MILLILITRES[unit] ?? 1));
 
-const described = (key) => ({ key, weight: typicalWeight(key), density: densityOf(key) });
-const describedTerm = remembering(described, MAX_REMEMBERED);
-const describedProduct = remembering(
-  (productName) => ({ ...described(productKey(productName)), name: termKey(productName) }),
-  MAX_REMEMBERED,
-);
+const describedTerm = remembering((text) => {
+  const term = termKey(text);
+  const weight = typicalWeight(term);
+  const isUsedAsSold = !mayDifferFromPack(term, weight);
+  return { term, key: thingLast(term), weight, density: densityOf(term), isUsedAsSold };
+}, MAX_REMEMBERED);
+
+const describedProduct = remembering((productName) => {
+  const [key, name] = [productKey(productName), termKey(productName)];
+  const share = /\b(?:half(?! fat| shell)|cucumber portion)\b/.test(name) ? 0.5 : 1;
+  return { key, name, share, weight: typicalWeight(key), density: densityOf(key) };
+}, MAX_REMEMBERED);
 
 /** What is known of a term, filled in from the product that is to supply it. */
-function factsFor(text, unit, { productName, unitPricePence }) {
+function factsFor(term, unit, { productName, unitPricePence }) {
   const sold = describedProduct(productName);
-  const { name } = sold;
-  const term = chosenOf(termKey(text), name, sold.key);
-  const wanted = describedTerm(term);
+  const wanted = describedTerm(chosenOf(term, sold.name, sold.key));
   const weight = wanted.weight ?? (sold.weight?.container ? null : sold.weight);
-  const share = /\b(?:half(?! fat| shell)|cucumber portion)\b/.test(name) ? 0.5 : 1;
   return {
-    ...{ term, unit, productName, unitPricePence, name, sold, weight, share },
-    key: thingLast(term),
+    term: wanted.term,
+    key: wanted.key,
+    unit,
+    weight,
     isWeightBorrowed: !wanted.weight && Boolean(weight),
     density: wanted.density ?? sold.density,
-    gramsOfOneSold: (sold.weight?.sold ?? weight?.sold) * share,
+    productName,
+    unitPricePence,
+    sold,
+    name: sold.name,
+    gramsOfOneSold: (sold.weight?.sold ?? weight?.sold) * sold.share,
   };
+}
+
+/** The printed size, where it is in the need's own unit and nothing else bears on it. */
+function heldAsPrinted(unit, { packSize }) {
+  const pack = parsePackSize(packSize);
+  if (unit === 'g') return !pack?.drainedGrams && pack?.grams;
+  return unit === 'ml' && !pack?.count && pack?.millilitres;
 }
 
 /** Whether a conversion rests on little, or one piece or spoon takes so much that it is suspect. */
@@ -140,10 +157,15 @@ function isDoubtful(held, pack, { unit, isWeightBorrowed, unitPricePence }) {
  * How many of `unit` of a term one pack of a product has `held`, and the number of packs that this
  * is to be `believedUpTo`. Null when there is no honest conversion.
  */
-export function packHolds(term, unit, product) {
+export function packHolds(text, unit, product) {
+  const { term, isUsedAsSold } = describedTerm(text);
+  // Most needs are settled here, which spares reading every name on a shelf.
+  const printed = isUsedAsSold && heldAsPrinted(unit, product);
+  if (printed) return holding(printed);
+
   const facts = factsFor(term, unit, product);
   if (unit === 'piece' && A_PACK.test(facts.term)) return holding(1);
-  const pack = assumedPack(product, { ...facts.sold, density: facts.density });
+  const pack = assumedPack(product, facts);
   const made = madeFrom(pack, facts);
   const found = made ? measureInMade(made, unit) : measureIn(pack, facts);
   if (!(found?.held > 0)) return null;

@@ -111,7 +111,7 @@ export const PARTS = {
   scallion: [12.5, 100], ginger: [20, 100], galangal: [20, 100], asparagus: [20, 250],
   tenderstem: [15, 200], 'tenderstem broccoli': [15, 200], 'sprouting broccoli': [20, 200],
   rhubarb: [80, 400], chard: [25, 200], kale: [20, 200], spinach: [2, 250], watercress: [3, 85],
-  rocket: [1, 60],
+  rocket: [1, 60], cress: [1, 40],
 };
 
 /** Things that a recipe counts in slices: [one slice, one as sold]. */
@@ -151,6 +151,6 @@ export const CUTS = {
 // prettier-ignore
 export const ROUGH_MEASURES = {
   handful: 25, knob: 20, dollop: 25, scoop: 60, splash: 10, drizzle: 10, squeeze: 5, dash: 1,
-  drop: 0.05, pinch: 0.3, turn: 0.1, grind: 0.1, sachet: 7, square: 8, shot: 25, glass: 175,
+  drop: 0.05, pinch: 0.3, turn: 0.1, grind: 0.1, sachet: 7, square: 8, shot: 25, part: 25, miniature: 50, glass: 175,
   ladle: 120, ladleful: 120,
 };

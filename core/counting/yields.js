@@ -1,5 +1,9 @@
 /** What a pack gives where the shop sells one thing and the recipe measures another. */
 import { typicalWeight } from '../typicalWeights.js';
+import { thingLast } from './namedThing.js';
+
+const A_STOCK = /\b(?:stock|broth|bouillon|dashi|jus|consomme)(?:$| or )/;
+const PART_OF_AN_EGG = /\b(?:yolk|egg white)$/;
 
 const STOCK_PER_CUBE = 500;
 const STOCK_PER_SMALL_CUBE = 190;
@@ -30,7 +34,7 @@ const DRAINED_SHARE = 0.6;
 
 /** Cubes, pots and powder, as the cubes they stand for and the stock they make. */
 function stock(pack, { key, name, unit }) {
-  const isStock = /\b(?:stock|broth|bouillon|dashi|jus|consomme)(?:$| or )/.test(key);
+  const isStock = A_STOCK.test(key);
   if (!isStock && !(unit === 'ml' && /\bstock\b/.test(key))) return null;
   if (pack.millilitres >= 250) return null;
   const isPowder =
@@ -66,7 +70,7 @@ function citrus(pack, { key, name, unit }) {
 
 /** A box of eggs holds as many yolks as eggs, whatever the box weighs. */
 function separatedEggs({ count }, { key }) {
-  if (!count || !/\b(?:yolk|egg white)$/.test(key)) return null;
+  if (!count || !PART_OF_AN_EGG.test(key)) return null;
   return { count, millilitres: count * typicalWeight(key).piece };
 }
 
@@ -94,4 +98,15 @@ export function strengthOf(pack, { key, name, weight }) {
     return (pack.drainedGrams ? 1 : DRAINED_SHARE) / TINNED_PER_DRIED_PULSE;
   }
   return 1;
+}
+
+/** Whether madeFrom or strengthOf could bear on a term, whatever the product. */
+export function mayDifferFromPack(term, weight) {
+  const key = thingLast(term);
+  const made = [A_STOCK, A_CITRUS, PART_OF_AN_EGG, ...MADE_WITH_WATER.map(([pattern]) => pattern)];
+  return (
+    Boolean(weight?.herb || weight?.container) ||
+    /\b(?:or|stock)\b/.test(term) ||
+    made.some((pattern) => pattern.test(key))
+  );
 }
