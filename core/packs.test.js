@@ -43,6 +43,7 @@ const CASES = {
     ['tinned anchovies', '4 piece', '95g', 1], ['canned fillets of anchovies in olive oil', '6 piece', '50g (30g*)', 1],
     ['baby sweetcorn', '8 piece', '175g', 1], ['sardines', '4 piece', '120g', 1], ['artichoke hearts in oil', '4 piece', '280g', 1],
     ['baby onions', '20 piece', 'Loose', 3, 'Brown Onions'], ['baby turnips', '6 piece', '500g', 1],
+    ['baby cauliflowers', '4 piece', 'x2', 2], ['baby cauliflowers', '4 piece', 'Each', 2, 'Cauliflower'],
     ['lettuce leaves', '4 piece', 'Each', 1, 'Round Lettuce'], ['lemon wedges', '4 piece', 'Each', 1, 'Lemons'],
     ['slices of lemon', '4 piece', 'Each', 1, 'Lemons'], ['basil leaves', '40 piece', '30g', 1],
     ['dried shiitake mushrooms', '6 piece', '40g', 1], ['knob of butter', '3 piece', '250g', 1],
@@ -99,6 +100,7 @@ const CASES = {
     ['onions', '3 piece', '1kg', 1], ['red onion', '7 piece', '1kg', 2], ['onion', '400 g', 'Loose', 3],
     ['onion', '2 piece + 300 g', '3 Pack', 2], ['cherry tomatoes', '20 piece', '2 x 250g', 1],
     ['cucumber', '1 piece', 'Each', 2, 'Half Cucumber'], ['king prawns', '16 piece', '150g', 1],
+    ['corn on the cob', '4 piece', '4 Pack', 2, 'Sweetcorn Cobettes'],
     ['king prawns', '16 piece', '150g', 2, 'Jumbo King Prawns'],
   ],
   'counts garlic in cloves, unless the recipe says bulbs': [

@@ -25,7 +25,7 @@ const DENSITY = new Map(
 
 const USUAL_TIN = 400;
 const WHOLE_FISH = 300;
-const BABY_SHARE = 0.3;
+const BABY_SHARE = 0.4;
 const DRIED_SHARE = 0.12;
 // "4 tinned anchovies" are four fish, but "2 tinned peaches" may well be two tins.
 const HEAVIEST_COUNTED_FROM_A_TIN = 60;
@@ -58,7 +58,7 @@ function asDescribed({ found, before }, name) {
   if (found.herb || found.container) return found;
   if (before.includes('dried') && found.piece > 5) return cutFrom(found, DRIED_SHARE);
   const isBaby = before.includes('baby') || before.includes('mini');
-  if (isBaby && found.piece > 100) return cutFrom(found, BABY_SHARE);
+  if (isBaby && found.piece > 100) return ofPiece(found.piece * BABY_SHARE);
   return before.includes('whole') && FISH.test(name) ? ofPiece(WHOLE_FISH, { whole: true }) : found;
 }
 

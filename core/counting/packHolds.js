@@ -51,7 +51,7 @@ function piecesIn(pack, facts) {
   const contents = contentsOf(pack);
   if (!contents) {
     // Two onions are two of any kind, but a clove, a leaf or a baby onion is part of one.
-    const isLikeForLike = weight.piece === weight.sold && weight.piece * 3 > facts.gramsOfOneSold;
+    const isLikeForLike = weight.piece === weight.sold && weight.piece * 2 > facts.gramsOfOneSold;
     return holding(pack.count * (isLikeForLike ? sold.share : facts.gramsOfOneSold / weight.piece));
   }
   const each = contents / (pack.count ?? 1);
@@ -111,7 +111,7 @@ const describedTerm = remembering((text) => {
 
 const describedProduct = remembering((productName) => {
   const [key, name] = [productKey(productName), termKey(productName)];
-  const share = /\b(?:half(?! fat| shell)|cucumber portion)\b/.test(name) ? 0.5 : 1;
+  const share = /\b(?:half(?! fat| shell)|cucumber portion|cobette)\b/.test(name) ? 0.5 : 1;
   return { key, name, share, weight: typicalWeight(key), density: densityOf(key) };
 }, MAX_REMEMBERED);
 

@@ -28,7 +28,7 @@ export const PIECES = {
   mushroom: 20, 'button mushroom': 10, 'shiitake mushroom': 12, 'wild mushroom': 12, shiitake: 12,
   'portobello mushroom': 60, 'flat mushroom': 60, 'field mushroom': 60, chanterelle: 6, girolle: 6,
   morel: 5, cep: 40, 'brussel sprout': 15, sprout: 15, 'pak choi': 120, 'bok choi': 120, 'bok choy': 120,
-  'baby corn': 11, babycorn: 11, 'baby sweetcorn': 11, cob: 200, cobette: 90, chicory: 90, endive: 90,
+  'baby corn': 11, babycorn: 11, 'baby sweetcorn': 11, cob: 200, chicory: 90, endive: 90,
   'green bean': 5, 'french bean': 4, 'fine bean': 3, 'runner bean': 20, 'long bean': 15, mangetout: 3,
   'snap pea': 4, 'asparagus tip': 10, lemongrass: 12, 'lemon grass': 12, 'water chestnut': 8,
   olive: 4, caper: 0.3, caperberry: 5, 'caper berry': 5, gherkin: 25, pickle: 30, cornichon: 6,
@@ -59,7 +59,7 @@ export const PIECES = {
   'rice paper': 9, nori: 2.5, gelatine: 1.6, biscuit: 13, digestive: 15, amaretti: 6, cookie: 15,
   'amaretti biscuit': 6, cracker: 8, oatcake: 11, 'sponge finger': 7, 'trifle sponge': 20,
   meringue: 12, marshmallow: 7, 'sugar cube': 4, 'sugar lump': 4, 'tea bag': 2.5, teabag: 2.5,
-  'taco shell': 13, poppadom: 10, blini: 8, falafel: 20, 'stock cube': 10, 'stock pot': 28,
+  'ice cube': 20, 'vine leaf': 3, 'taco shell': 13, poppadom: 10, blini: 8, falafel: 20, 'stock cube': 10, 'stock pot': 28,
 };
 
 /**
@@ -111,7 +111,7 @@ export const PARTS = {
   scallion: [12.5, 100], ginger: [20, 100], galangal: [20, 100], asparagus: [20, 250],
   tenderstem: [15, 200], 'tenderstem broccoli': [15, 200], 'sprouting broccoli': [20, 200],
   rhubarb: [80, 400], chard: [25, 200], kale: [20, 200], spinach: [2, 250], watercress: [3, 85],
-  rocket: [1, 60], cress: [1, 40],
+  rocket: [1, 60], cress: [1, 40], 'salad leaf': [5, 100],
 };
 
 /** Things that a recipe counts in slices: [one slice, one as sold]. */
