@@ -48,15 +48,15 @@ export function alsoSays(word, want) {
 
 /** The product lacks describing words of the term: "not white miso". */
 export const lacks = (words, want) => ({
-  text: `not ${inPlainWords([...words, ...want.name])}`,
+  text: `not ${inPlainWords(want.said.filter((word) => words.includes(word) || want.name.includes(word)))}`,
   distance: 1 + words.length,
 });
 
 /** The product is another food that may do: "grana padano, not parmesan". */
-export function standsIn(phrase, want) {
-  const wanted = `not ${inPlainWords(want.name)}`;
-  const isPlainer = phrase.every((word) => want.name.includes(word));
-  return { text: isPlainer ? wanted : `${inPlainWords(phrase)}, ${wanted}`, distance: 3 };
+export function standsIn({ name, standsFor }) {
+  const wanted = `not ${inPlainWords(standsFor)}`;
+  const isPlainer = name.every((word) => standsFor.includes(word));
+  return { text: isPlainer ? wanted : `${inPlainWords(name)}, ${wanted}`, distance: 3.25 };
 }
 
 /** The product has words that nothing is known of. */

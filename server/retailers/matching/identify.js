@@ -17,38 +17,47 @@ const NAMES_ENDING = groupBy(
 /** True of a word that only says which piece of a food is meant, or what is done to it. */
 export const isHandling = (word) => PIECE.has(word) || PREPARING.has(word);
 
-const namesAThing = (word) => !isHandling(word) && ['thing', 'unknown'].includes(classOf(word));
-
-/** True when what follows a food's name leaves it that food: "feta cheese", but not "lemon balm". */
-function isTheThing({ food, name }, words) {
+/** The words after a food's name, and whether each is still `ofIt`: "feta cheese", "mint leaf". */
+function wordsAfter({ food, name }, words) {
   const lastThing = name.findLast((word) => classOf(word) === 'thing') ?? name.at(-1);
-  return words.slice(words.lastIndexOf(lastThing) + 1).every((word, at, after) => {
+  const after = words.slice(words.lastIndexOf(lastThing) + 1);
+  const isOfIt = (word) =>
+    classOf(word) !== 'cut' &&
+    (food.rules.get(word) === 'allow' || food.names.some((other) => other.includes(word)));
+  return { after, ofIt: after.filter((word) => !name.includes(word) && isOfIt(word)) };
+}
+
+/** False when what follows a food's name makes another thing of it: "lemon balm", "banana leaf". */
+function isTheThing({ food, name, after, ofIt }) {
+  return after.every((word) => {
     if (name.includes(word)) return classOf(word) !== 'thing';
-    if (food.rules.get(word) === 'allow' || food.names.flat().includes(word)) return true;
+    if (ofIt.includes(word) || isHandling(word)) return true;
     // A name in another language may follow: "fish sauce nam pla".
-    if (classOf(word) === 'unknown' && name.length > 1 && after.length > 1) return true;
-    return !namesAThing(word) && (isHandling(word) || food.rules.get(word) !== 'refuse');
+    if (classOf(word) === 'unknown') return name.length > 1 && after.length > 1;
+    return classOf(word) !== 'thing' && food.rules.get(word) !== 'refuse';
   });
 }
 
-function weightOf({ name }, words) {
-  const told = name.reduce((sum, word) => sum + TELLS[classOf(word)], 0);
+function weightOf({ name, ofIt }, words) {
+  const told = (some) => some.reduce((sum, word) => sum + TELLS[classOf(word)], 0);
   // "Garlic cloves" are no cloves. Of equals, the name nearer the end wins.
   const isOnlyAPiece = name.length === 1 && isHandling(name[0]);
-  return (isOnlyAPiece ? 0 : told) + words.lastIndexOf(name[0]) / 100;
+  return (isOnlyAPiece ? 0 : told(name)) + told(ofIt) / 2 + words.lastIndexOf(name[0]) / 100;
 }
 
 /**
- * What some words ask for: the `name` of the thing, its `food` if the table has it, and the other
- * words, which describe it. A name's words may come in any order, as in "plain white flour".
+ * What some `words` ask for: the `name` of the thing, its `food` if the table has it, and the
+ * `others`, which describe it. A name's words may come in any order, as in "plain white flour".
  */
 export function identify(words) {
   const [listed] = words
     .flatMap((word) => NAMES_ENDING.get(word) ?? [])
     .filter(({ name }) => name.every((word) => words.includes(word)))
-    .filter((named) => isTheThing(named, words))
+    .map((named) => ({ ...named, ...wordsAfter(named, words) }))
+    .filter(isTheThing)
     .sort((a, b) => weightOf(b, words) - weightOf(a, words));
   const describes = (word) => isHandling(word) || ['plain', 'changed'].includes(classOf(word));
   const name = listed?.name ?? [words.findLast((word) => !describes(word)) ?? words.at(-1)];
-  return { food: listed?.food, name, others: words.filter((word) => !name.includes(word)) };
+  const isSaid = (word) => name.includes(word) || (listed?.ofIt.includes(word) && !describes(word));
+  return { words, food: listed?.food, name, others: words.filter((word) => !isSaid(word)) };
 }

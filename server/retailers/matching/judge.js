@@ -111,6 +111,7 @@ function otherDifferences(want, shown) {
   const lacking = want.wished.filter((word) => !says(word) && !isBorneOut(word, shown));
   const isPackedOtherwise = want.packedIn && parts.includes('packing') && !says(want.packedIn);
   return [
+    want.standsFor && differs.standsIn(want),
     lacking.length > 0 && differs.lacks(lacking, want),
     isPackedOtherwise && differs.otherPacking(want.packedIn),
     pack.size < want.least && !isBare(want, shown) && differs.SMALL_PACK,
@@ -147,7 +148,6 @@ function judgeAs(named, want, shown) {
   if (want.isVegan && shown.product.animal) return wrong('it is not vegan');
   const lookAlike = !isBare(want, shown) && whyALookAlike(want, shown);
   if (lookAlike) return wrong(lookAlike);
-  if (want.instead.includes(named)) differences.push(differs.standsIn(named, want));
   return verdictOf([...differences, ...otherDifferences(want, shown)], phrase);
 }
 
@@ -170,7 +170,7 @@ export function judge(want, product) {
   const { facts, pack } = factsOf(product, reading);
   const says = (word) => words.includes(word) || facts.includes(word);
   const shown = { ...reading, product, facts, pack, says, aisles: aisleFacts(product.category) };
-  const verdicts = [...want.phrases, ...want.instead].flatMap((p) => judgeAs(p, want, shown) ?? []);
+  const verdicts = want.phrases.flatMap((p) => judgeAs(p, want, shown) ?? []);
   return nearest(verdicts) ?? wrong(`it doesn't say "${[...want.needed, ...want.name].join(' ')}"`);
 }
 

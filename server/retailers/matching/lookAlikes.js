@@ -48,7 +48,7 @@ export function mayBeAFlavour(want, shown) {
 /** True when the product says "Raspberry" of something sold as raspberries. */
 function isInTheSingular(want, { product, words, pack, says }) {
   if (!want.plural) return false;
-  const thing = want.phrases[0].at(-1);
+  const thing = want.name.at(-1);
   // "Walnut Halves" and "Apple Bag" are in the singular only because a word follows.
   const isBrandAndThing = says('<otherbrand>') && !says('<grocer>') && words.at(-1) === thing;
   if (want.plural === 'byWeight' && !(pack.size && isBrandAndThing)) return false;
@@ -63,7 +63,7 @@ const strangeWords = (want, { words, classes, parts }, isCounted) =>
 /** True of a long, strange name with no weight: "Zorba Quorble Zing Set, Warm Walnut". */
 function isAColour(want, shown) {
   if (shown.pack.size || !want.flavour) return false;
-  const thing = want.phrases[0].at(-1);
+  const thing = want.name.at(-1);
   const isStrange = strangeWords(want, shown, () => true).length > LONGEST_STRANGE_NAME;
   return isStrange && printedAs(thing, shown.product) === thing;
 }

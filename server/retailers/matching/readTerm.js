@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { plainTerm } from '../../../core/needTerm.js';
 import { choicesOf } from './choices.js';
+import { foodNamed } from './foods.js';
 import { identify, isHandling } from './identify.js';
 import { respell } from './respell.js';
 import { correctionOf } from './slips.js';
@@ -25,6 +26,21 @@ function thingFirst(words) {
   return [...words.slice(of + 1), ...words.slice(0, of)].filter((w) => classOf(w) !== 'number');
 }
 
+/** The want for a meaning, then those for the foods that do as well, or nearly. */
+function withOtherFoods(meaning, remark) {
+  const want = wantOf(meaning, remark);
+  if (!want.names) return [want];
+  const asAnother = (name) => {
+    const food = foodNamed(name);
+    // A phrase with no row of its own is judged by the wanted food's.
+    const isAnother = food && food !== meaning.food;
+    const row = isAnother ? food : { ...meaning.food, only: [name], sold: [] };
+    return wantOf({ ...meaning, name, food: row, others: meaning.others.filter((w) => !name.includes(w)) }, remark);
+  };
+  const standIn = (name) => ({ ...asAnother(name), standsFor: meaning.name });
+  return [want, ...want.or.map(asAnother), ...want.instead.map(standIn)];
+}
+
 function wantsOfChoice(words) {
   const end = words.findIndex((word, at) => at > 0 && (isBreak(word) || OPENS_A_REMARK.has(word)));
   const named = thingFirst((end < 0 ? words : words.slice(0, end)).filter((w) => !isBreak(w)));
@@ -35,8 +51,7 @@ function wantsOfChoice(words) {
   if (found.name.join() === 'pepper' && found.others.every(saysNoMore)) {
     return PEPPERS.map((pepper) => wantOf(identify(pepper), remark));
   }
-  const asWell = found.food?.or && identify([...found.others, ...found.food.or]);
-  return [found, asWell].filter(Boolean).map((meaning) => wantOf(meaning, remark));
+  return withOtherFoods(found, remark);
 }
 
 function read(term) {

@@ -5,7 +5,7 @@ import { BORNE_OUT_BY } from './vocabulary/descriptions.js';
 export function searchPhrases(term) {
   const { wants, correctedWants } = readTerm(term);
   const phrases = [...wants, ...correctedWants].flatMap((want) =>
-    [...want.phrases, ...want.instead].map((phrase) => [...new Set([...want.needed, ...phrase])]),
+    want.phrases.map((phrase) => [...new Set([...want.needed, ...phrase])]),
   );
   // Labels often leave some words unsaid, so searching for them would hide right products.
   const surelySaid = (words) => words.filter((word) => !Object.hasOwn(BORNE_OUT_BY, word));

@@ -4,12 +4,14 @@ import { tokenise } from './words.js';
 
 // Some shops cut a long name short, often in the middle of a word.
 const CUT_SHORT = /\S*(?:\.\.\.|…)$/;
+// The size comes last, so a name that is cut there has lost nothing.
+const LOST_WORDS = /(?:^| )[a-z]\S*(?:\.\.\.|…)$/i;
 
 function spell(name) {
   const printed = tokenise(name.replace(CUT_SHORT, ''));
   const tokens = respell(printed);
   const respelled = printed.filter((word) => !tokens.includes(word));
-  return { tokens, respelled, isCutShort: CUT_SHORT.test(name) };
+  return { tokens, respelled, isCutShort: LOST_WORDS.test(name) };
 }
 
 // Loading a catalogue reads each name three times.

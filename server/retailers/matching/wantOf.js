@@ -3,6 +3,7 @@ import { brandFacts } from './brands.js';
 import { isHandling } from './identify.js';
 import {
   COMES_WITH,
+  CUISINES,
   DIETS,
   DONE_AT_HOME,
   OPPOSITES,
@@ -12,7 +13,8 @@ import { wordsOf, wordTable } from './vocabulary/lists.js';
 import { DRINKS, NOT_FOOD } from './vocabulary/things.js';
 import { classOf, isThing } from './words.js';
 
-const [DIET, HOME_MADE, PREFERRED, DRINK, HOUSEHOLD] = [
+const [CUISINE, DIET, HOME_MADE, PREFERRED, DRINK, HOUSEHOLD] = [
+  CUISINES,
   DIETS,
   DONE_AT_HOME,
   PREFERENCES,
@@ -44,19 +46,20 @@ function fateOf(word, { food, name, others }) {
   if (food?.names.some((other) => other.at(-1) === word)) return 'dropped';
   if (word === 'fresh' && food?.rules.get('<fresh>') === 'near') return 'wished';
   if (PREFERRED.has(word)) return 'wished';
-  if (OPPOSED.has(word) || wordClass === 'plain') return 'dropped';
+  if (OPPOSED.has(word) || wordClass === 'plain' || (food && CUISINE.has(word))) return 'dropped';
   if (word === 'mince' && !animalIn(name)) return 'dropped';
   if (wordClass === 'variant' || (food && HOME_MADE.has(word))) return 'wished';
   if (wordClass === 'thing' && (rule === 'allow' || food?.anyKind)) return 'wished';
   if (wordClass === 'changed' && rule === 'allow' && word !== 'smoked') return 'wished';
   // Without its unknown word, "ponzu sauce" would be any sauce.
-  const isNamedWithout = food || others.some(isThing);
+  const isNamedWithout = food ? !food.exact : others.some(isThing);
   return ['unknown', 'number'].includes(wordClass) && isNamedWithout ? 'wished' : 'needed';
 }
 
 /** What is known of the thing: its own row, its kind's ("pear cider", "beef shin"), or nothing. */
 function knowledgeOf({ food, name }, needed) {
-  if (food) return needed.some(isThing) ? { ...food.kind, openNames: false } : food;
+  const isAnother = needed.some((word) => isThing(word) || classOf(word) === 'unknown');
+  if (food) return isAnother ? food.kind : food;
   const words = [...needed, ...name];
   const isFood = words.some(isThing) && !words.some((word) => HOUSEHOLD.has(word));
   return isFood ? UNLISTED_FOOD : UNLISTED_THING;
@@ -84,8 +87,8 @@ function rulesOf(words, known) {
 
 /**
  * One meaning of a term, ready to judge products by. A product must have the words of one of the
- * `phrases`, or else of a near one, `instead`, and all that are `needed`. It is near if it lacks
- * any that are `wished`. `ruleFor` says what any other word does to it, if not the usual.
+ * `phrases` and all that are `needed`. It is near if it lacks any that are `wished`.
+ * `ruleFor` says what any other word does to it, if not the usual.
  */
 export function wantOf(meaning, remark) {
   const { food, name, others } = meaning;
@@ -104,8 +107,9 @@ export function wantOf(meaning, remark) {
   const wished = [...withFate('wished'), ...additions];
   // "Dried coconut" and "almond flour" may be sold under their own words, whatever `only` says.
   const isLiteral = !isItself || needed.length > 0 || wished.some((w) => classOf(w) === 'unknown');
-  const phrases = isLiteral ? [name, ...listed] : listed;
-  const instead = isItself ? food.instead : [];
+  // "Kasseri cheese" may be labelled without the word cheese.
+  const mayGoUnsaid = !isItself && needed.length > 0 && known.usually.includes(name.join(' '));
+  const phrases = isLiteral ? [mayGoUnsaid ? [] : name, ...listed] : listed;
   const isChanged = [...needed, ...wished].some((word) => classOf(word) === 'changed');
 
   return {
@@ -114,11 +118,11 @@ export function wantOf(meaning, remark) {
     ...(isChanged && { least: 0, most: Infinity, tooSmall: 0, plural: false }),
     name,
     phrases,
-    instead,
+    said: [...meaning.words, ...additions],
     needed,
     wished,
     packedIn: remark[0] === 'in' ? remark.findLast(isThing) : undefined,
-    words: new Set([...phrases, ...instead, needed, wished].flat()),
+    words: new Set([...phrases, needed, wished].flat()),
     ruleFor: (word) => rules.get(word) ?? known.rules.get(word),
     isVegan: words.includes('vegan'),
   };

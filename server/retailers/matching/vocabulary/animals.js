@@ -1,7 +1,7 @@
 /** Evidence in a name that a product comes from an animal. */
 
 export const MEAT_OR_FISH = `meat chicken beef pork lamb mutton veal turkey duck goose venison rabbit
-  pheasant partridge quail guinea poussin poultry game ox oxtail steak mince sirloin ribeye brisket
+  pheasant partridge quail guineafowl grouse pigeon boar whiting turbot brill mullet snapper skate eel whitebait hoki poussin poultry game ox oxtail steak mince sirloin ribeye brisket
   bacon ham gammon lardon pancetta guanciale prosciutto serrano jamon chorizo salami pepperoni pastrami
   nduja mortadella bresaola sausage chipolata bratwurst frankfurter kabanos hotdog meatball burger haggis
   liver kidney lard suet dripping gelatine bone bovril spam pate carbonara fish fishcake seafood salmon

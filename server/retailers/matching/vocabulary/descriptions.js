@@ -41,10 +41,16 @@ export const PLAIN = `the a an and of de di du la le el by from on at per our my
   deliciously fully evenly individually individual skinned boned deboned filleted deveined rindless
   bumper handy midi originale recipe grand reserva riserva heat culinary dispenser pouring
   flowing taste longer lasting or pourable
-  young two three four six eight ten twelve drained bold`;
+  young two three four six eight ten twelve drained bold
+  hill crownless pressed merchant
+  bottled to prime mammoth vacuum batch five butterflied sustainable stringless naked bavarian cantabrian gran`;
 
-/** The same thing in another variety or shape: bought only when there is no plainer one. */
-export const VARIANT = `red white black green brown yellow pink purple blue golden gold silver dark
+/** On a label these may mean a flavour. In a term they only say where a food is from. */
+export const CUISINES = `indian chinese thai japanese korean mexican moroccan american asian oriental caribbean jamaican mediterranean lebanese vietnamese`;
+
+/** The same thing in another variety or shape: a near product, unless its row allows the word. */
+export const VARIANT = `${CUISINES}
+  red white black green brown yellow pink purple blue golden gold silver dark
   light rainbow tricolore mixed assorted variety baby mini little petite petit tiny long short round
   flat pointed sweet hot strong soft hard dry wild new coarse chunky salted unsalted slightly
   lightly unsmoked sweetened unsweetened lowfat lowsalt lowsugar reduced glutenfree lactosefree
@@ -53,10 +59,11 @@ export const VARIANT = `red white black green brown yellow pink purple blue gold
   shredded peeled halved half quarter quartered piece portion chunk strip floret spear tip baton
   kernel leaf sprig stalk stem root bulb head heart pod sheet nest fillet loin tail shaving shaved
   blanched shelled inshell split set sachet tube grinder mill pot potted growing living protein high
-  fibre fortified snack snacking indian chinese thai japanese korean mexican moroccan american asian
-  oriental caribbean jamaican mediterranean lebanese vietnamese multigrain granary multiseed
+  fibre fortified snack snacking 
+  multigrain granary multiseed
   crinkle sterilised miniature stonebaked crustless <made>
-  shaved`;
+  shaved
+  partbaked`;
 
 /** Made into something else: never bought unless the term asks for it. */
 export const CHANGED = `dried sundried sunblush semi freeze dehydrated ground crushed cracked milled
@@ -88,9 +95,10 @@ export const CUTS = `mince breast thigh drumstick wing leg shoulder belly rib ch
 
 /** Words of a term that say nothing about what to buy. */
 export const PREPARATION = `${PREPARED} cold warm lukewarm tepid boiling ice room temperature some few
-  handful knob pinch dash splash drizzle squeezed thumb sized equally bit turn leftover readymade shop
-  bought high top young soft dry clarified blanched cleaned picked podded scaled gutted pinboned
-  butterflied bottled homegrown normal ordinary approx leftover additional thickish roasting`;
+  handful knob pinch dash splash drizzle squeezed thumb sized equally bit turn readymade shop
+  bought high top young soft dry clarified cleaned picked podded scaled gutted pinboned
+  butterflied bottled homegrown normal ordinary approx additional thickish roasting
+  leftover simmering warmed cooled style type quality `;
 
 /** Made into something else, but by a step that the cook can take: the plain food is near. */
 export const DONE_AT_HOME = `cooked precooked boiled steamed poached baked roast roasted grilled mashed
@@ -109,6 +117,7 @@ export const OPPOSITES = {
   skinless: 'skinon',
   skinon: 'skinless',
   fullfat: 'lowfat light',
+  fillet: 'whole',
   whole: 'fillet half piece',
   frozen: 'tinned <cupboard> <fresh>',
   fresh: 'dried jar tinned frozen',
