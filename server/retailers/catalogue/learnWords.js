@@ -11,7 +11,8 @@ const FEWEST_THINGS_UNDER_A_LABEL = 3;
 const LEAST_SHARE_AS_LABEL = 0.6;
 const FEWEST_USES_AS_A_THING = 2;
 const LEAST_SHARE_AS_A_THING = 0.5;
-const FEWEST_KINDS_FOR_A_FILLER = 3;
+const FEWEST_KINDS_FOR_A_FILLER = 2;
+const FEWEST_FOODS_FOR_A_FILLER = 4;
 const MOST_SHARE_AS_A_FLAVOUR = 0.1;
 const FOLLOWS_A_FLAVOUR = new Set(
   wordsOf('flavour style inspired sauce paste seasoning seasoned spiced marinated glazed dressing'),
@@ -83,6 +84,7 @@ function classFrom(uses) {
   }
   const isFiller =
     shareOf(uses, (use) => use.isFlavour || use.isHead) <= MOST_SHARE_AS_A_FLAVOUR &&
+    distinct(uses, ({ food }) => food) >= FEWEST_FOODS_FOR_A_FILLER &&
     distinct(uses, ({ food }) => food?.kind) >= FEWEST_KINDS_FOR_A_FILLER;
   return isFiller ? 'plain' : undefined;
 }

@@ -4,25 +4,40 @@ import { classOf, isThing } from './words.js';
 
 const MOST_CHOICES = 4;
 // "Or any other stock" and "or water" name nothing to look for.
-const OPENS_A_VAGUE_CHOICE = /^(?:(?:a|any|some) )?(?:an)?(?:other|similar|any)\b|^(?:\w+ )?water$/;
+const IS_VAGUE =
+  /^(?:a )?(?:any|other|another|similar|equivalent)\b|^(?:(?:cold|hot|boiling) )?water(?: from|$)/;
 
+const describes = (word) => ['plain', 'variant', 'changed'].includes(classOf(word));
 const kindOf = (words) => identify(words).food?.kind;
 
-/** The first of two choices, made whole: "prawn or seafood stock" asks for no prawns. */
-function completed(first, last) {
-  if (last.length < 2 || first.at(-1) === last.at(-1)) return first;
-  for (let start = 1; start < last.length; start += 1) {
-    const whole = [...first, ...last.slice(start)];
-    const { name, food } = identify(whole);
-    if (food && name.includes(first.at(-1)) && name.includes(last.at(-1))) return whole;
+/** An earlier choice, made whole from the last: "prawn or seafood stock" asks for no prawns. */
+function completedByLast(choice, last) {
+  if (last.length < 2 || choice.at(-1) === last.at(-1)) return choice;
+  // "Fresh or frozen soya beans"
+  if (choice.every(describes) && describes(last[0])) return [...choice, ...last.slice(1)];
+  const listed = last
+    .map((_, at) => [...choice, ...last.slice(at + 1)])
+    .find((whole) => {
+      const { name, food } = identify(whole);
+      return food && name.includes(choice.at(-1)) && name.includes(last.at(-1));
+    });
+  if (listed) return listed;
+  if (!choice.some(isThing)) return [...choice, last.at(-1)];
+  // "Pancetta or streaky bacon" is whole already, and so is a food unlike the other's source:
+  // "butter or olive oil". In doubt it is completed, since the last choice is still there to buy.
+  const source = last.slice(0, -1);
+  const isUnlike = kindOf(choice) && kindOf(choice) !== kindOf(source);
+  return isUnlike || !source.some(isThing) ? choice : [...choice, last.at(-1)];
+}
+
+/** A later choice, made whole from the first: "lamb shoulder or leg", "dried oregano or thyme". */
+function completedByFirst(choice, first) {
+  const isOnlyACut = choice.every((word) => classOf(word) === 'cut' || describes(word));
+  if (isOnlyACut && !foodNamed(choice)) {
+    return [...first.filter((word) => classOf(word) === 'thing'), ...choice];
   }
-  const isWhole = first.some(isThing);
-  const madeFrom = last.slice(0, -1);
-  if (!isWhole) return [...first, ...last.slice(foodNamed(last.slice(1)) ? 1 : -1)];
-  // "Pancetta or streaky bacon" and "butter or olive oil" are whole, as unlike things are.
-  if (!madeFrom.some(isThing) || first.at(-1) === last.at(-2)) return first;
-  const isUnlike = kindOf(first) && kindOf(first) !== kindOf(madeFrom);
-  return isUnlike ? first : [...first, last.at(-1)];
+  const isDried = first[0] === 'dried' && first.length > 1 && choice.length === 1;
+  return isDried ? ['dried', ...choice] : choice;
 }
 
 /** The choices in a term's words, each made whole. */
@@ -32,14 +47,9 @@ export function choicesOf(words) {
     .map((choice) => choice.split(' ').filter(Boolean))
     .filter((choice) => choice.length > 0)
     .slice(0, MOST_CHOICES);
-  const last = choices.at(-1);
   return choices.flatMap((choice, at) => {
-    if (at > 0 && OPENS_A_VAGUE_CHOICE.test(choice.join(' '))) return [];
-    // "Lamb shoulder or leg"
-    if (at > 0 && choice.every((word) => classOf(word) === 'cut')) {
-      return [[...choices[0].slice(0, -1), ...choice]];
-    }
-    const isBeforeWater = last.at(-1) === 'water' && choice.some(isThing);
-    return [choice === last || isBeforeWater ? choice : completed(choice, last)];
+    if (at > 0 && IS_VAGUE.test(choice.join(' '))) return [];
+    const whole = at < choices.length - 1 ? completedByLast(choice, choices.at(-1)) : choice;
+    return [at > 0 ? completedByFirst(whole, choices[0]) : whole];
   });
 }

@@ -37,6 +37,8 @@ export const inPlainWords = (words) => words.map((word) => WORDINGS.get(word) ??
 
 /** The product has a word that the term didn't ask for: "frozen", "dried, not fresh". */
 export function alsoSays(word, want) {
+  if (want.said.includes('frozen') && word.startsWith('<'))
+    return { text: 'not frozen', distance: 3 };
   if (!KEEPS_LONGER.has(word) || want.ruleFor('<cupboard>') !== 'near') {
     return { text: inPlainWords([word]), distance: word === 'frozen' ? 2.5 : 3 };
   }

@@ -38,11 +38,19 @@ function isTheThing({ food, name, after, ofIt }) {
   });
 }
 
-function weightOf({ name, ofIt }, words) {
+function weightOf({ food, name, ofIt }, words) {
   const told = (some) => some.reduce((sum, word) => sum + TELLS[classOf(word)], 0);
+  const others = words.filter((word) => !name.includes(word));
+  const fitting = others.filter((word) => ofIt.includes(word) || food.usually.includes(word));
+  const clashing = others.filter((word) => food.rules.get(word) === 'refuse');
   // "Garlic cloves" are no cloves. Of equals, the name nearer the end wins.
   const isOnlyAPiece = name.length === 1 && isHandling(name[0]);
-  return (isOnlyAPiece ? 0 : told(name)) + told(ofIt) / 2 + words.lastIndexOf(name[0]) / 100;
+  return (
+    (isOnlyAPiece ? 0 : told(name)) +
+    told(fitting) * 0.75 -
+    told(clashing) / 2 +
+    words.lastIndexOf(name[0]) / 100
+  );
 }
 
 /**

@@ -8,6 +8,7 @@ import { classOf } from './words.js';
 
 // Differences that add up to more than this make a wrong product.
 const FURTHEST = 8;
+const USUAL_TIN = 400;
 const MOST_DIFFERENCES_SHOWN = 2;
 
 const USUAL_RULES = {
@@ -24,9 +25,10 @@ const PROOFS = wordTable(BORNE_OUT_BY);
 const NAMES_THE_PRODUCT = new Set(['main', 'note', 'maker']);
 
 const wrong = (reason) => ({ verdict: 'wrong', reason, distance: Infinity });
-// The grapes and places that end the names of wines are learned as things, but are only names.
-const ruleFor = (word, wordClass, want) =>
-  want.ruleFor(word) ?? USUAL_RULES[want.openNames ? classOf(word) : wordClass];
+const ruleFor = (word, wordClass, want) => want.ruleFor(word) ?? USUAL_RULES[wordClass];
+// The grapes and places that end the names of some wines are learned as things, but are only names.
+const classAt = (at, want, { words, classes }) =>
+  want.openNames ? classOf(words[at]) : classes[at];
 
 const isBare = (want, { words }) => words.join() === want.name.join();
 
@@ -42,8 +44,9 @@ function positionOf(word, { words, parts, classes }) {
 }
 
 /** True when the pack, aisle or another word shows what the label leaves unsaid. */
-function isBorneOut(word, { facts, says }) {
-  if (word === 'dried' && says('tinned')) return false;
+function isBorneOut(word, { facts, says, pack }) {
+  const isATin = says('tinned') || Math.abs(pack.size / pack.count - USUAL_TIN) <= 25;
+  if (word === 'dried' && (isATin || says('<liquid>'))) return false;
   return facts.includes(word) || (PROOFS.get(word)?.some(says) ?? false);
 }
 
@@ -62,12 +65,13 @@ function hasSameHead(phrase, positions, { words, parts }) {
 /** What a word of the name that the phrase doesn't account for does to the product. */
 function ruleForLeftover(at, isAfterThing, want, shown) {
   const [word, part] = [shown.words[at], shown.parts[at]];
-  const rule = ruleFor(word, shown.classes[at], want);
+  const rule = ruleFor(word, classAt(at, want, shown), want);
   if (part === 'brand' || (part === 'packing' && PACKED_IN.has(word))) return 'allow';
   if (part === 'maker' && !isAfterThing) return want.ruleFor(word) === 'refuse' ? rule : 'allow';
   if (part === 'with' && want.name.includes(word) && shown.classes[at] === 'thing') return 'refuse';
   if (rule !== 'doubt') return rule;
-  if (part === 'aside' || want.openNames) return 'allow';
+  if (want.openNames) return isAfterThing && shown.classes[at] === 'thing' ? rule : 'allow';
+  if (part === 'aside') return 'allow';
   if (part === 'with') return 'refuse';
   if (!isAfterThing || part === 'note') return rule;
   // After a flavour, or in the plural, an unknown word is the thing itself: "Onion Zorbles".
@@ -157,13 +161,13 @@ function judgeAs(named, want, shown) {
  */
 export function judge(want, product) {
   const reading = readingOf(product);
-  const { words, parts, classes } = reading;
+  const { words, parts } = reading;
   // Most candidates are out at once, before their aisle and pack are read.
   const other = words.find(
     (word, at) =>
       parts[at] === 'main' &&
       !want.words.has(word) &&
-      ruleFor(word, classes[at], want) === 'refuse',
+      ruleFor(word, classAt(at, want, reading), want) === 'refuse',
   );
   if (other) return wrong(`"${other}" makes it something else`);
 

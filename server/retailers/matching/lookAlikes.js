@@ -24,7 +24,7 @@ function isBrandAndTerm(want, shown) {
     return false;
   if (product.range === 'value') return false;
   if (SOLD_AS_PRODUCE.test(`${product.productName} ${product.packSize}`)) return false;
-  const bare = want.phrases.reduce((a, b) => (b.length < a.length ? b : a));
+  const bare = want.standsFor ?? want.phrases.reduce((a, b) => (b.length < a.length ? b : a));
   return words.every(
     (word, at) =>
       parts[at] !== 'main' ||

@@ -35,7 +35,10 @@ function withOtherFoods(meaning, remark) {
     // A phrase with no row of its own is judged by the wanted food's.
     const isAnother = food && food !== meaning.food;
     const row = isAnother ? food : { ...meaning.food, only: [name], sold: [] };
-    return wantOf({ ...meaning, name, food: row, others: meaning.others.filter((w) => !name.includes(w)) }, remark);
+    return wantOf(
+      { ...meaning, name, food: row, others: meaning.others.filter((w) => !name.includes(w)) },
+      remark,
+    );
   };
   const standIn = (name) => ({ ...asAnother(name), standsFor: meaning.name });
   return [want, ...want.or.map(asAnother), ...want.instead.map(standIn)];

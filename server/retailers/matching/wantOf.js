@@ -43,6 +43,7 @@ function fateOf(word, { food, name, others }) {
   const rule = food?.rules.get(word);
   if (DIET.has(word)) return 'needed';
   if (food?.usually.includes(word) || isHandling(word)) return 'dropped';
+  if (rule === 'refuse' && wordClass === 'variant') return 'needed';
   if (food?.names.some((other) => other.at(-1) === word)) return 'dropped';
   if (word === 'fresh' && food?.rules.get('<fresh>') === 'near') return 'wished';
   if (PREFERRED.has(word)) return 'wished';
@@ -66,7 +67,7 @@ function knowledgeOf({ food, name }, needed) {
 }
 
 /** The rules that a term's own words add to its food's. */
-function rulesOf(words, known) {
+function rulesOf(words, known, isChanged) {
   const rules = new Map();
   const set = (rule, list = []) => list.forEach((word) => rules.set(word, rule));
   // A label that says "vegan" is an imitation only of what comes from an animal.
@@ -74,6 +75,7 @@ function rulesOf(words, known) {
   if (animal !== 'meat') set('allow', ['vegetarian']);
   if (!animal && !known.rules.has('vegan')) set('allow', ['vegan']);
   if (!known.names && words.some((word) => DRINK.has(word))) set('allow', ['<drinks>']);
+  if (isChanged) set('allow', ['<cupboard>', '<chilled>', 'jar']);
   if (words.some((word) => classOf(word) === 'cut')) set('allow', ['joint', 'fillet']);
   for (const word of words) {
     const canDiffer = (other) => (known.rules.get(other) ?? classOf(other)) !== 'changed';
@@ -101,7 +103,6 @@ export function wantOf(meaning, remark) {
   const packing = ['in', 'from'].includes(remark[0]) ? remark.filter((w) => w !== 'from') : [];
   const described = [...others, ...name, ...additions, ...packing];
   const words = [...described, ...brandFacts(described), ...(remark[0] === 'in' ? ['jar'] : [])];
-  const rules = rulesOf(words, known);
 
   const listed = isItself ? [...(food.only ?? food.names), ...food.sold] : [];
   const wished = [...withFate('wished'), ...additions];
@@ -110,12 +111,17 @@ export function wantOf(meaning, remark) {
   // "Kasseri cheese" may be labelled without the word cheese.
   const mayGoUnsaid = !isItself && needed.length > 0 && known.usually.includes(name.join(' '));
   const phrases = isLiteral ? [mayGoUnsaid ? [] : name, ...listed] : listed;
-  const isChanged = [...needed, ...wished].some((word) => classOf(word) === 'changed');
+  const isChanged = needed.some((word) => classOf(word) === 'changed');
+  const rules = rulesOf(words, known, isChanged);
 
   return {
     ...known,
     // "Cooked rice" and "dried mango" come in packs that say nothing of rice or mangoes.
-    ...(isChanged && { least: 0, most: Infinity, tooSmall: 0, plural: false }),
+    ...(described.some((word) => !name.includes(word) && classOf(word) === 'changed') && {
+      least: 0,
+      most: Infinity,
+      tooSmall: 0,
+    }),
     name,
     phrases,
     said: [...meaning.words, ...additions],

@@ -43,7 +43,12 @@ export const PLAIN = `the a an and of de di du la le el by from on at per our my
   flowing taste longer lasting or pourable
   young two three four six eight ten twelve drained bold
   hill crownless pressed merchant
-  bottled to prime mammoth vacuum batch five butterflied sustainable stringless naked bavarian cantabrian gran`;
+  bottled to prime mammoth vacuum batch five butterflied sustainable stringless naked bavarian cantabrian gran
+  mighty simple superb superbly winter summer wee naturally exquisite brilliant glorious gorgeous luscious
+  sumptuous satisfying comforting warming perfumed fragrantly juiciest tastiest creamiest crunchiest
+  dreamy trusty humble proper honest decent robust intensely richly sweetly
+  subtly exceptionally especially locally local prime native lakeland cumbrian
+  gloucestershire herefordshire sussex essex cotswold wiltshire ayrshire pembrokeshire`;
 
 /** On a label these may mean a flavour. In a term they only say where a food is from. */
 export const CUISINES = `indian chinese thai japanese korean mexican moroccan american asian oriental caribbean jamaican mediterranean lebanese vietnamese`;
@@ -58,7 +63,7 @@ export const VARIANT = `${CUISINES}
   concentrate easycook readyrolled allbutter drycured frozen sliced slice diced chopped grated
   shredded peeled halved half quarter quartered piece portion chunk strip floret spear tip baton
   kernel leaf sprig stalk stem root bulb head heart pod sheet nest fillet loin tail shaving shaved
-  blanched shelled inshell split set sachet tube grinder mill pot potted growing living protein high
+  blanched shelled inshell split set sachet tube grinder mill pot growing living protein high
   fibre fortified snack snacking 
   multigrain granary multiseed
   crinkle sterilised miniature stonebaked crustless <made>
@@ -67,7 +72,7 @@ export const VARIANT = `${CUISINES}
 
 /** Made into something else: never bought unless the term asks for it. */
 export const CHANGED = `dried sundried sunblush semi freeze dehydrated ground crushed cracked milled
-  flaked desiccated powdered instant granulated smoked smoky smokey cured cure cooked precooked
+  flaked desiccated powdered instant granulated smoked smoky smokey cured cure cooked 
   roast roasted roasting toasted baked bake grilled chargrilled flamegrilled flame charred griddled
   fried stirfry boiled steamed steam microwave microwaveable microwavable poached braised stewed
   sauteed saute seared pulled mashed mushy creamed whipped refried scrambled breaded battered
@@ -86,7 +91,8 @@ export const CHANGED = `dried sundried sunblush semi freeze dehydrated ground cr
   peshwari singapore brined soaked pastel frying sugared drinking artificial wooden plastic
   ceramic rubber polystyrene foam felt knitted fillable decorative glitter squeaky inflatable
   odourless effervescent chewable medicated antibacterial moisturising nourishing hydrating
-  exfoliating whitening matt gloss satin fitted adult senior gardening`;
+  exfoliating whitening matt gloss satin fitted adult senior gardening
+  potted confit`;
 
 /** Cuts of meat and fish. Like foods they change the product, but they may stand on either side. */
 export const CUTS = `mince breast thigh drumstick wing leg shoulder belly rib chop cutlet steak joint shank
@@ -98,11 +104,14 @@ export const PREPARATION = `${PREPARED} cold warm lukewarm tepid boiling ice roo
   handful knob pinch dash splash drizzle squeezed thumb sized equally bit turn readymade shop
   bought high top young soft dry clarified cleaned picked podded scaled gutted pinboned
   butterflied bottled homegrown normal ordinary approx additional thickish roasting
-  leftover simmering warmed cooled style type quality `;
+  leftover simmering warmed cooled style type quality 
+  micro heavily thoroughly well
+  ladle part portion rough tall marbled fully`;
 
 /** Made into something else, but by a step that the cook can take: the plain food is near. */
-export const DONE_AT_HOME = `cooked precooked boiled steamed poached baked roast roasted grilled mashed
-  whipped ground cracked powdered flaked seasoned prepared rolled instant`;
+export const DONE_AT_HOME = `cooked boiled steamed poached baked roast roasted grilled mashed
+  whipped ground cracked powdered flaked seasoned prepared rolled instant
+  fried chargrilled caramelised`;
 
 /** Plain on a label, but worth having when a term asks for it. */
 export const PREFERENCES = `organic freerange cornfed unwaxed fairtrade halal kosher lean mature mild
@@ -137,6 +146,8 @@ export const COMES_WITH = {
   cooked: 'readytoeat <chilled> roast sliced slice piece',
   smoked: 'readytoeat sliced slice',
   fresh: '<fresh>',
+  light: 'lowfat',
+  lowfat: 'light',
   vegan: 'plant vegetarian alternative style imitation frozen',
   vegetarian: 'plant vegan alternative style frozen',
 };
@@ -163,7 +174,8 @@ export const DIETS = 'vegan vegetarian glutenfree lactosefree halal kosher alcoh
 /** Which piece of an ingredient a recipe counts: "garlic cloves", "thyme sprigs". */
 export const PIECES = `clove stick stalk stem sprig rasher slice fillet spear pod sheet ball nest bulb
   head bunch zest rind peel wedge half floret strand thread piece chunk kernel ribbon frond shaving
-  flesh tip top round blade portion trimming segment`;
+  flesh tip top round blade portion trimming segment
+  meat lump`;
 
 /** What a tin or jar may be filled up with. */
 export const PACKING = `water brine spring salted salt juice syrup light oil olive sunflower vegetable

@@ -126,6 +126,12 @@ export const SPELLINGS = {
   chanterelle: 'girolle',
   guineafowl: 'guinea fowl',
   'egg white': 'white of egg',
+  grade: 'sushi grade, sashimi grade',
+  cooked: 'pre cooked, precooked, ready cooked',
+  'soya bean': 'soy bean, soybean',
+  'rose water': 'rosewater',
+  'spare rib': 'sparerib',
+  cantaloupe: 'cantalope, canteloupe',
   lambslettuce: 'lamb lettuce',
 
   // Other Englishes
@@ -182,7 +188,7 @@ export const SPELLINGS = {
   inshell: 'in shell',
   vine: 'on the vine, vine ripened',
   ripe: 'ripen at home, ripe and ready, perfectly ripe',
-  readytoeat: 'ready to eat',
+  readytoeat: 'ready to eat, no soak',
   prepared: 'ready to cook, ready to roast, oven ready, heat and eat, heat and serve, just cook, cook in the bag, roast in the bag',
   readyrolled: 'ready rolled, ready to roll, ready roll',
   easycook: 'easy cook, quick cook, boil in bag, boil in the bag',
