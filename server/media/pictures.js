@@ -2,14 +2,9 @@ import sharp from 'sharp';
 import { ApiError } from '../errors.js';
 import { decodingBytes } from './decodingCost.js';
 
-// No picture is read twice, so the cache would only hold memory.
-sharp.cache(false);
-
-export const PICTURE_TYPE = 'image/jpeg';
-
 const MAX_MEGAPIXELS = 120;
-// Enough for a progressive JPEG of 16 megapixels.
-const MAX_DECODING_BYTES = 50_000_000;
+// Enough for a progressive JPEG of 33 megapixels.
+const MAX_DECODING_BYTES = 100_000_000;
 const FULL_SIDE = 1600;
 // Fills the 120 × 96 point picture of a recipe card on a 3× screen.
 const THUMB = { width: 360, height: 288 };

@@ -2,8 +2,8 @@ import multipart from '@fastify/multipart';
 import { z } from 'zod';
 import { forEditors } from '../http/schemas.js';
 import { CACHE_FOREVER } from '../http/webApp.js';
-import { PICTURE_TYPE } from './pictures.js';
-import { readPicture, savePicture } from './store.js';
+import { prepareApart } from './prepareApart.js';
+import { readPicture, storePicture } from './store.js';
 import { UPLOAD_LIMITS, withUpload } from './uploads.js';
 
 export default async function mediaRoutes(app) {
@@ -13,7 +13,7 @@ export default async function mediaRoutes(app) {
     '/media',
     forEditors({ summary: 'Upload a picture, as the one file of a multipart form' }),
     async (request, reply) => {
-      const imageKey = await withUpload(request, (file) => savePicture(app.db, file));
+      const imageKey = await storePicture(app.db, await withUpload(request, prepareApart));
       return reply.code(201).send({ imageKey });
     },
   );
@@ -32,7 +32,7 @@ export default async function mediaRoutes(app) {
     },
     async ({ params, query }, reply) => {
       const bytes = await readPicture(app.db, params.key, query.size);
-      return reply.type(PICTURE_TYPE).header('cache-control', CACHE_FOREVER).send(bytes);
+      return reply.type('image/jpeg').header('cache-control', CACHE_FOREVER).send(bytes);
     },
   );
 }

@@ -1,14 +1,12 @@
 import { createHash } from 'node:crypto';
 import { ApiError, notFound } from '../errors.js';
 import { now } from '../time.js';
-import { preparePicture } from './pictures.js';
 
 /**
- * Stores a picture, given as a path or as bytes, in the database, where every server can serve it.
- * Returns its `imageKey`, which is a hash of the picture, so a retried upload stores nothing twice.
+ * Stores a prepared picture in the database, where every server can serve it, and returns its
+ * `imageKey`. The key is a hash of the picture, so a retried upload stores nothing twice.
  */
-export async function savePicture(db, source) {
-  const { full, thumb } = await preparePicture(source);
+export async function storePicture(db, { full, thumb }) {
   const key = createHash('sha256').update(full).digest('hex').slice(0, 32);
   await db
     .insertInto('media')
@@ -16,6 +14,12 @@ export async function savePicture(db, source) {
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   return key;
+}
+
+/** Prepares and stores a picture that the server drew. Only then does it need to load sharp. */
+export async function savePicture(db, bytes) {
+  const { preparePicture } = await import('./pictures.js');
+  return storePicture(db, await preparePicture(bytes));
 }
 
 /** `size` is 'full' or 'thumb'. */

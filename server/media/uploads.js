@@ -24,20 +24,13 @@ async function receive(request, file) {
   }
 }
 
-let lastInLine = Promise.resolve();
-
-/**
- * Runs `use(path)` on a request's one file. Uploads wait on disk and take turns, so that many need
- * no more memory than one.
- */
+/** Runs `use(path)` on a request's one file, which waits on disk rather than in memory. */
 export async function withUpload(request, use) {
   const folder = await mkdtemp(path.join(tmpdir(), 'recipe-grocery-upload-'));
   try {
     const file = path.join(folder, 'picture');
     await receive(request, file);
-    const used = lastInLine.then(() => use(file));
-    lastInLine = used.catch(() => {});
-    return await used;
+    return await use(file);
   } finally {
     await rm(folder, { recursive: true });
   }
