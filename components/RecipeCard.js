@@ -1,5 +1,4 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { FLAT } from '../styles/browserRules';
 import { colors, radius, shadows, space, type } from '../styles/theme';
 import HeartButton from './HeartButton';
 import RecipeImage from './RecipeImage';
@@ -25,7 +24,7 @@ export default function RecipeCard({ recipe, onPress, trailing, labels, edge, st
         style={styles.main}
       >
         <RecipeImage imageKey={recipe.imageKey} size="thumb" style={styles.picture} />
-        <View {...FLAT} style={styles.words}>
+        <View style={styles.words}>
           <Text numberOfLines={3} style={styles.title}>
             {recipe.title}
           </Text>

@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { FLAT } from '../styles/browserRules';
 import { space } from '../styles/theme';
 
 /** The foot of a list row: one main control, then its RowActions. It wraps in large text. */
 export default function RowControls({ main, children }) {
   return (
-    <View {...FLAT} style={styles.row}>
+    <View style={styles.row}>
       <View style={styles.main}>{main}</View>
       {children}
     </View>

@@ -1,5 +1,4 @@
 import { FlatList } from 'react-native';
-import { ROW_SCROLLER } from '../styles/browserRules';
 
 // One screen of rows either side of the one in view. Every row that is mounted slows a tap.
 const SCREENS_MOUNTED = 3;
@@ -9,7 +8,5 @@ const SCREENS_MOUNTED = 3;
  * recipe lists' are, so a row's state and focus stay with its own line or meal.
  */
 export default function RowList(props) {
-  return (
-    <FlatList initialNumToRender={8} windowSize={SCREENS_MOUNTED} {...ROW_SCROLLER} {...props} />
-  );
+  return <FlatList initialNumToRender={8} windowSize={SCREENS_MOUNTED} {...props} />;
 }

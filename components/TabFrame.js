@@ -1,6 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { OUT_OF_VIEW } from '../styles/browserRules';
+
+// For a rule in styles/browser.css. Phones ignore it.
+const OUT_OF_VIEW = { dataSet: { outOfView: '' } };
 
 /** Holds one tab's stack. Phones put a hidden tab to rest by themselves, and browsers don't. */
 export default function TabFrame({ children }) {

@@ -27,14 +27,19 @@ export function sumAmounts(amounts) {
   }));
 }
 
+const quantityIn = (amounts, unit) => amounts.find((amount) => amount.unit === unit)?.quantity ?? 0;
+
 /** Whether summed `amounts` hold more of any unit than `before` did. */
 export const hasGrown = (amounts, before) =>
-  amounts.some(({ quantity, unit }) => {
-    const earlier = before.find((amount) => amount.unit === unit)?.quantity ?? 0;
-    return withoutNoise(quantity) > withoutNoise(earlier);
-  });
+  amounts.some(
+    ({ quantity, unit }) => withoutNoise(quantity) > withoutNoise(quantityIn(before, unit)),
+  );
 
-export const sameAmounts = (a, b) => !hasGrown(a, b) && !hasGrown(b, a);
+/** What is left of summed `amounts` once `taken` has gone from them, unit by unit. */
+export const subtractAmounts = (amounts, taken) =>
+  amounts
+    .filter((amount) => hasGrown([amount], taken))
+    .map(({ quantity, unit }) => ({ quantity: quantity - quantityIn(taken, unit), unit }));
 
 /** What the cook reads: one decimal place, and never zero. */
 export const roundedQuantity = (quantity) =>

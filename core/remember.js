@@ -15,20 +15,3 @@ export function remembering(work, limit, keyOf = (first) => first) {
     return answer;
   };
 }
-
-/**
- * A pure function that gives its last answer for the first argument, an object, while every argument
- * is the very same. Meals, needs and items never change, so a tap works out only what it replaced.
- */
-export function rememberingLast(work) {
-  const calls = new WeakMap();
-  return (...given) => {
-    const last = calls.get(given[0]);
-    const isSame =
-      last?.given.length === given.length && last.given.every((one, at) => one === given[at]);
-    if (isSame) return last.answer;
-    const answer = work(...given);
-    calls.set(given[0], { given, answer });
-    return answer;
-  };
-}

@@ -1,6 +1,14 @@
 import { formatDay } from '../core/calendar.js';
 import { button, field, openTab, recipeCard, text } from './support/actions.js';
-import { basketLine, checkoutFrom, expect, expectTotal, SUNDAY, test } from './support/shop.js';
+import {
+  basketLine,
+  checkoutFrom,
+  expect,
+  expectTotal,
+  SUNDAY,
+  spendBar,
+  test,
+} from './support/shop.js';
 
 async function addToWeek(page, title) {
   await openTab(page, 'Home');
@@ -48,6 +56,6 @@ test('from sign-up to a confirmed order, then a top-up of only the shortfall', a
   await expect(text(page, /^Your earlier order stands/)).toBeVisible();
   await expect(basketLine(page, 'Rice 1kg')).toBeVisible();
   await expect(page.getByTestId('basket-line')).toHaveCount(1);
-  await expectTotal(page, '£1.50');
+  await expect(spendBar(page)).toContainText('already ordered + £1.50 to order');
   await order(page);
 });

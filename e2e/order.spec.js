@@ -1,7 +1,7 @@
 import { formatPence } from '../core/money.js';
-import { slotsOf, withSlot } from '../server/testing/shopper.js';
+import { reserve, slotsOf, submit, withSlot } from '../server/testing/shopper.js';
 import { button, openTab, text } from './support/actions.js';
-import { AMBER, checkoutFrom, expect, expectTotal, test } from './support/shop.js';
+import { addMilk, AMBER, checkoutFrom, expect, expectTotal, test } from './support/shop.js';
 
 const slotRow = (page, slot) => page.getByTestId(`slot-${slot.id}`);
 
@@ -79,6 +79,44 @@ test('an order is found again after a restart, resumed, and retried once cancell
   await expect(text(page, 'Order failed')).toBeVisible();
   await button(page, 'Retry').click();
   await expect(text(page, /^Your order from/)).toBeVisible();
+});
+
+test('adding to an unfinished checkout offers to take it back, for one delivery', async ({
+  page,
+  shop,
+  cook,
+}) => {
+  const basket = await withSlot(cook, await shop.stewBasket());
+  await submit(cook, basket);
+  await shop.open('Basket');
+  await button(page, 'Add groceries').click();
+  await expect(button(page, 'Resume checkout')).toBeVisible();
+  await button(page, 'Take it back').click();
+  await expect(button(page, 'Check out')).toBeVisible();
+  await addMilk(page);
+  await button(page, 'Check out').click();
+  await checkoutFrom(page, 'Send basket');
+  expect(await shop.baskets()).toMatchObject([
+    { totalPence: basket.totalPence + 115, slotId: basket.slotId },
+  ]);
+});
+
+test('a slot that another device moved is shown before anything is sent', async ({
+  page,
+  shop,
+  cook,
+}) => {
+  const basket = await withSlot(cook, await shop.stewBasket());
+  await openHandoff(page, shop);
+  await page.waitForLoadState('networkidle');
+  const slots = await slotsOf(cook);
+  await reserve(
+    cook,
+    basket,
+    slots.find(({ pricePence }) => pricePence === basket.slot.pricePence),
+  );
+  await button(page, 'Send basket').click();
+  await expect(text(page, /^Your delivery slot is now/)).toBeVisible();
 });
 
 test('a supermarket that accepts and never answers still ends in one order', async ({

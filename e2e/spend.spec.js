@@ -9,6 +9,7 @@ import {
   expect,
   expectTotal,
   openSpend,
+  searchFor,
   spendBar,
   test,
   total,
@@ -81,19 +82,69 @@ test('a failed save keeps what was typed, and a change made elsewhere shows on r
   await expect(spendBar(page)).toContainText('£5.50 left');
 });
 
-test('an earlier order is counted in a second line', async ({ page, shop, cook }) => {
+test('after an order the bar, Week and Where it goes follow the whole week', async ({
+  page,
+  shop,
+  cook,
+}) => {
   const { totalPence } = await checkOut(cook, await shop.stewBasket());
-  await shop.plan('Pilaf', { rice: 400, onion: 100 });
-  await shop.build();
   await shop.setLimit(totalPence + 100);
   await shop.open('Basket');
-  await expectTotal(page, '£1.50');
-  await expect(total(page)).toHaveCSS('color', WHITE);
-  await expect(spendBar(page).getByText(/the week is £0.50 over/)).toHaveCSS('color', AMBER);
+  await expectTotal(page, formatPence(totalPence));
+  await expect(spendBar(page)).toContainText('£1.00 left');
+  await button(page, 'Build basket').click();
+  await expect(text(page, /^Nothing more to buy/)).toBeVisible();
+  await expect(button(page, 'Choose slot')).toHaveCount(0);
+
+  await shop.plan('Pilaf', { rice: 400, onion: 100 });
+  await shop.build();
+  await openTab(page, 'Week');
+  await expect(page.getByTestId('meal').filter({ hasText: 'Stew' })).toContainText('£34.50');
+  await expectTotal(page, formatPence(totalPence + 150));
+  await expect(spendBar(page)).toContainText(`${formatPence(totalPence)} already ordered + £1.50`);
+  await expect(spendBar(page).getByText('£0.50 over your limit')).toHaveCSS('color', AMBER);
   await openSpend(page);
   await expect(page.getByTestId('breakdown')).toContainText(
-    `The whole week${formatPence(totalPence + 150)}`,
+    new RegExp(`Stew.*£34.50.*Total${formatPence(totalPence + 150)}`),
   );
+});
+
+test('new prices give Week and Basket one total, and a note of the change', async ({
+  page,
+  shop,
+}) => {
+  const { lines } = await shop.stewBasket();
+  shop.setPrice(lines[0].productId, 150);
+  shop.setPrice(lines[1].productId, 1700);
+  await shop.open('Week');
+  await expectTotal(page, '£35.50');
+  await openTab(page, 'Basket');
+  await expectTotal(page, '£35.50');
+  await expect(page.getByText(/Onions 1kg: was £1.20, now £1.50/).last()).toBeVisible();
+  await button(page, 'OK').click();
+  await expect(text(page, /was £1.20/)).toHaveCount(0);
+});
+
+test('a small-basket charge shows on the bar, in Slots and in what a choice would do', async ({
+  page,
+  shop,
+}) => {
+  shop.setSmallBasket({ underPence: 3500, chargePence: 300 });
+  await shop.stewBasket();
+  await shop.open('Basket');
+  await expect(spendBar(page)).toContainText('Delivery not included yet: at least £5.00');
+  await button(page, 'Choose slot').click();
+  await expect(text(page, /£0.50 more shopping would avoid it/)).toBeVisible();
+  await button(page, /£5.00 delivery/)
+    .first()
+    .click();
+  await expectTotal(page, '£39.50');
+
+  await openTab(page, 'Basket');
+  await button(page, 'Add groceries').click();
+  await searchFor(page, 'milk');
+  await button(page, /^Milk 1l, .*−£1.85/).click();
+  await expectTotal(page, '£37.65');
 });
 
 test('each saving changes the total by what it says, and Undo takes it back', async ({

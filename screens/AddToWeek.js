@@ -16,7 +16,7 @@ import WeekSwitcher from '../components/week/WeekSwitcher';
 import { formatDay } from '../core/calendar.js';
 import { formatPence } from '../core/money.js';
 import { costOfAdding } from '../core/spend/meals.js';
-import { effectOf, omissionsOf, standingOf } from '../core/spend/standing.js';
+import { effectOf, omissionsOf, standingOf, weekPenceOf } from '../core/spend/standing.js';
 import { MAX_SERVINGS } from '../core/validation/plan.js';
 import { selectLimit, selectOrders, selectPricedWeek } from '../store/basket/selectors';
 import { selectRecipe } from '../store/recipes';
@@ -25,10 +25,10 @@ import { colors, radius, space, type } from '../styles/theme';
 function MealCost({ cost: { before, after, changePence, unpricedCount } }) {
   const limitPence = useSelector(selectLimit);
   const { warning } = effectOf(changePence, before, limitPence);
-  const weekPence = after.totalPence + after.orderedPence;
+  const weekPence = weekPenceOf(after);
   const left = !warning && standingOf(weekPence, limitPence).message;
   useAnnouncement(warning && `Warning: ${warning}`);
-  const notes = omissionsOf({ hasSlot: after.hasSlot, unpricedCount });
+  const notes = omissionsOf({ ...after, unpricedCount });
 
   return (
     <View accessible aria-live="polite" style={styles.cost}>

@@ -14,20 +14,32 @@ import {
   selectDraft,
   selectMeals,
   selectOrders,
+  selectUnfinishedOrderId,
   selectWeekLoaded,
 } from '../store/basket/selectors';
 import { space } from '../styles/theme';
 
 // No figures here: a change of quantity must not redraw the screen.
-const selectShape = (state) => ({
-  loaded: selectWeekLoaded(state),
-  hasDraft: selectDraft(state) !== null,
-  hasSlot: Boolean(selectDraft(state)?.slot),
-  hasOrder: selectOrders(state).length > 0,
-  hasMeals: selectMeals(state).length > 0,
-});
+function selectShape(state) {
+  const draft = selectDraft(state);
+  return {
+    loaded: selectWeekLoaded(state),
+    hasDraft: draft !== null,
+    hasSlot: Boolean(draft?.slot),
+    nothingMore: draft?.orderedPence > 0 && !draft.buysSomething,
+    hasOrder: selectOrders(state).length > 0,
+    unfinishedOrderId: selectUnfinishedOrderId(state),
+    hasMeals: selectMeals(state).length > 0,
+  };
+}
 
-function noDraftWords({ hasOrder, hasMeals }) {
+function noDraftWords({ hasOrder, unfinishedOrderId, hasMeals }) {
+  if (unfinishedOrderId) {
+    return {
+      title: "Your checkout isn't finished",
+      hint: 'Resume it, or take the order back to add to it.',
+    };
+  }
   if (hasOrder) {
     return { title: "This week's shop is sent", hint: 'Add groceries to start a top-up.' };
   }
@@ -42,7 +54,7 @@ export default function Basket({ navigation }) {
   useCloseOnWeekChange(weekStart);
   const shape = useSelector(selectShape, shallowEqual);
   const { build, busy } = useBuildBasket();
-  const { loaded, hasDraft, hasSlot } = shape;
+  const { loaded, hasDraft, hasSlot, nothingMore, unfinishedOrderId } = shape;
   const search = () => navigation.navigate('ProductSearch');
 
   const next = hasDraft
@@ -50,7 +62,7 @@ export default function Basket({ navigation }) {
         label: hasSlot ? 'Check out' : 'Choose slot',
         onPress: () => navigation.navigate(hasSlot ? 'Handoff' : 'Slots'),
       }
-    : { label: 'Build basket', busy, onPress: () => build() };
+    : { label: unfinishedOrderId ? 'Finish order' : 'Build basket', busy, onPress: () => build() };
 
   const actions = (
     <>
@@ -61,7 +73,7 @@ export default function Basket({ navigation }) {
         onPress={hasDraft ? search : () => build(search)}
         style={styles.half}
       />
-      <PillButton compact {...next} style={styles.half} />
+      {!nothingMore && <PillButton compact {...next} style={styles.half} />}
     </>
   );
 

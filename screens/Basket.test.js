@@ -54,7 +54,7 @@ test('taps behind a slow reply go together, in order, and never step back', asyn
   api.on('POST /baskets/:id/edits', async ({ body: { edits } }) => {
     sent.push(edits.map(({ qty }) => qty));
     await gate.opened;
-    return (basket = { ...basket, items: applyEdits(basket.items, edits) });
+    return (basket = applyEdits(basket, edits));
   });
   for (let taps = 0; taps < 3; taps += 1) await press('Increase quantity of Beef');
   gate.open();
@@ -66,7 +66,7 @@ test('taps behind a slow reply go together, in order, and never step back', asyn
 test('a removed line stays, crossed off and announced, until Undo brings it back', async () => {
   const announced = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
   api.on('POST /baskets/:id/edits', ({ body: { edits } }) => {
-    basket = { ...basket, items: applyEdits(basket.items, edits) };
+    basket = applyEdits(basket, edits);
     return basket;
   });
   await press('Remove: Beef');
@@ -78,7 +78,7 @@ test('a removed line stays, crossed off and announced, until Undo brings it back
   await press('Undo: Beef, removed');
   await settle();
   expect(total()).toHaveTextContent('£23.00');
-  expect(basket.items[0].removed).toBe(false);
+  expect(basket.decisions).toEqual({});
 });
 
 test('offline the basket can be read but not changed', async () => {

@@ -2,12 +2,13 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import Banner from '../components/Banner';
-import { latenessText, lineName } from '../components/basket/basketText';
+import { latenessText, lineName, PRICE_VARIES } from '../components/basket/basketText';
 import Bill from '../components/basket/Bill';
 import HandoffChanges from '../components/basket/HandoffChanges';
 import NoDraft from '../components/basket/NoDraft';
 import { openCheckout } from '../components/basket/openCheckout';
 import OrderBanners from '../components/basket/OrderBanners';
+import ShopNotes from '../components/basket/ShopNotes';
 import StaleBanner from '../components/basket/StaleBanner';
 import { needsLinking, useShopFailure } from '../components/basket/useShopFailure';
 import { useTask } from '../components/hooks/useTask';
@@ -17,8 +18,8 @@ import DraftSpendBar from '../components/spend/DraftSpendBar';
 import { useWeek } from '../components/week/useWeek';
 import { formatWeek } from '../core/calendar.js';
 import { londonTime } from '../core/london.js';
+import { boughtLines, unpricedLines } from '../core/spend/bill.js';
 import { mealsWaiting } from '../core/spend/delivery.js';
-import { unpricedLines } from '../core/spend/total.js';
 import { submitBasket } from '../store/basket/actions';
 import { selectDraft, selectIsStale } from '../store/basket/selectors';
 import { selectLink } from '../store/me';
@@ -28,12 +29,14 @@ function Cautions({ draft }) {
   const names = (lines) => lines.map(lineName).join(', ');
   const unpriced = unpricedLines(draft.lines);
   const unsure = draft.lines.filter((line) => line.checkAmount && !line.haveAlready);
+  const weighed = boughtLines(draft.lines).filter((line) => line.priceVaries);
   const grown = [...draft.lines, ...draft.removedLines].filter((line) => line.needGrew);
   const late = draft.slot && latenessText(draft.slot, mealsWaiting(draft));
   return (
     <>
       {unpriced.length > 0 && <Banner message={`Not priced, so not ordered: ${names(unpriced)}`} />}
       {unsure.length > 0 && <Banner message={`Check the amount of: ${names(unsure)}`} />}
+      {weighed.length > 0 && <Banner message={`${PRICE_VARIES}: ${names(weighed)}`} />}
       {grown.length > 0 && (
         <Banner message={`Not being bought, but the week now needs more: ${names(grown)}`} />
       )}
@@ -100,6 +103,7 @@ export default function Handoff({ navigation }) {
     return { ...step, label: changes ? 'Confirm and send' : 'Send basket' };
   }
 
+  const failure = send.error?.message ?? (draft.status === 'failed' && draft.orderNotice);
   const shop = link?.retailerName ?? 'your supermarket';
   return (
     <Screen
@@ -109,14 +113,15 @@ export default function Handoff({ navigation }) {
       bar={<DraftSpendBar />}
     >
       {draft.status === 'failed' && <Text style={type.title}>Order failed</Text>}
-      {send.error && <Banner tone="error" message={send.error.message} />}
+      {Boolean(failure) && <Banner tone="error" message={failure} />}
       {changes && <HandoffChanges changes={changes} draft={draft} />}
+      <ShopNotes />
       <StaleBanner />
       <Text role="heading" style={type.title}>
         Your order from {shop}
       </Text>
       <Text style={type.subtitle}>For the week of {formatWeek(draft.weekStart)}</Text>
-      <Bill lines={draft.lines} slot={draft.slot} totalLabel="Total" />
+      <Bill of={draft} totalLabel="Total" />
       <Cautions draft={draft} />
       <Text style={type.hint}>
         {"You finish at the supermarket's own checkout. "}

@@ -8,15 +8,15 @@ import Bill from '../components/basket/Bill';
 import { openCheckout } from '../components/basket/openCheckout';
 import EmptyState from '../components/EmptyState';
 import { useAnnouncement } from '../components/hooks/useAnnouncement';
+import { useTask } from '../components/hooks/useTask';
 import Icon from '../components/Icon';
 import Loading from '../components/Loading';
 import PillButton from '../components/PillButton';
 import Screen from '../components/Screen';
 import SectionBar from '../components/SectionBar';
 import MoneyRow from '../components/spend/MoneyRow';
-import { linesOf } from '../core/basket/lines.js';
-import { boughtLines, costOf } from '../core/spend/total.js';
-import { syncWeek } from '../store/basket/actions';
+import { boughtLines, costOf } from '../core/spend/bill.js';
+import { syncWeek, takeBackOrder } from '../store/basket/actions';
 import { selectOrderedBasket } from '../store/basket/selectors';
 import { useOrderQuery } from '../store/basket/shopApi';
 import { colors, space, type } from '../styles/theme';
@@ -61,15 +61,21 @@ export default function Order({ navigation, route }) {
   const { orderId } = route.params;
   const { order, error, refetch } = useOrder(orderId);
   const held = useSelector((state) => selectOrderedBasket(state, orderId));
-  const basket = order?.basket ?? held;
-  if (!basket) return error ? <EmptyState error={error} onRetry={refetch} /> : <Loading />;
-
-  const status = order?.status ?? STATUS_OF_BASKET[basket.status] ?? 'cancelled';
-  const { icon, color, title, hint } = STATUSES[status];
-  // A failed basket may have been edited since, so the order's own lines come first.
-  const lines = order?.lines ?? boughtLines(linesOf(basket.items).lines);
+  const dispatch = useDispatch();
   const inBasketTab = (screen) =>
     navigation.navigate('BasketTab', { screen, pop: true, initial: false });
+  const takeBack = useTask(async () => {
+    await dispatch(takeBackOrder(orderId));
+    navigation.popToTop();
+    inBasketTab('Basket');
+  });
+  const basket = order?.basket ?? (held?.open ? null : held);
+  if (!basket) return error ? <EmptyState error={error} onRetry={refetch} /> : <Loading />;
+
+  const status = order?.status ?? STATUS_OF_BASKET[basket.status];
+  const { icon, color, title, hint } = STATUSES[status];
+  // A failed basket may have been edited since, so the order's own lines come first.
+  const sent = order ?? basket;
 
   function nextStep() {
     if (order?.checkoutUrl) {
@@ -98,13 +104,23 @@ export default function Order({ navigation, route }) {
           </Text>
         )}
       </View>
+      {status === 'pending' && (
+        <Banner
+          tone={takeBack.error ? 'error' : 'info'}
+          message={
+            takeBack.error?.message ??
+            'To add or change anything, take this order back. You keep your slot, and pay for one delivery.'
+          }
+          action={{ label: 'Take it back', busy: takeBack.busy, onPress: takeBack.run }}
+        />
+      )}
       {error && (
         <Banner icon="cloud-off-outline" message={`This may be out of date. ${error.message}`} />
       )}
-      <Bill lines={lines} slot={order?.slot ?? basket.slot} totalLabel="Total as sent" />
+      <Bill of={sent} totalLabel="Total as sent" />
       <View>
         <SectionBar title="What was sent" />
-        {lines.map((line, index) => (
+        {boughtLines(sent.lines).map((line, index) => (
           <MoneyRow
             key={index}
             label={line.productName}

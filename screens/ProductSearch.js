@@ -4,7 +4,7 @@ import { memo, useDeferredValue, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { BASKET_OFFLINE } from '../api/errors';
-import { needText, packText, rangeText } from '../components/basket/basketText';
+import { needText, packText, PRICE_VARIES, rangeText } from '../components/basket/basketText';
 import NoDraft from '../components/basket/NoDraft';
 import ShopError from '../components/basket/ShopError';
 import { useDraftEdit } from '../components/basket/useDraftEdit';
@@ -17,27 +17,35 @@ import SearchField from '../components/SearchField';
 import ChoiceRow from '../components/spend/ChoiceRow';
 import DraftSpendBar from '../components/spend/DraftSpendBar';
 import { formatPence, sumOf } from '../core/money.js';
-import { boughtLines } from '../core/spend/total.js';
+import { boughtLines } from '../core/spend/bill.js';
+import { changeOfAdding } from '../core/spend/change.js';
 import { swapTo } from '../core/spend/swaps.js';
+import { unitPriceText } from '../core/unitPrice.js';
 import { selectDraft, selectLine } from '../store/basket/selectors';
 import { useProductsQuery } from '../store/basket/shopApi';
 import { space, type } from '../styles/theme';
 
 const ExtraResult = memo(function ExtraResult({ product, draft, edit }) {
   const held = boughtLines(draft.lines).filter((line) => line.productId === product.productId);
-  const price = [product.packSize, formatPence(product.unitPricePence), rangeText(product)];
+  const price = [
+    product.packSize,
+    formatPence(product.unitPricePence),
+    unitPriceText(product),
+    rangeText(product),
+  ];
   const extra = () => ({ extraId: nanoid(), product, qty: 1 });
   return (
     <ChoiceRow
       title={product.productName}
       details={[
         price.filter(Boolean).join(' · '),
+        product.priceVaries && PRICE_VARIES,
         held.length > 0 && `${sumOf(held, (line) => line.qty)} in your basket`,
       ]}
       icon="plus-circle"
       figures={draft}
-      changePence={product.unitPricePence}
-      onPress={() => edit([extra()], `${product.productName} added`)}
+      changePence={changeOfAdding(draft, product)}
+      onPress={() => edit([extra()], { done: `${product.productName} added` })}
     />
   );
 });
@@ -50,14 +58,14 @@ function DeferredExtraResult(props) {
 
 function LineResult({ product, line, onChoose }) {
   const draft = useSelector(selectDraft);
-  const swap = swapTo(draft.items, line, product);
+  const swap = swapTo(draft, line, product);
   return (
     <ChoiceRow
       title={product.productName}
       details={[
-        packText(swap.qty, product),
-        swap.checkAmount && 'Check amount',
-        swap.unsuitableFor && `Not suitable for a ${swap.unsuitableFor} meal`,
+        packText(swap.result.qty, product),
+        swap.result.checkAmount && 'Check amount',
+        swap.result.unsuitableFor && `Not suitable for a ${swap.result.unsuitableFor} meal`,
       ]}
       figures={draft}
       changePence={swap.changePence}
@@ -106,7 +114,7 @@ export default function ProductSearch({ navigation, route }) {
   if (!hasDraft || (lineId && !line)) return <NoDraft />;
 
   function choose({ edit: swap, product }) {
-    if (edit([swap], `Now buying ${product.productName}`)) navigation.popTo('Basket');
+    if (edit([swap], { done: `Now buying ${product.productName}` })) navigation.popTo('Basket');
   }
 
   const renderProduct = (product) =>
@@ -127,7 +135,7 @@ export default function ProductSearch({ navigation, route }) {
         />
         {line && (
           <Text style={type.hint}>
-            {line.recipeId ? needText(line) : `In place of ${line.productName}`}
+            {line.kind === 'need' ? needText(line) : `In place of ${line.productName}`}
           </Text>
         )}
       </View>

@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { latenessText, slotHours } from '../components/basket/basketText';
+import Banner from '../components/Banner';
+import { latenessText, slotHours, slotText } from '../components/basket/basketText';
 import NoDraft from '../components/basket/NoDraft';
 import ShopError from '../components/basket/ShopError';
 import { useShopFailure } from '../components/basket/useShopFailure';
@@ -19,8 +20,10 @@ import { groupBy } from '../core/lists.js';
 import { formatDay } from '../core/calendar.js';
 import { londonDate } from '../core/london.js';
 import { formatPence } from '../core/money.js';
-import { mealsWaiting } from '../core/spend/delivery.js';
-import { reserveSlot } from '../store/basket/actions';
+import { billOf } from '../core/spend/bill.js';
+import { changeTo } from '../core/spend/change.js';
+import { mealsWaiting, smallBasketGap } from '../core/spend/delivery.js';
+import { giveUpSlot, reserveSlot } from '../store/basket/actions';
 import { selectDraft } from '../store/basket/selectors';
 import { useSlotsQuery } from '../store/basket/shopApi';
 import { space } from '../styles/theme';
@@ -34,20 +37,45 @@ const rowsOf = (slots) =>
 function SlotRow({ slot, draft, meals, reserving, onPress }) {
   const held = slot.id === draft.slot?.id;
   const free = slot.available || held;
+  const { deliveryPence } = billOf(draft.lines, slot, draft.deliveryTerms);
   return (
     <ChoiceRow
       testID={`slot-${slot.id}`}
       title={slotHours(slot)}
       details={[
-        `${formatPence(slot.pricePence)} delivery${held ? ' · Your slot' : ''}`,
+        `${formatPence(deliveryPence)} delivery${held ? ' · Your slot' : ''}`,
         free && latenessText(slot, meals),
       ]}
       figures={draft}
-      changePence={free && !reserving ? slot.pricePence - (draft.slot?.pricePence ?? 0) : undefined}
+      changePence={free && !reserving ? changeTo(draft, { slot }) : undefined}
       status={reserving ? 'Reserving…' : 'Full'}
       disabled={!free}
       onPress={onPress}
     />
+  );
+}
+
+/** What to know before choosing: a small-basket charge, and the slot that is already held. */
+function SlotNotes({ draft }) {
+  const dispatch = useDispatch();
+  const fail = useShopFailure();
+  const release = useTask(() => dispatch(giveUpSlot(draft.id)).catch(fail));
+  const gap = smallBasketGap(draft);
+  return (
+    <View style={styles.notes}>
+      {gap && (
+        <Banner
+          message={`These prices include a ${formatPence(gap.chargePence)} small-basket charge. ${formatPence(gap.morePence)} more shopping would avoid it.`}
+        />
+      )}
+      {draft.slot && (
+        <Banner
+          icon="clock-outline"
+          message={`You hold ${slotText(draft.slot)}`}
+          action={{ label: 'Give up slot', busy: release.busy, onPress: release.run }}
+        />
+      )}
+    </View>
   );
 }
 
@@ -100,6 +128,7 @@ export default function Slots({ navigation }) {
         keyExtractor={(row) => row.id}
         getItemType={(row) => (row.day ? 'day' : 'slot')}
         renderItem={renderRow}
+        ListHeaderComponent={<SlotNotes draft={draft} />}
         contentContainerStyle={styles.list}
       />
     );
@@ -110,5 +139,6 @@ export default function Slots({ navigation }) {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  notes: { gap: space.sm },
   day: { marginTop: space.md },
 });

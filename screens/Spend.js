@@ -14,9 +14,9 @@ import SpendBar from '../components/spend/SpendBar';
 import { usePrices } from '../components/spend/usePrices';
 import { useSavings } from '../components/spend/useSavings';
 import { useWeek } from '../components/week/useWeek';
-import { standingOf } from '../core/spend/standing.js';
+import { standingOf, weekPenceOf } from '../core/spend/standing.js';
 import {
-  selectDraft,
+  selectBasketFigures,
   selectEstimate,
   selectIsStale,
   selectLimit,
@@ -46,7 +46,7 @@ export default function Spend({ route }) {
   const estimated = Boolean(route.params?.estimated);
   const { weekStart } = useWeek();
   const prices = usePrices();
-  const figures = useFocusedSelector(estimated ? selectEstimate : selectDraft);
+  const figures = useFocusedSelector(estimated ? selectEstimate : selectBasketFigures);
   const limitPence = useSelector(selectLimit);
   const savings = useSavings(weekStart, estimated);
 
@@ -65,7 +65,7 @@ export default function Spend({ route }) {
       <NoDraft />
     );
   }
-  const { over, overPence } = standingOf(figures.totalPence + figures.orderedPence, limitPence);
+  const { over, overPence } = standingOf(weekPenceOf(figures), limitPence);
 
   return (
     <Screen bar={<SpendBar figures={figures} estimated={estimated} />}>
@@ -83,7 +83,7 @@ export default function Spend({ route }) {
             }}
           />
         ))}
-        {over && (
+        {over && figures.buysSomething && (
           <>
             <Text role="heading" style={type.title}>
               Get back under

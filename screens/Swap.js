@@ -1,22 +1,52 @@
-import { useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { packText, rangeText } from '../components/basket/basketText';
+import { packText, PRICE_VARIES, rangeText } from '../components/basket/basketText';
 import LineSummary from '../components/basket/LineSummary';
 import NoDraft from '../components/basket/NoDraft';
 import { useDraftEdit } from '../components/basket/useDraftEdit';
 import PillButton from '../components/PillButton';
+import { capitalise } from '../components/recipeText';
 import Screen from '../components/Screen';
 import SectionBar from '../components/SectionBar';
 import ChoiceRow from '../components/spend/ChoiceRow';
 import DraftSpendBar from '../components/spend/DraftSpendBar';
 import PricesMissing from '../components/spend/PricesMissing';
 import { usePrices } from '../components/spend/usePrices';
-import { itemFinder } from '../core/basket/lines.js';
+import { needFinder } from '../core/basket/lines.js';
 import { formatPence } from '../core/money.js';
+import { costOf } from '../core/spend/bill.js';
 import { alternativesFor } from '../core/spend/swaps.js';
+import { unitPriceText } from '../core/unitPrice.js';
 import { selectDraft, selectLine, selectPrices } from '../store/basket/selectors';
 import { space, type } from '../styles/theme';
+
+function Alternatives({ title, options, draft, onChoose }) {
+  if (options.length === 0) return null;
+  return (
+    <View>
+      <SectionBar title={title} />
+      {options.map((option) => {
+        const { product, result, difference, changePence } = option;
+        return (
+          <ChoiceRow
+            key={`${product.productId} ${difference}`}
+            title={product.productName}
+            details={[
+              difference && capitalise(difference),
+              `${packText(result.qty, product)} = ${formatPence(costOf(result))}`,
+              [unitPriceText(product), rangeText(product)].filter(Boolean).join(' · '),
+              product.priceVaries && PRICE_VARIES,
+              result.checkAmount && 'Check amount',
+            ]}
+            figures={draft}
+            changePence={changePence}
+            onPress={() => onChoose(option)}
+          />
+        );
+      })}
+    </View>
+  );
+}
 
 export default function Swap({ navigation, route }) {
   const { lineId } = route.params;
@@ -25,19 +55,15 @@ export default function Swap({ navigation, route }) {
   const prices = useSelector(selectPrices);
   const loading = usePrices();
   const edit = useDraftEdit();
-
-  const alternatives = useMemo(() => {
-    const known =
-      line &&
-      prices?.retailerId === draft.retailerId &&
-      itemFinder(draft.items)(line).every(({ term }) => prices.shelves[term]);
-    return known ? alternativesFor(draft.items, line, prices.shelves) : null;
-  }, [draft, line, prices]);
-
   if (!line) return <NoDraft />;
 
-  function choose({ edit: swap, product }) {
-    if (edit([swap], `Swapped to ${product.productName}`)) navigation.goBack();
+  const isPriced =
+    prices?.retailerId === draft.retailerId &&
+    needFinder(draft.needs)(line).every(({ term }) => prices.shelves[term]);
+  const options = isPriced ? alternativesFor(draft, line, prices.shelves) : [];
+
+  function onChoose({ edit: swap, product }) {
+    if (edit([swap], { done: `Swapped to ${product.productName}` })) navigation.goBack();
   }
 
   return (
@@ -45,44 +71,29 @@ export default function Swap({ navigation, route }) {
       <View>
         <LineSummary line={line} />
       </View>
-      <View>
-        <SectionBar title="Alternatives" />
-        {!alternatives && (
-          <View style={styles.none}>
-            <PricesMissing prices={loading} />
-          </View>
-        )}
-        {alternatives?.length === 0 && (
-          <Text style={[type.body, styles.none]}>
-            This supermarket has nothing else that is right for it.
-          </Text>
-        )}
-        {alternatives?.map((option) => (
-          <ChoiceRow
-            key={option.product.productId}
-            title={option.product.productName}
-            details={[
-              `${packText(option.qty, option.product)} = ${formatPence(option.costPence)}`,
-              rangeText(option.product),
-              option.checkAmount && 'Check amount',
-            ]}
-            figures={draft}
-            changePence={option.changePence}
-            onPress={() => choose(option)}
-          />
-        ))}
-      </View>
       <PillButton
+        compact
         variant="outline"
         icon="magnify"
         label="Search for something else"
         onPress={() => navigation.navigate('ProductSearch', { lineId })}
       />
+      {!isPriced && <PricesMissing prices={loading} />}
+      {isPriced && options.length === 0 && (
+        <Text style={type.body}>This supermarket has nothing else that is right for it.</Text>
+      )}
+      <Alternatives
+        title="Alternatives"
+        options={options.filter((one) => !one.difference)}
+        {...{ draft, onChoose }}
+      />
+      <Alternatives
+        title="Not quite the same"
+        options={options.filter((one) => one.difference)}
+        {...{ draft, onChoose }}
+      />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  content: { paddingTop: space.xs },
-  none: { paddingTop: space.md },
-});
+const styles = StyleSheet.create({ content: { paddingTop: space.xs } });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import Banner from '../components/Banner';
 import OrderBanners from '../components/basket/OrderBanners';
+import ShopNotes from '../components/basket/ShopNotes';
 import { useBuildBasket } from '../components/basket/useBuildBasket';
 import ConfirmDialog from '../components/ConfirmDialog';
 import EmptyState from '../components/EmptyState';
@@ -52,6 +53,7 @@ export default function WeekPlan({ navigation }) {
           />
         )}
         <OrderBanners />
+        <ShopNotes />
       </View>
     </>
   );

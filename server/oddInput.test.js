@@ -37,7 +37,7 @@ test('a term in any script, or of symbols alone, has a line that can be filled',
   const terms = [...short, ...longest];
   const { cook, basket } = await basketOf(Object.fromEntries(terms.map((term) => [term, 1])));
   assert.deepEqual(basket.lines.map((line) => line.ingredientName).sort(), terms.sort());
-  const prices = await cook.post('/prices', { terms: basket.items.map(({ term }) => term) });
+  const prices = await cook.post('/prices', { terms: basket.needs.map(({ term }) => term) });
   assert.equal(prices.status, 200);
 
   const { productId } = await findProduct(cook, 'saffron');

@@ -82,7 +82,7 @@ test("one user's late reply never reaches the next user", async () => {
   release.open();
 
   await expect(late).rejects.toMatchObject({ code: 'signed_out' });
-  expect(store.getState().plan).toMatchObject({ entries: [], edits: [] });
+  expect(store.getState().plan).toMatchObject({ entries: [], unanswered: [] });
 });
 
 test.each([

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createQueue } from '../api/queue';
+import { CACHE_UPGRADES } from './cacheUpgrades';
 
-/** Raise this when a stored slice changes shape, and convert the older shape in `readCache`. */
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = CACHE_UPGRADES.length + 1;
 
 const PREFIX = 'recipe-grocery.cache/';
 // Android can't read back a row over 2 MB, and a character takes up to three bytes.
@@ -27,10 +27,13 @@ function splitIntoRows(text) {
 
 async function readSlice(name, userId) {
   const header = JSON.parse(await AsyncStorage.getItem(headerKey(name)));
-  if (header?.version !== FORMAT_VERSION || header.userId !== userId) return undefined;
+  if (!(header?.version <= FORMAT_VERSION) || header.userId !== userId) return undefined;
   const keys = Array.from({ length: header.rows }, (_, index) => rowKey(name, index));
   const rows = new Map(await AsyncStorage.multiGet(keys));
-  return JSON.parse(keys.map((key) => rows.get(key)).join(''));
+  return CACHE_UPGRADES.slice(header.version - 1).reduce(
+    (value, upgrades) => upgrades[name]?.(value) ?? value,
+    JSON.parse(keys.map((key) => rows.get(key)).join('')),
+  );
 }
 
 /** The user's stored slices by name. One that is damaged or in an unknown format is left out. */

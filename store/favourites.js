@@ -1,75 +1,62 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { client, fetchAll } from '../api/client';
 import { isTemporary } from '../api/errors';
-import { createQueue } from '../api/queue';
 import { summaryOf } from './recipes';
+import { unansweredEdits } from './unansweredEdits';
 
 function withHeart(saved, { recipe, on }) {
   const others = saved.filter(({ id }) => id !== recipe.id);
   return on ? [recipe, ...others] : others;
 }
 
-export const favouritesSlice = createSlice({
-  name: 'favourites',
-  initialState: {
-    saved: [], // recipe summaries, newest first, with the unsent hearts applied
-    unsent: {}, // by recipe id: the latest {recipe, on} that the server has yet to hear
-    loaded: false,
-  },
-  reducers: {
-    heartTapped(state, { payload: heart }) {
-      state.saved = withHeart(state.saved, heart);
-      state.unsent[heart.recipe.id] = heart;
-    },
-    heartAnswered(state, { payload: { recipe, on, refused } }) {
-      if (state.unsent[recipe.id]?.on !== on) return; // tapped again since
-      delete state.unsent[recipe.id];
-      if (refused) state.saved = withHeart(state.saved, { recipe, on: !on });
-    },
-    favouritesLoaded(state, { payload: recipes }) {
-      state.saved = Object.values(state.unsent).reduce(withHeart, recipes);
-      state.loaded = true;
-    },
+// An edit is `{recipe, on}`. Of several for one recipe, only the last need be sent.
+const hearts = unansweredEdits('favourites', {
+  waitsOffline: true,
+  nextBatch: (edits) => edits.filter(({ recipe }) => recipe.id === edits[0].recipe.id),
+  async send(edits) {
+    const { recipe, on } = edits.at(-1);
+    await client.request({ method: on ? 'put' : 'delete', url: `/favourites/${recipe.id}` });
   },
 });
 
-const { heartTapped, heartAnswered, favouritesLoaded } = favouritesSlice.actions;
+export const favouritesSlice = createSlice({
+  name: 'favourites',
+  // `saved` holds recipe summaries, newest first.
+  initialState: { saved: [], unanswered: [], loaded: false },
+  reducers: {
+    favouritesLoaded(state, { payload: recipes }) {
+      state.saved = recipes;
+      state.loaded = true;
+    },
+  },
+  extraReducers: hearts.reducers({
+    onSaved(state, { edits }) {
+      state.saved = withHeart(state.saved, edits.at(-1));
+    },
+  }),
+});
 
-export const selectFavourites = (state) => state.favourites.saved;
+const { favouritesLoaded } = favouritesSlice.actions;
+
+export const selectFavourites = createSelector(
+  [(state) => state.favourites.saved, hearts.select],
+  (saved, unanswered) => unanswered.reduce(withHeart, saved),
+);
 export const selectFavouritesLoaded = (state) => state.favourites.loaded;
 export const selectIsFavourite = (state, recipeId) =>
-  state.favourites.saved.some(({ id }) => id === recipeId);
-
-const inOrder = createQueue();
-
-/** Sends the waiting hearts, and resolves to the refusal if there was one. */
-async function sendHearts(dispatch, getState) {
-  let refusal = null;
-  for (const heart of Object.values(getState().favourites.unsent)) {
-    const method = heart.on ? 'put' : 'delete';
-    try {
-      await client.request({ method, url: `/favourites/${heart.recipe.id}` });
-      dispatch(heartAnswered(heart));
-    } catch (error) {
-      if (isTemporary(error)) throw error;
-      dispatch(heartAnswered({ ...heart, refused: true }));
-      refusal = error;
-    }
-  }
-  return refusal;
-}
+  selectFavourites(state).some(({ id }) => id === recipeId);
 
 /** Shows at once. Without a connection the heart waits for the next sync; only a refusal rejects. */
 export const toggleFavourite = (recipe) => async (dispatch, getState) => {
   const on = !selectIsFavourite(getState(), recipe.id);
-  dispatch(heartTapped({ recipe: summaryOf(recipe), on }));
-  const refusal = await inOrder(() => sendHearts(dispatch, getState)).catch(() => null);
-  if (refusal) throw refusal;
+  await dispatch(hearts.make({ recipe: summaryOf(recipe), on })).catch((error) => {
+    if (!isTemporary(error)) throw error;
+  });
 };
 
 export const syncFavourites = () => (dispatch, getState) =>
-  inOrder(async () => {
-    await sendHearts(dispatch, getState);
+  hearts.inOrder(async () => {
+    await hearts.sendAll(dispatch, getState);
     const items = await fetchAll('/favourites');
     dispatch(favouritesLoaded(items.map(({ recipe }) => recipe)));
   });

@@ -1,8 +1,11 @@
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { onTokensChange } from '../api/tokens';
 import { forgetUser, restoreSession } from './account';
+import { syncWeek } from './basket/actions';
+import { selectOrders, selectWeekStart } from './basket/selectors';
 import { keepRecipesOffline, selectKeptSummaries } from './offlineRecipes';
 import { persist } from './persistence';
+import { planEdits } from './plan';
 import { serverApi } from './serverApi';
 import { roleChanged, sessionSlice, signedIn } from './session';
 import { USER_SLICES } from './userSlices';
@@ -35,6 +38,15 @@ export function createStore() {
     predicate: (_action, now, before) =>
       now.session.status === 'signedIn' && selectKeptSummaries(now) !== selectKeptSummaries(before),
     effect: (_action, { dispatch }) => dispatch(keepRecipesOffline()),
+  });
+  // Whether a removed meal was eaten, and so what is left of an order, is the server's to say.
+  reactions.startListening({
+    actionCreator: planEdits.saved,
+    effect(_action, { dispatch, getState }) {
+      const state = getState();
+      if (selectOrders(state).length > 0)
+        dispatch(syncWeek(selectWeekStart(state))).catch(() => {});
+    },
   });
 
   return configureStore({

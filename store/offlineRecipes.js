@@ -3,11 +3,12 @@ import { isTemporary } from '../api/errors';
 import { keepPictures } from '../api/pictures';
 import { createQueue } from '../api/queue';
 import { selectFavourites } from './favourites';
+import { selectSavedEntries } from './plan';
 import { loadRecipe, recipeWithdrawn, selectRecipe } from './recipes';
 
 /** The newest summary of each recipe that is saved or planned. */
 export const selectKeptSummaries = createSelector(
-  [selectFavourites, (state) => state.plan.entries],
+  [selectFavourites, selectSavedEntries],
   (favourites, entries) => {
     const oldestFirst = [...favourites, ...entries.map(({ recipe }) => recipe)].sort((a, b) =>
       a.updatedAt.localeCompare(b.updatedAt),

@@ -1,12 +1,10 @@
-import { createSelector, createSlice, nanoid, original } from '@reduxjs/toolkit';
+import { createSelector, createSlice, nanoid, original, weakMapMemoize } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import isEqual from 'fast-deep-equal';
 import { client, fetchAll } from '../api/client';
-import { SIGNED_OUT } from '../api/errors';
-import { createQueue } from '../api/queue';
 import { addDays, today, weekStartOf } from '../core/calendar.js';
-import { rememberingLast } from '../core/remember.js';
 import { summaryOf } from './recipes';
+import { unansweredEdits } from './unansweredEdits';
 
 const DAYS_KEPT_BEHIND = 28;
 
@@ -19,37 +17,42 @@ export const isWithin = ({ from, to }, { date }) => date >= from && (!to || date
 // An entry's `key` is its id until the server gives it one, and never changes afterwards.
 const isEntry = (entry, id) => entry.id === id || entry.key === id;
 
+/** An edit sets `fields` of the entry `id`, or adds it. A removed entry is only marked, for Undo. */
 function applyEdit(entries, { kind, id, fields }) {
   if (kind === 'add') return [...entries, { id, key: id, ...fields }];
-  if (kind === 'remove') return entries.filter((entry) => !isEntry(entry, id));
   return entries.map((entry) => (isEntry(entry, id) ? { ...entry, ...fields } : entry));
 }
 
-/**
- * `entries` is what the server has confirmed, and `edits` what it has yet to. Screens see the
- * edits laid over the entries, so rolling one back is only a matter of dropping it.
- */
+const REQUESTS = {
+  add: (_url, { key, fields: { recipe, ...body } }) =>
+    client.post('/plan-entries', body, { headers: { 'Idempotency-Key': key } }),
+  change: (url, { fields }) => client.patch(url, fields),
+  restore: (url) => client.post(`${url}/restore`),
+  remove: (url) =>
+    client.delete(url).catch((error) => {
+      if (error.status !== 404) throw error; // already removed on another device
+    }),
+};
+
+export const planEdits = unansweredEdits('plan', {
+  async send([edit], state) {
+    const serverId = state.plan.entries.find((entry) => isEntry(entry, edit.id))?.id ?? edit.id;
+    return (await REQUESTS[edit.kind](`/plan-entries/${serverId}`, edit))?.data || undefined;
+  },
+});
+
 export const planSlice = createSlice({
   name: 'plan',
-  initialState: { entries: [], edits: [], loaded: false },
+  initialState: { entries: [], unanswered: [], loaded: false },
   reducers: {
-    editMade(state, { payload: edit }) {
-      state.edits.push(edit);
-    },
-    editSettled(state, { payload: { edit, saved, failed } }) {
-      state.edits = state.edits.filter(({ editId }) => editId !== edit.editId);
-      if (failed) return;
-      // A retried add may find that a sync has already brought its entry.
-      const entries =
-        edit.kind === 'add' ? state.entries.filter(({ id }) => id !== saved.id) : state.entries;
-      state.entries = applyEdit(entries, { ...edit, fields: { ...edit.fields, ...saved } });
-    },
     daysLoaded(state, { payload: { days, items } }) {
       const { entries } = original(state);
       const held = new Map(entries.map((entry) => [entry.id, entry]));
       const ids = new Set(items.map(({ id }) => id));
       state.entries = [
-        ...entries.filter((entry) => !isWithin(days, entry) && !ids.has(entry.id)),
+        ...entries.filter(
+          (entry) => (entry.removed || !isWithin(days, entry)) && !ids.has(entry.id),
+        ),
         ...items.map((item) => {
           const entry = held.get(item.id);
           return copyWithStructuralSharing(entry, { ...item, key: entry?.key ?? item.id });
@@ -58,20 +61,33 @@ export const planSlice = createSlice({
       state.loaded = true;
     },
   },
+  extraReducers: planEdits.reducers({
+    onSaved(state, { edits: [edit], reply }) {
+      // A retried add may find that a sync has already brought its entry.
+      const entries =
+        edit.kind === 'add' ? state.entries.filter(({ id }) => id !== reply.id) : state.entries;
+      state.entries = applyEdit(entries, { ...edit, fields: { ...edit.fields, ...reply } });
+    },
+  }),
 });
 
-const { editMade, editSettled, daysLoaded } = planSlice.actions;
+const { daysLoaded } = planSlice.actions;
 
 export const selectPlanLoaded = (state) => state.plan.loaded;
 
-/** Every entry held, unconfirmed edits included. Each has `recipe`, a summary. */
+const stillPlanned = (entries) => entries.filter((entry) => !entry.removed);
+
+/** The entries that the server has confirmed. */
+export const selectSavedEntries = createSelector([(state) => state.plan.entries], stillPlanned);
+
+/** Every entry held, unanswered edits included. Each has `recipe`, a summary. */
 export const selectPlanEntries = createSelector(
-  [(state) => state.plan.entries, (state) => state.plan.edits],
-  (entries, edits) => edits.reduce(applyEdit, entries),
+  [(state) => state.plan.entries, planEdits.select],
+  (entries, edits) => stillPlanned(edits.reduce(applyEdit, entries)),
 );
 
-// A meal that hasn't changed keeps its identity, so that it isn't priced and drawn again.
-const withRecipe = rememberingLast((entry, recipe) => ({ ...entry, recipe }));
+// A meal that hasn't changed keeps its identity, so that it isn't drawn again.
+const withRecipe = weakMapMemoize((entry, recipe) => ({ ...entry, recipe }));
 
 /**
  * `(state, weekStart)`: the week's entries by date. `recipe` is the whole recipe, or its summary
@@ -90,55 +106,27 @@ export const selectWeekEntries = createSelector(
   { memoizeOptions: { resultEqualityCheck: isEqual } },
 );
 
-// One call at a time, in the order of the taps, so the latest intent wins.
-const inOrder = createQueue();
-
 /** Resolves once every edit made so far has been confirmed or rolled back. */
-export const planSettled = () => inOrder(() => {});
+export const planSettled = () => planEdits.inOrder(() => {});
 
 /** Fetches one week, or with no `weekStart` all the days that the device keeps. */
 export const syncPlan = (weekStart) => (dispatch) =>
-  inOrder(async () => {
+  planEdits.inOrder(async () => {
     const days = weekStart ? daysOfWeek(weekStart) : keptDays();
     dispatch(daysLoaded({ days, items: await fetchAll('/plan-entries', days) }));
   });
 
-/** Shows an edit at once, then sends it. A failure rolls it back and rejects. */
-const makeEdit = (change, send) => (dispatch, getState) => {
-  const edit = { ...change, editId: nanoid() };
-  dispatch(editMade(edit));
-  return inOrder(async () => {
-    const { edits, entries } = getState().plan;
-    if (!edits.some(({ editId }) => editId === edit.editId)) throw SIGNED_OUT;
-    const serverId = entries.find((entry) => isEntry(entry, edit.id))?.id ?? edit.id;
-    try {
-      const saved = await send(`/plan-entries/${serverId}`);
-      dispatch(editSettled({ edit, saved }));
-      return saved;
-    } catch (error) {
-      dispatch(editSettled({ edit, failed: true }));
-      throw error;
-    }
-  });
-};
-
 /** A retry that passes the same `key` can't plan the meal twice. */
 export function addPlanEntry({ recipe, date, servings, key = nanoid() }) {
-  const body = { recipeId: recipe.id, date, servings };
-  return makeEdit(
-    { kind: 'add', id: key, fields: { ...body, recipe: summaryOf(recipe) } },
-    async () =>
-      (await client.post('/plan-entries', body, { headers: { 'Idempotency-Key': key } })).data,
-  );
+  const fields = { recipeId: recipe.id, date, servings, recipe: summaryOf(recipe) };
+  return planEdits.make({ kind: 'add', id: key, key, fields });
 }
 
 /** `fields` is any of `{date, servings}`. */
-export const changePlanEntry = (id, fields) =>
-  makeEdit({ kind: 'change', id, fields }, async (url) => (await client.patch(url, fields)).data);
+export const changePlanEntry = (id, fields) => planEdits.make({ kind: 'change', id, fields });
 
 export const removePlanEntry = (id) =>
-  makeEdit({ kind: 'remove', id }, async (url) => {
-    await client.delete(url).catch((error) => {
-      if (error.status !== 404) throw error; // already removed on another device
-    });
-  });
+  planEdits.make({ kind: 'remove', id, fields: { removed: true } });
+
+export const restorePlanEntry = (id) =>
+  planEdits.make({ kind: 'restore', id, fields: { removed: false } });

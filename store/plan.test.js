@@ -8,6 +8,7 @@ import {
   changePlanEntry,
   planSettled,
   removePlanEntry,
+  restorePlanEntry,
   selectWeekEntries,
   syncPlan,
 } from './plan';
@@ -73,6 +74,17 @@ test('retrying an add whose reply was lost plans the meal once', async () => {
 
   expect(week()).toHaveLength(1);
   expect(Object.keys(onServer)).toHaveLength(1);
+});
+
+test('Undo during a slow Remove that then fails leaves one meal', async () => {
+  const { id } = await store.dispatch(addPlanEntry(meal));
+  api.on('DELETE /plan-entries/:id', () => Promise.reject(refusal(503, 'unavailable')));
+  api.on('POST /plan-entries/:id/restore', () => onServer[id]);
+  await Promise.allSettled([
+    store.dispatch(removePlanEntry(id)),
+    store.dispatch(restorePlanEntry(id)),
+  ]);
+  expect(week()).toMatchObject([{ id }]);
 });
 
 test('a sync drops a meal that another device removed', async () => {

@@ -39,7 +39,9 @@ test('the device data of 0.1.0 opens whole', async () => {
   expect(stew.recipe.steps[1]).toMatchObject({ text: 'Simmer the stew.', timerSec: 1800 });
   expect(device.files.has(pictureUri(stew.recipe.imageKey))).toBe(true);
 
-  expect(selectOrders(state)).toMatchObject([{ status: 'checkedOut', totalPence: 1220 }]);
+  expect(selectOrders(state)).toMatchObject([
+    { status: 'checkedOut', bill: { totalPence: 1220 }, meals: [{ pence: 1020 }] },
+  ]);
   const { lines, totalPence } = selectDraft(state);
   expect(Object.fromEntries(lines.map((line) => [line.productName, line.qty]))).toEqual({
     'Value Onions 500g': 3,
@@ -49,4 +51,17 @@ test('the device data of 0.1.0 opens whole', async () => {
   });
   expect(totalPence).toBe(400);
   expect(selectIsStale(state)).toBe(false);
+});
+
+test('a heart that 0.1.0 had yet to send is still waiting', async () => {
+  const key = 'recipe-grocery.cache/favourites/0';
+  const { saved, loaded } = JSON.parse(firstRelease.storage[key]);
+  const [recipe, other] = saved;
+  const unsent = { [recipe.id]: { recipe, on: false } };
+  const storage = {
+    ...firstRelease.storage,
+    [key]: JSON.stringify({ saved: [other], unsent, loaded }),
+  };
+  const { favourites } = await openRelease({ ...firstRelease, storage });
+  expect(favourites.unanswered).toMatchObject([{ recipe, on: false }]);
 });

@@ -9,6 +9,7 @@ export const serverApi = createApi({
       ({ data }) => ({ data }),
       (error) => ({ error }),
     ),
+  tagTypes: ['Prices'],
   endpoints: (build) => ({
     /** Takes the query string of `GET /recipes`, less the cursor. */
     recipePages: build.infiniteQuery({

@@ -1,19 +1,15 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { pricesSlice } from './basket/prices';
 import { basketsSlice, selectKeptBaskets } from './basket/slice';
 import { favouritesSlice } from './favourites';
 import { meSlice } from './me';
 import { selectKeptRecipes } from './offlineRecipes';
-import { isWithin, keptDays, planSlice } from './plan';
+import { isWithin, keptDays, planSlice, selectPlanLoaded, selectSavedEntries } from './plan';
 import { recipesSlice } from './recipes';
 
-const selectKeptPlan = createSelector(
-  [(state) => state.plan.entries, (state) => state.plan.loaded],
-  (entries, loaded) => {
-    const days = keptDays();
-    return { entries: entries.filter((entry) => isWithin(days, entry)), loaded };
-  },
-);
+const selectKeptPlan = createSelector([selectSavedEntries, selectPlanLoaded], (entries, loaded) => {
+  const days = keptDays();
+  return { entries: entries.filter((entry) => isWithin(days, entry)), loaded };
+});
 
 /**
  * The slices that belong to the signed-in user. Each is stored on the device, restored at start
@@ -26,5 +22,4 @@ export const USER_SLICES = [
   { slice: favouritesSlice },
   { slice: planSlice, stored: selectKeptPlan },
   { slice: basketsSlice, stored: selectKeptBaskets },
-  { slice: pricesSlice, stored: () => null },
 ];

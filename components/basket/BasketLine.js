@@ -3,18 +3,13 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectShownLines } from '../../store/basket/crossedOff';
-import { FLAT } from '../../styles/browserRules';
 import { colors, space } from '../../styles/theme';
 import PillButton from '../PillButton';
 import { lineName } from './basketText';
+import { ASIDES } from './asides';
 import LineControls from './LineControls';
 import LineSummary from './LineSummary';
 import { useDraftEdit } from './useDraftEdit';
-
-const WAYS_BACK = {
-  have: { label: 'Need it', change: { haveAlready: false } },
-  removed: { label: 'Put back', change: { removed: false } },
-};
 
 /**
  * A line reads itself from the store, so that a tap redraws only it and the spend bar. One that
@@ -28,11 +23,11 @@ function BasketLine({ lineId, group }) {
   const edit = useDraftEdit();
   if (!line) return null;
   const folded = group !== 'main';
-  const wayBack = WAYS_BACK[group];
+  const wayBack = ASIDES[group]?.back;
   const name = lineName(line);
 
   return (
-    <View testID="basket-line" {...FLAT} style={[styles.line, folded && styles.folded]}>
+    <View testID="basket-line" style={[styles.line, folded && styles.folded]}>
       <LineSummary line={line} folded={folded} />
       {!folded && <LineControls line={line} edit={edit} />}
       {wayBack && (
@@ -42,7 +37,9 @@ function BasketLine({ lineId, group }) {
           label={wayBack.label}
           aria-label={`${wayBack.label}: ${name}`}
           onPress={() =>
-            edit([{ itemIds: line.itemIds, ...wayBack.change }], `${name} is back in the basket`)
+            edit([{ itemIds: line.itemIds, ...wayBack.change }], {
+              done: `${name} is back in the basket`,
+            })
           }
         />
       )}

@@ -54,7 +54,7 @@ function useShowNewExtra(listRef) {
   useFocusEffect(
     useCallback(() => {
       const countExtras = () =>
-        selectDraft(store.getState())?.lines.filter((line) => !line.recipeId).length ?? 0;
+        selectDraft(store.getState())?.lines.filter((line) => line.kind === 'extra').length ?? 0;
       // The list can scroll only once it has been laid out again.
       const timer = countExtras() > seen.current && setTimeout(show, LAYOUT_WAIT_MS);
       return () => {

@@ -3,56 +3,56 @@ import isEqual from 'fast-deep-equal';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { BASKET_OFFLINE } from '../../api/errors';
-import { formatPence } from '../../core/money.js';
 import { selectDraft } from '../../store/basket/selectors';
 import { space } from '../../styles/theme';
 import Banner from '../Banner';
 import { useOnline } from '../hooks/useOnline';
 import WeekSwitcher from '../week/WeekSwitcher';
-import { slotText } from './basketText';
 import OrderBanners from './OrderBanners';
+import ShopNotes from './ShopNotes';
+import SlotBanner from './SlotBanner';
 import StaleBanner from './StaleBanner';
 
+const TOP_UP = 'Your earlier order stands. This basket buys only the shortfall.';
+const NOTHING_MORE = 'Nothing more to buy. Your earlier order stands.';
+
 function selectNotes(state) {
-  const { status, slot, slotNotice, leftOut = [], orderedPence } = selectDraft(state) ?? {};
-  return { status, slot, slotNotice, leftOut, isTopUp: orderedPence > 0 };
+  const draft = selectDraft(state);
+  if (!draft) return { leftOut: [] };
+  const { status, orderNotice, hasSlot, leftOut, orderedPence, buysSomething } = draft;
+  const topUp = buysSomething ? TOP_UP : NOTHING_MORE;
+  const failure = status === 'failed' && (orderNotice ?? 'This order failed.');
+  return { failure, hasSlot, leftOut, topUp: orderedPence > 0 && topUp };
 }
 
 /** The head of the Basket: which week it is, and what to know before reading its lines. */
 export default function BasketNotes() {
   const navigation = useNavigation();
   const online = useOnline();
-  const { status, slot, slotNotice, leftOut, isTopUp } = useSelector(selectNotes, isEqual);
-  const goTo = (label, screen) => ({ label, onPress: () => navigation.navigate(screen) });
+  const { failure, hasSlot, leftOut, topUp } = useSelector(selectNotes, isEqual);
 
   return (
     <View style={styles.notes}>
       <WeekSwitcher />
       {!online && <Banner icon="cloud-off-outline" message={BASKET_OFFLINE.message} />}
-      {status === 'failed' && (
+      {failure && (
         <Banner
           tone="error"
-          message="This order failed, so nothing was ordered. Your basket is kept."
-          action={goTo('Retry', slot ? 'Handoff' : 'Slots')}
+          message={`${failure} Nothing was ordered, and your basket is kept.`}
+          action={{
+            label: 'Retry',
+            onPress: () => navigation.navigate(hasSlot ? 'Handoff' : 'Slots'),
+          }}
         />
       )}
       <OrderBanners />
-      {isTopUp && (
-        <Banner message="Your earlier order stands. This basket buys only the shortfall." />
-      )}
+      {topUp && <Banner message={topUp} />}
+      <ShopNotes />
       <StaleBanner />
       {leftOut.length > 0 && (
         <Banner message={`Left out, as no longer available: ${leftOut.join(', ')}`} />
       )}
-      {slot ? (
-        <Banner
-          icon="clock-outline"
-          message={`Delivery ${slotText(slot)}, ${formatPence(slot.pricePence)}`}
-          action={goTo('Change slot', 'Slots')}
-        />
-      ) : (
-        slotNotice && <Banner icon="clock-alert-outline" message={slotNotice} />
-      )}
+      <SlotBanner />
     </View>
   );
 }

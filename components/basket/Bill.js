@@ -1,24 +1,24 @@
 import { View } from 'react-native';
-import { boughtLines, totalOf } from '../../core/spend/total.js';
+import { boughtLines } from '../../core/spend/bill.js';
 import MoneyRow from '../spend/MoneyRow';
-import { counted, slotText } from './basketText';
+import { counted, slotText, smallBasketText } from './basketText';
 
-/** Groceries, delivery and their total. */
-export default function Bill({ lines, slot, totalLabel }) {
+/** Groceries, delivery and their total, of a draft or an order. */
+export default function Bill({ of: { lines, slot, bill }, totalLabel }) {
   return (
     <View>
       <MoneyRow
         label="Groceries"
         detail={counted(boughtLines(lines).length, 'product')}
-        pence={totalOf(lines)}
+        pence={bill.groceriesPence}
       />
       <MoneyRow
         label="Delivery"
-        detail={slot && slotText(slot)}
-        pence={slot?.pricePence ?? null}
+        detail={[slotText(slot), smallBasketText(bill)].filter(Boolean).join('\n')}
+        pence={slot || bill.deliveryPence > 0 ? bill.deliveryPence : null}
         blank="No slot"
       />
-      <MoneyRow strong label={totalLabel} pence={totalOf(lines, slot)} />
+      <MoneyRow strong label={totalLabel} pence={bill.totalPence} />
     </View>
   );
 }

@@ -2,19 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatPence } from '../../core/money.js';
-import { effectOf, standingOf } from '../../core/spend/standing.js';
+import { effectOf, standingOf, weekPenceOf } from '../../core/spend/standing.js';
 import { selectLimit } from '../../store/basket/selectors';
 import { colors, radius, space, type } from '../../styles/theme';
 import ErrorText from '../ErrorText';
 import PillButton from '../PillButton';
 import OverPill from '../spend/OverPill';
+import { changeText } from './basketText';
 import { useBuildBasket } from './useBuildBasket';
-
-function describe({ kind, productName = 'Delivery', fromPence, toPence }) {
-  if (kind === 'stock') return `${productName} is out of stock and won't be ordered`;
-  if (toPence === null) return 'Your delivery slot is no longer held';
-  return `${productName}: was ${formatPence(fromPence)}, now ${formatPence(toPence)}`;
-}
 
 /** What the supermarket changed at the last moment, with the new total against the limit. */
 export default function HandoffChanges({ changes, draft }) {
@@ -22,14 +17,14 @@ export default function HandoffChanges({ changes, draft }) {
   const { build, busy } = useBuildBasket();
   const limitPence = useSelector(selectLimit);
   const { warning } = effectOf(0, draft, limitPence);
-  const left = !warning && standingOf(draft.totalPence, limitPence).message;
+  const left = !warning && standingOf(weekPenceOf(draft), limitPence).message;
 
   return (
     <View style={styles.card}>
       <ErrorText style={type.strong}>Your basket has changed. Nothing is sent yet.</ErrorText>
       {changes.map((change, index) => (
         <Text key={index} style={type.body}>
-          {describe(change)}
+          {changeText(change)}
         </Text>
       ))}
       <Text style={type.strong}>

@@ -1,56 +1,54 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
-import { useDispatch } from 'react-redux';
-import { crossOff } from '../../store/basket/crossedOff';
 import { colors } from '../../styles/theme';
 import { announce } from '../announce';
 import RowAction from '../RowAction';
+import { asideOf, ASIDES } from './asides';
+import { lineName } from './basketText';
 
-export const WAYS_OUT = {
-  have: { icon: 'home-outline', label: 'Have it', state: 'Already have' },
-  removed: { icon: 'delete-outline', label: 'Remove', state: 'Removed' },
-};
-
-/**
- * Swap, Have it and Remove, or Undo once the line is crossed off. It takes no figures, so a change
- * of quantity doesn't draw it again. `swapScreen` is null for a line with no product.
- */
-function LineActions({ lineId, name, swapScreen, crossedOff, edit }) {
+/** Swap, Have it and Remove, or Undo once the line is crossed off. */
+export default function LineActions({ line, edit }) {
   const navigation = useNavigation();
-  const dispatch = useDispatch();
+  const { id: lineId, itemIds } = line;
+  const name = lineName(line);
+  const aside = asideOf(line);
 
   // The button that was tapped becomes Undo, under the same key, so that it keeps the focus.
-  if (crossedOff) {
+  if (aside) {
+    const { state, back } = ASIDES[aside];
     return [
       <RowAction
-        key={crossedOff.fold}
+        key={aside}
         icon="undo"
         label="Undo"
-        subject={`${name}, ${WAYS_OUT[crossedOff.fold].state.toLowerCase()}`}
+        subject={`${name}, ${state.toLowerCase()}`}
         color={colors.deepGreen}
-        onPress={() => edit(crossedOff.undo) && announce(`${name} is back in the basket`)}
+        onPress={() =>
+          edit([{ itemIds, ...back.change }]) && announce(`${name} is back in the basket`)
+        }
       />,
     ];
   }
   return [
-    swapScreen && (
+    line.productId && (
       <RowAction
         key="swap"
         icon="swap-horizontal"
         label="Swap"
         subject={name}
-        onPress={() => navigation.navigate(swapScreen, { lineId })}
+        onPress={() =>
+          navigation.navigate(line.kind === 'need' ? 'Swap' : 'ProductSearch', { lineId })
+        }
       />
     ),
-    ...Object.entries(WAYS_OUT).map(([fold, { icon, label, state }]) => (
+    ...Object.entries(ASIDES).map(([key, { icon, label, state, change }]) => (
       <RowAction
-        key={fold}
+        key={key}
         {...{ icon, label }}
         subject={name}
-        onPress={() => edit(dispatch(crossOff(lineId, fold))) && announce(`${name}: ${state}`)}
+        onPress={() =>
+          edit([{ itemIds, ...change }], { crossesOff: true }) && announce(`${name}: ${state}`)
+        }
       />
     )),
   ];
 }
-
-export default memo(LineActions);

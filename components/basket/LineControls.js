@@ -1,19 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, Text, View } from 'react-native';
-import { MAX_HAND_QTY } from '../../core/basket/edits.js';
+import { MAX_HAND_QTY } from '../../core/basket/handQuantity.js';
 import { colors, space, type } from '../../styles/theme';
 import Icon from '../Icon';
 import PillButton from '../PillButton';
 import RowControls from '../RowControls';
 import Stepper from '../Stepper';
+import { asideOf, ASIDES } from './asides';
 import { lineName } from './basketText';
-import LineActions, { WAYS_OUT } from './LineActions';
+import LineActions from './LineActions';
 
 function MainControl({ line, edit }) {
   const navigation = useNavigation();
   const name = lineName(line);
-  if (line.crossedOff) {
-    const { icon, state } = WAYS_OUT[line.crossedOff.fold];
+  if (asideOf(line)) {
+    const { icon, state } = ASIDES[asideOf(line)];
     return (
       <View style={styles.state}>
         <Icon name={icon} size={20} />
@@ -35,7 +36,8 @@ function MainControl({ line, edit }) {
 
   function setQty(wanted) {
     // Back at the counted quantity, a line follows the recipes again.
-    const qty = line.recipeId && wanted === line.countedQty ? null : Math.min(wanted, MAX_HAND_QTY);
+    const qty =
+      line.kind === 'need' && wanted === line.countedQty ? null : Math.min(wanted, MAX_HAND_QTY);
     edit([{ itemIds: line.itemIds, qty }]);
   }
   return (
@@ -45,16 +47,9 @@ function MainControl({ line, edit }) {
 
 /** What can be done to a line in the main list. `edit` comes from `useDraftEdit`. */
 export default function LineControls({ line, edit }) {
-  const swapScreen = line.recipeId ? 'Swap' : 'ProductSearch';
   return (
     <RowControls main={<MainControl line={line} edit={edit} />}>
-      <LineActions
-        lineId={line.id}
-        name={lineName(line)}
-        swapScreen={line.productId ? swapScreen : null}
-        crossedOff={line.crossedOff}
-        edit={edit}
-      />
+      <LineActions line={line} edit={edit} />
     </RowControls>
   );
 }

@@ -1,15 +1,17 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { formatPence } from '../../core/money.js';
-import { costOf } from '../../core/spend/total.js';
+import { costOf } from '../../core/spend/bill.js';
 import { colors, space, type } from '../../styles/theme';
 import Icon from '../Icon';
-import { counted, lineName, needText, packText } from './basketText';
+import { asideOf } from './asides';
+import { counted, lineName, needText, packText, PRICE_VARIES } from './basketText';
 
-const cautionsOf = (line) =>
+const cautionsOf = (line, folded) =>
   [
     line.needGrew && 'The week now needs more of this',
     line.unsuitableFor && `Not suitable for a ${line.unsuitableFor} meal`,
-    !line.haveAlready && line.checkAmount && 'Check amount',
+    !folded && line.difference && `Not quite the same: ${line.difference}`,
+    !folded && line.checkAmount && 'Check amount',
     line.qty < line.countedQty && `The recipes need ${counted(line.countedQty, 'pack')}`,
   ].filter(Boolean);
 
@@ -17,14 +19,18 @@ const cautionsOf = (line) =>
 export default function LineSummary({ line, folded = false }) {
   const priced = line.productId !== null;
   const details = [
-    line.recipeId && needText(line),
+    line.kind === 'need' && needText(line),
     priced && !folded && packText(line.qty, line),
+    line.priceVaries && !folded && PRICE_VARIES,
     line.alsoFor.length > 0 && `Also for ${line.alsoFor.join(', ')}`,
     line.partlyOrdered && !folded && 'Part of this is already ordered',
   ].filter(Boolean);
-  const cautions = [!priced && !folded && 'Not found — search manually', ...cautionsOf(line)];
+  const cautions = [
+    !priced && !folded && 'Not found — search manually',
+    ...cautionsOf(line, folded),
+  ];
   // A crossed-off line keeps every row of text, and so its height.
-  const struck = line.crossedOff && styles.struck;
+  const struck = !folded && asideOf(line) && styles.struck;
 
   return (
     <View accessible style={styles.summary}>

@@ -18,6 +18,19 @@ export const packText = (qty, { packSize, unitPricePence }) =>
     .filter(Boolean)
     .join(' · ');
 
+export const PRICE_VARIES = 'Sold by weight, so the price may vary';
+
+/** A change that the supermarket has made to a basket's prices, stock or slot. */
+export function changeText({ kind, productName = 'Delivery', fromPence, toPence, slot }) {
+  if (kind === 'stock') return `${productName} is out of stock and won't be ordered`;
+  if (kind === 'slotMoved') return `Your delivery slot is now ${slotText(slot)}`;
+  if (toPence === null) return 'Your delivery slot is no longer held';
+  return `${productName}: was ${formatPence(fromPence)}, now ${formatPence(toPence)}`;
+}
+
+export const smallBasketText = ({ smallBasketPence }) =>
+  smallBasketPence > 0 && `Includes a ${formatPence(smallBasketPence)} small-basket charge`;
+
 /** "4 servings, £2.05 each" */
 export const servingsText = (servings, perServingPence = null) =>
   counted(servings, 'serving') +
@@ -27,7 +40,9 @@ export const rangeText = ({ range }) => range !== 'standard' && `${capitalise(ra
 
 export const slotHours = ({ start, end }) => `${londonTime(start)} – ${londonTime(end)}`;
 
-export const slotText = (slot) => `${formatDay(londonDate(slot.start))}, ${slotHours(slot)}`;
+/** A sent basket has no slot once its delivery details have been erased. */
+export const slotText = (slot) =>
+  slot && `${formatDay(londonDate(slot.start))}, ${slotHours(slot)}`;
 
 /** Says which of the waiting meals a slot arrives after, or is null when it is in time for all. */
 export function latenessText(slot, meals) {

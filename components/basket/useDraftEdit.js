@@ -6,8 +6,9 @@ import { notify, notifyError } from '../notices';
 import { useShopFailure } from './useShopFailure';
 
 /**
- * Gives `edit(edits, done?)`, which changes the draft at once and answers whether it could.
- * `done` is a notice to show, with Undo. A roll-back says so, and offers Retry where that may help.
+ * Gives `edit(edits, options?)`, which changes the draft at once and answers whether it could.
+ * The option `done` is a notice to show, with Undo; the others are `editDraft`'s. A roll-back says
+ * so, and offers Retry where that may help.
  */
 export function useDraftEdit() {
   const dispatch = useDispatch();
@@ -15,15 +16,15 @@ export function useDraftEdit() {
   const fail = useShopFailure();
 
   return useMemo(() => {
-    function edit(weekStart, edits, done, retryKey) {
+    function edit(weekStart, edits, { done, ...options } = {}) {
       function rolledBack({ unsent, ...error }) {
         // With no reply there is no knowing. The week is read again, and shows which it was.
         const outcome = error.status ? 'was undone' : 'may not have been saved';
         const message = `That change ${outcome}. ${error.message}`;
-        fail({ ...error, message }, () => edit(weekStart, unsent.edits, null, unsent.key));
+        fail({ ...error, message }, () => edit(weekStart, unsent.edits, { retryKey: unsent.key }));
       }
       try {
-        const { undo, saved } = dispatch(editDraft(weekStart, edits, retryKey));
+        const { undo, saved } = dispatch(editDraft(weekStart, edits, options));
         saved.catch(rolledBack);
         const action = { label: 'Undo', onPress: () => edit(weekStart, undo) };
         // The new total is drawn first.
@@ -35,6 +36,6 @@ export function useDraftEdit() {
       }
     }
 
-    return (edits, done) => edit(selectWeekStart(store.getState()), edits, done);
+    return (edits, options) => edit(selectWeekStart(store.getState()), edits, options);
   }, [dispatch, fail, store]);
 }

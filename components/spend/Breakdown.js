@@ -1,28 +1,25 @@
-import { useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatDay } from '../../core/calendar.js';
+import { unpricedLines } from '../../core/spend/bill.js';
 import { breakdownOf } from '../../core/spend/breakdown.js';
-import { unpricedLines } from '../../core/spend/total.js';
 import { selectOrders } from '../../store/basket/selectors';
 import { space, type } from '../../styles/theme';
-import { lineName, orderText, servingsText, slotText } from '../basket/basketText';
+import { lineName, orderText, servingsText, slotText, smallBasketText } from '../basket/basketText';
 import SectionBar from '../SectionBar';
 import MoneyRow from './MoneyRow';
 
-/** Meals, extras and delivery, adding up to the total; then the week's earlier orders. */
+/** The week's meals, extras and delivery, adding up to its total; then how much of that is ordered. */
 export default function Breakdown({ figures }) {
   const orders = useSelector(selectOrders);
-  const { meals, extras, extrasPence, deliveryPence } = useMemo(
-    () => breakdownOf(figures),
-    [figures],
-  );
+  const week = breakdownOf(figures, orders);
+  const slots = [...orders, figures].map(({ slot }) => slotText(slot)).filter(Boolean);
   const unpriced = unpricedLines(figures.lines).map(lineName);
 
   return (
     <View testID="breakdown">
       <SectionBar title="Meals, extras and delivery" />
-      {meals.map(({ entryId, title, date, servings, pence, perServingPence }) => (
+      {week.meals.map(({ entryId, title, date, servings, pence, perServingPence }) => (
         <MoneyRow
           key={entryId}
           label={title}
@@ -30,14 +27,18 @@ export default function Breakdown({ figures }) {
           pence={pence}
         />
       ))}
-      <MoneyRow label="Extras" detail={extras.map(lineName).join(', ')} pence={extrasPence} />
+      <MoneyRow
+        label="Extras"
+        detail={week.extras.map(lineName).join(', ')}
+        pence={week.extrasPence}
+      />
       <MoneyRow
         label="Delivery"
-        detail={figures.slot && slotText(figures.slot)}
-        pence={deliveryPence}
+        detail={[...slots, smallBasketText(week)].filter(Boolean).join('\n')}
+        pence={figures.slot || orders.length > 0 ? week.deliveryPence : null}
         blank="No slot yet"
       />
-      <MoneyRow strong label="Total" pence={figures.totalPence} />
+      <MoneyRow strong label="Total" pence={week.totalPence} />
       {orders.map((order) => (
         <MoneyRow
           key={order.orderId}
@@ -46,8 +47,8 @@ export default function Breakdown({ figures }) {
           pence={order.totalPence}
         />
       ))}
-      {orders.length > 0 && (
-        <MoneyRow strong label="The whole week" pence={figures.totalPence + figures.orderedPence} />
+      {orders.length > 0 && figures.totalPence > 0 && (
+        <MoneyRow label="Still to order" pence={figures.totalPence} />
       )}
       <Text style={styles.note}>
         {unpriced.length > 0 && `Not priced: ${unpriced.join(', ')}. `}A pack that meals share is

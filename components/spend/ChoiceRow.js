@@ -2,7 +2,6 @@ import { StyleSheet, Text, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { effectOf } from '../../core/spend/standing.js';
 import { selectLimit } from '../../store/basket/selectors';
-import { FLAT } from '../../styles/browserRules';
 import { colors, space, type } from '../../styles/theme';
 import Icon from '../Icon';
 import Touchable from '../Touchable';
@@ -33,7 +32,7 @@ export default function ChoiceRow({
       style={styles.row}
       {...press}
     >
-      <View {...FLAT} style={styles.words}>
+      <View style={styles.words}>
         <Text style={styles.title}>{title}</Text>
         {notes.map((note) => (
           <Text key={note} style={type.hint}>

@@ -2,11 +2,12 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { formatDay, today } from '../../core/calendar.js';
 import { formatPence } from '../../core/money.js';
+import { boughtLines } from '../../core/spend/bill.js';
+import { changeFrom, changeTo } from '../../core/spend/change.js';
 import { cheaperSlot } from '../../core/spend/delivery.js';
 import { fewestSwaps } from '../../core/spend/fewestSwaps.js';
 import { savingsFromDropping } from '../../core/spend/meals.js';
 import { cheaperSwaps } from '../../core/spend/swaps.js';
-import { boughtLines, costOf } from '../../core/spend/total.js';
 import { dropMeal, takeEdits, takeSlot } from '../../store/basket/savings';
 import { useSlotsQuery } from '../../store/basket/shopApi';
 import { colors, radius, space, type } from '../../styles/theme';
@@ -65,32 +66,35 @@ function OfferGroup({ title, offers, figures, onTake }) {
   );
 }
 
-const swapOffer = ({ line, product, qty, changePence, edit }) => ({
+const swapOffer = ({ line, product, result, changePence, edit }) => ({
   key: line.id,
   title: product.productName,
-  details: [packText(qty, product), `In place of ${line.productName}`],
+  details: [packText(result.qty, product), `In place of ${line.productName}`],
   changePence,
   done: `Swapped to ${product.productName}`,
   saving: takeEdits([edit]),
 });
 
-const slotOffer = (slot, held) => ({
+const slotOffer = (slot, figures) => ({
   key: slot.id,
   title: slotText(slot),
-  details: [`In place of ${slotText(held)}`],
-  changePence: slot.pricePence - held.pricePence,
+  details: [`In place of ${slotText(figures.slot)}`],
+  changePence: changeTo(figures, { slot }),
   done: `Delivery moved to ${slotText(slot)}`,
   saving: takeSlot(slot.id),
 });
 
-const extraOffer = (line) => ({
-  key: line.id,
-  title: `Drop ${lineName(line)}`,
-  details: [packText(line.qty, line)],
-  changePence: -costOf(line),
-  done: `Dropped ${lineName(line)}`,
-  saving: takeEdits([{ itemIds: line.itemIds, removed: true }]),
-});
+function extraOffer(line, figures) {
+  const edits = [{ itemIds: line.itemIds, removed: true }];
+  return {
+    key: line.id,
+    title: `Drop ${lineName(line)}`,
+    details: [packText(line.qty, line)],
+    changePence: changeFrom(figures, edits),
+    done: `Dropped ${lineName(line)}`,
+    saving: takeEdits(edits),
+  };
+}
 
 const mealOffer = ({ meal, changePence }) => ({
   key: meal.key,
@@ -115,17 +119,19 @@ export default function SavingOffers({ figures, week, overPence, canDropMeals, b
   const { swaps, plan, drops } = useMemo(() => {
     const { shelves } = week.prices;
     return {
-      swaps: cheaperSwaps(figures.items, shelves),
-      plan: fewestSwaps(figures.items, shelves, overPence),
+      swaps: cheaperSwaps(figures, shelves),
+      plan: fewestSwaps(figures, shelves, overPence),
       drops: canDropMeals ? savingsFromDropping(week, figures.totalPence, today()) : [],
     };
   }, [figures, week, overPence, canDropMeals]);
-  const extras = boughtLines(figures.lines).filter((line) => !line.recipeId);
+  const extras = boughtLines(figures.lines).filter((line) => line.kind === 'extra');
 
   const groups = {
     'Cheaper products': swaps.map(swapOffer),
-    'A cheaper slot': slot ? [slotOffer(slot, figures.slot)] : [],
-    'Drop an extra': extras.map(extraOffer).sort((a, b) => a.changePence - b.changePence),
+    'A cheaper slot': slot ? [slotOffer(slot, figures)] : [],
+    'Drop an extra': extras
+      .map((line) => extraOffer(line, figures))
+      .sort((a, b) => a.changePence - b.changePence),
     'Drop a meal': drops.map(mealOffer),
   };
   return (

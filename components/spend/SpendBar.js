@@ -2,7 +2,7 @@ import { memo, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatPence } from '../../core/money.js';
-import { omissionsOf, standingOf, weekStandingOf } from '../../core/spend/standing.js';
+import { omissionsOf, orderedText, standingOf, weekPenceOf } from '../../core/spend/standing.js';
 import { selectLimit } from '../../store/basket/selectors';
 import { colors, radius, space, TOUCH, type } from '../../styles/theme';
 import Icon from '../Icon';
@@ -49,19 +49,18 @@ const LimitButton = memo(function LimitButton({ limitPence }) {
   );
 });
 
-/** The total against the limit. `figures` is a draft or an estimate from core's `summarise`. */
+/** The week's total against the limit. `figures` is a draft or an estimate from core's `summarise`. */
 export default function SpendBar({ figures, estimated = false, onPress }) {
   const limitPence = useSelector(selectLimit);
   const { totalPence, orderedPence } = figures;
-  const own = standingOf(totalPence, limitPence);
-  const week = orderedPence > 0 ? weekStandingOf(totalPence, orderedPence, limitPence) : null;
-  // After an order, what is left is the week's to say.
-  const message = week && !own.over ? null : own.message;
-  const total = formatPence(totalPence);
-  const notes = [estimated && 'Estimate', ...omissionsOf(figures)].filter(Boolean).join(' · ');
-  const spoken = [`Total ${total}`, message, week?.message, notes, onPress && 'See where it goes'];
+  const { over, message } = standingOf(weekPenceOf(figures), limitPence);
+  const total = formatPence(weekPenceOf(figures));
+  const ordered = orderedText(figures);
+  const isEstimate = estimated && (figures.buysSomething || !ordered);
+  const notes = [isEstimate && 'Estimate', ...omissionsOf(figures)].filter(Boolean).join(' · ');
+  const spoken = [`Total ${total}`, message, ordered, notes, onPress && 'See where it goes'];
   const Summary = onPress ? Touchable : View;
-  const tone = own.over && styles.over;
+  const tone = over && styles.over;
 
   return (
     <View testID="spend-bar" style={styles.bar}>
@@ -74,7 +73,7 @@ export default function SpendBar({ figures, estimated = false, onPress }) {
       >
         <View style={styles.headline}>
           <View style={styles.row}>
-            {own.over && <Icon name="alert" size={20} color={colors.amber} />}
+            {over && <Icon name="alert" size={20} color={colors.amber} />}
             <BarText testID="spend-total" style={[styles.total, tone]}>
               {total}
             </BarText>
@@ -82,22 +81,12 @@ export default function SpendBar({ figures, estimated = false, onPress }) {
           </View>
           {message && <BarText style={[styles.message, tone]}>{message}</BarText>}
         </View>
-        {limitPence !== null && (
-          <Meter {...{ totalPence, orderedPence, limitPence }} over={own.over} />
-        )}
-        {week && (
-          <View style={styles.row}>
-            {week.over && <Icon name="alert" size={14} color={colors.amber} />}
-            <BarText style={[styles.week, week.over && styles.over]}>{week.message}</BarText>
-          </View>
-        )}
+        {limitPence !== null && <Meter {...{ totalPence, orderedPence, limitPence }} over={over} />}
+        {ordered && <BarText style={styles.week}>{ordered}</BarText>}
         {notes !== '' && <BarText style={styles.note}>{notes}</BarText>}
       </Summary>
       <LimitButton limitPence={limitPence} />
-      <CrossingAnnouncer
-        over={own.over || Boolean(week?.over)}
-        message={message ?? week?.message ?? ''}
-      />
+      <CrossingAnnouncer over={over} message={message ?? ''} />
     </View>
   );
 }

@@ -1,37 +1,29 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
-import { loadPrices } from '../../store/basket/prices';
-import { selectCanShop, selectPriceLookups } from '../../store/basket/selectors';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { shallowEqual, useSelector } from 'react-redux';
+import { usePricesQuery } from '../../store/basket/prices';
+import { selectCanShop, selectTermsToPrice } from '../../store/basket/selectors';
 import { selectLink } from '../../store/me';
 import { useFocusedSelector } from '../hooks/useFocusedSelector';
 import { onResume } from '../hooks/useRefresh';
+
+const onlyError = ({ error }) => ({ error });
 
 /**
  * Fetches the prices that the week in view needs (and `recipe`'s), whenever the screen comes into
  * view or needs others. With those on the device, a tap never waits for the server to be priced.
  */
 export function usePrices(recipe) {
-  const dispatch = useDispatch();
-  const [error, setError] = useState(null);
+  const focused = useIsFocused();
   const retailerId = useSelector((state) => selectCanShop(state) && selectLink(state).retailerId);
-  // As text, so that the same wants don't count as a change.
-  const wanted = useFocusedSelector((state) => {
-    const { terms, productIds } = selectPriceLookups(state, recipe);
-    return JSON.stringify([terms.sort(), productIds.sort()]);
+  const terms = useFocusedSelector((state) => selectTermsToPrice(state, recipe), shallowEqual);
+  const wanted = Boolean(focused && retailerId && terms);
+  const { error, refetch } = usePricesQuery(wanted ? { retailerId, terms } : skipToken, {
+    refetchOnMountOrArgChange: true,
+    selectFromResult: onlyError,
   });
 
-  const load = useCallback(() => {
-    if (!retailerId || !wanted) return;
-    dispatch(loadPrices(...JSON.parse(wanted))).then(() => setError(null), setError);
-  }, [dispatch, retailerId, wanted]);
-
-  useFocusEffect(
-    useCallback(() => {
-      load();
-      return onResume(load);
-    }, [load]),
-  );
-
-  return { error, retry: load };
+  useEffect(() => (wanted ? onResume(refetch) : undefined), [wanted, refetch]);
+  return { error, retry: refetch };
 }

@@ -9,7 +9,6 @@ import { selectMeals, selectMealShares } from '../../store/basket/selectors';
 import { colors, space, type } from '../../styles/theme';
 import { servingsText } from '../basket/basketText';
 import { useFocusedSelector } from '../hooks/useFocusedSelector';
-import { useOnline } from '../hooks/useOnline';
 import RecipeCard from '../RecipeCard';
 import RowAction from '../RowAction';
 import RowControls from '../RowControls';
@@ -21,7 +20,7 @@ function useOpen({ recipe, servings }) {
   return (screen) => () => navigation.navigate(screen, { recipeId: recipe.id, servings });
 }
 
-/** `share` is the meal's part of the estimate, when there is one. */
+/** `share` is the meal's part of the week's spend, when that is known. */
 const Card = memo(function Card({ meal, share }) {
   const open = useOpen(meal);
   const { pence, perServingPence } = share ?? {};
@@ -69,12 +68,8 @@ const Controls = memo(function Controls({ meal, onMove }) {
 
 /** A planned meal. It reads itself from the store, so a tap needn't redraw the list. */
 function MealRow({ mealKey, onMove }) {
-  const online = useOnline();
   const meal = useSelector((state) => selectMeals(state).find(({ key }) => key === mealKey));
-  const share = useFocusedSelector(
-    (state) => (online ? selectMealShares(state).get(meal?.id) : null),
-    shallowEqual,
-  );
+  const share = useFocusedSelector((state) => selectMealShares(state).get(meal?.id), shallowEqual);
   // Shared packs move other meals' shares too, and the new total must not wait for their cards.
   const cardMeal = useDeferredValue(meal);
   const cardShare = useDeferredValue(share);

@@ -78,8 +78,7 @@ test('the pick is the cheapest at the till in the standard range', () => {
 
 test('a swap recounts packs', () => {
   const basket = build([meal('A', [uses('onion', 900)])], onions);
-  const byHand = editLine(basket, 'onion', { qty: 5 });
-  const swapped = editLine(byHand, 'onion', { product: product('Onions', '500g', 70) });
+  const swapped = editLine(basket, 'onion', { product: product('Onions', '500g', 70) });
   assert.deepEqual([swapped.lines[0].qty, swapped.totalPence], [2, 140]);
 });
 
@@ -119,4 +118,11 @@ test('terms that share a line get the best size for both together', () => {
   const shelf = [product('Onions', '500g', 70), product('Onions', '1kg', 120)];
   const both = meal('A', [uses('onion', 400), uses('brown onion', 400)]);
   assert.equal(build([both], { onion: shelf, 'brown onion': shelf }).totalPence, 120);
+});
+
+test('a near product is taken only when none is right, and the line says how it differs', () => {
+  const frozen = product('Frozen Spinach', '500g', 100, { difference: 'frozen' });
+  const pick = (spinach) => onlyLine([meal('A', [uses('spinach', 200)])], { spinach });
+  assert.equal(pick([frozen, product('Spinach', '250g', 150)]).difference, null);
+  assert.equal(pick([frozen]).difference, 'frozen');
 });

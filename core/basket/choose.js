@@ -1,14 +1,19 @@
-import { compareText } from '../lists.js';
-import { costOf } from '../spend/total.js';
+import { compareText, groupBy } from '../lists.js';
+import { costOf } from '../spend/bill.js';
 import { countPacks } from './count.js';
 import { suitsDiet } from './diet.js';
+import { amountsToBuy, isCovered } from './needs.js';
 
 /** Products that suit the needs' diets, each with its count and cost for the needs, best buy first. */
-export const optionsFor = (needs, products) =>
-  products
+export function optionsFor(needs, products) {
+  const amounts = amountsToBuy(needs);
+  return products
     .filter((product) => needs.every((need) => suitsDiet(product, need.diet)))
-    .map((product) => ({ product, ...countPacks(needs, product) }))
-    .map((option) => ({ ...option, costPence: costOf({ ...option.product, qty: option.qty }) }))
+    .map((product) => {
+      const { qty, checkAmount, packs } = countPacks(amounts, product);
+      const costPence = costOf({ unitPricePence: product.unitPricePence, qty });
+      return { product, qty, checkAmount, packs, costPence };
+    })
     .sort(
       (a, b) =>
         a.checkAmount - b.checkAmount ||
@@ -16,20 +21,22 @@ export const optionsFor = (needs, products) =>
         a.packs - b.packs ||
         compareText(a.product.productId, b.product.productId),
     );
+}
 
-/** The products that are right for every one of some needs. */
+/** The products that would do for every one of some needs. Near for one of them is near for all. */
 export function commonShelf(needs, shelves) {
   const [shelf, ...others] = needs.map((need) => shelves[need.term] ?? []);
-  return shelf.filter(({ productId }) =>
-    others.every((other) => other.some((product) => product.productId === productId)),
-  );
+  return shelf.flatMap((product) => {
+    const copies = others.map((other) => other.find((one) => one.productId === product.productId));
+    return copies.every(Boolean) ? (copies.find((one) => one.difference) ?? product) : [];
+  });
 }
 
 /**
  * The build's pick. A near product, which has a `difference`, is taken only when none is right, and
  * value ranges are left to be offered as savings.
  */
-export function chooseForAll(needs, products) {
+function chooseForAll(needs, products) {
   const all = optionsFor(needs, products);
   const right = all.filter(({ product }) => !product.difference);
   const options = right.length > 0 ? right : all;
@@ -38,3 +45,27 @@ export function chooseForAll(needs, products) {
 }
 
 export const chooseProduct = (need, products) => chooseForAll([need], products);
+
+function withOwnProduct(need, shelves, choices) {
+  if (isCovered(need)) return { ...need, product: null };
+  const choice = choices[need.id];
+  if (choice && suitsDiet(choice, need.diet)) return { ...need, product: choice, chosen: true };
+  return { ...need, product: chooseProduct(need, shelves[need.term]) };
+}
+
+/**
+ * Gives each need its `product`: the one in `choices` that the user ordered for it before, or else
+ * the best buy. The draft's decisions play no part, so taking one back always leaves this pick.
+ */
+export function withProducts(needs, shelves, choices) {
+  const matched = needs.map((need) => withOwnProduct(need, shelves, choices));
+  const open = matched.filter(({ product, chosen }) => product && !product.difference && !chosen);
+  // Needs that picked the same product apart may be cheaper together in another size.
+  const together = new Map();
+  for (const group of groupBy(open, (need) => need.product.productId).values()) {
+    if (group.length === 1) continue;
+    const product = chooseForAll(group, commonShelf(group, shelves));
+    for (const need of group) together.set(need, { ...need, product });
+  }
+  return matched.map((need) => together.get(need) ?? need);
+}

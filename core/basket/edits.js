@@ -1,94 +1,74 @@
-import { isExtra, newExtraItem } from './items.js';
+import { asideFor, decisionOn, isPutAside, mapDecisions, productFor } from './decisions.js';
+import { EditRefused } from './editRefused.js';
+import { addExtra, changeExtra } from './extras.js';
+import { handQuantityOf } from './handQuantity.js';
+import { mealsById } from './plannedMeals.js';
 
-export const MAX_HAND_QTY = 99;
-export const MAX_EXTRAS = 200;
-const REMOVED_EXTRAS_KEPT = 50;
-
-/** An edit that can't be made. Its message is fit to show. */
-export class EditRefused extends Error {
-  constructor(code, message) {
-    super(message);
-    this.code = code;
+/** A quantity counts packs of one product, for all the edit's needs that are on it. */
+function handQuantityFields(need, needs, decisions, { product, qty }) {
+  if (qty === undefined) return {};
+  if (qty === null) return { byHand: null, countedProduct: null };
+  const productOf = (one) => product ?? productFor(one, decisions);
+  const countedProduct = productOf(need);
+  if (!countedProduct) {
+    throw new EditRefused('no_product', 'Choose a product for this line before its quantity');
   }
+  const sharing = needs.filter((one) => productOf(one)?.productId === countedProduct.productId);
+  return { byHand: handQuantityOf(qty, sharing, countedProduct), countedProduct };
 }
 
-function addExtra(items, { extraId, product, qty }) {
-  const extras = items.filter((item) => isExtra(item) && !item.removed);
-  const twin = extras.find((item) => item.product?.productId === product.productId && !item.have);
-  if (twin) {
-    const handQty = twin.handQty + qty;
-    if (handQty > MAX_HAND_QTY) {
-      throw new EditRefused('too_many', `A line can hold at most ${MAX_HAND_QTY} packs`);
-    }
-    return items.map((item) => (item === twin ? { ...twin, product, handQty } : item));
-  }
-  if (extras.length >= MAX_EXTRAS) {
-    throw new EditRefused('too_many', `A basket can hold at most ${MAX_EXTRAS} extras`);
-  }
-  if (items.some((item) => item.id === extraId)) {
-    throw new EditRefused('duplicate_line', 'That line is already in the basket');
-  }
-  // Removed extras are kept only for Undo, so the oldest can go.
-  const forgotten = items.filter((i) => isExtra(i) && i.removed).slice(0, -REMOVED_EXTRAS_KEPT);
-  return [...items.filter((i) => !forgotten.includes(i)), newExtraItem(extraId, product, qty)];
+function decide(needs, { decisions, meals }, edit) {
+  const { product, haveAlready, removed } = edit;
+  const said = {
+    ...(product !== undefined && { product }),
+    ...(haveAlready !== undefined && { haveAlready }),
+    ...(removed !== undefined && { removed: removed || null }),
+  };
+  const changed = needs.map((need) => {
+    const decision = {
+      ...decisionOn(need, decisions),
+      ...said,
+      ...handQuantityFields(need, needs, decisions, edit),
+    };
+    if (haveAlready || removed) decision.asideFor = asideFor(need, mealsById(meals));
+    if (!isPutAside(decision)) decision.asideFor = null;
+    return [need.id, decision];
+  });
+  return mapDecisions({ ...decisions, ...Object.fromEntries(changed) }, (decision) => decision);
 }
 
-function changed(item, { product, picked = true, qty, haveAlready, removed, undoing }) {
-  const next = { ...item };
-  if (product !== undefined) {
-    next.product = product;
-    next.picked = picked && product !== null;
-    if (isExtra(item)) next.name = product?.productName ?? item.name;
-    else next.handQty = null;
-  }
-  if (qty !== undefined) {
-    if (qty !== null && !next.product && !isExtra(item)) {
-      throw new EditRefused('no_product', 'Choose a product for this line before its quantity');
-    }
-    next.handQty = isExtra(item) ? (qty ?? 1) : qty;
-  }
-  if (haveAlready !== undefined) next.have = haveAlready;
-  if (removed !== undefined) next.removed = removed;
-  if ((haveAlready || removed) && !undoing) next.baseline = item.amounts;
-  return next;
-}
-
-function changeItems(items, edit) {
-  if (!edit.itemIds.every((id) => items.some((item) => item.id === id))) {
+function changeItems(contents, edit) {
+  const isNamed = ({ id }) => edit.itemIds.includes(id);
+  const needs = contents.needs.filter(isNamed);
+  if (needs.length + contents.extras.filter(isNamed).length < new Set(edit.itemIds).size) {
     throw new EditRefused('not_found', 'That line is no longer in the basket');
   }
-  return items.map((item) => (edit.itemIds.includes(item.id) ? changed(item, edit) : item));
-}
-
-/**
- * Applies edits in order, on the phone and on the server alike. Untouched items keep their identity.
- * An edit is `{extraId, product, qty}`, which adds an extra, or `{itemIds}` with any of `product`,
- * `qty` (null to count packs again), `haveAlready` and `removed`.
- */
-export const applyEdits = (items, edits) =>
-  edits.reduce((now, edit) => (edit.itemIds ? changeItems(now, edit) : addExtra(now, edit)), items);
-
-function undoOne(before, after) {
-  if (!before) return { itemIds: [after.id], removed: true };
-  const swapped =
-    before.product?.productId !== after.product?.productId || before.picked !== after.picked;
   return {
-    itemIds: [after.id],
-    undoing: true,
-    ...(swapped && { product: before.product, picked: before.picked }),
-    ...((swapped || before.handQty !== after.handQty) && { qty: before.handQty }),
-    ...(before.have !== after.have && { haveAlready: before.have }),
-    ...(before.removed !== after.removed && { removed: before.removed }),
+    ...contents,
+    decisions: needs.length > 0 ? decide(needs, contents, edit) : contents.decisions,
+    extras: contents.extras.map((extra) => (isNamed(extra) ? changeExtra(extra, edit) : extra)),
   };
 }
 
-/** The edits that take back `edits`, touching only what those changed. */
-export function undoFor(items, edits) {
-  const before = new Map(items.map((item) => [item.id, item]));
-  return applyEdits(items, edits)
-    .filter((item) => item !== before.get(item.id))
-    .map((item) => undoOne(before.get(item.id), item));
+function applyEdit(contents, edit) {
+  if (edit.notesRead) return { ...contents, priceChanges: [], orderNotice: null };
+  // How a product differs is said before it is chosen. The server, given only its id, can't know.
+  const { difference, ...product } = edit.product ?? {};
+  const plain = edit.product ? { ...edit, product } : edit;
+  if (edit.itemIds) return changeItems(contents, plain);
+  return { ...contents, extras: addExtra(contents.extras, plain) };
 }
+
+/**
+ * Applies edits to a draft's contents in order, on the phone and on the server alike. Only its
+ * decisions, extras and notes change. An edit is one of:
+ *
+ * - `{extraId, product, qty}`, which adds an extra, or more of one;
+ * - `{itemIds}` with any of `product`, `qty`, `haveAlready` and `removed`, where null takes a
+ *   decision back. An extra also takes `fewer`;
+ * - `{notesRead: true}`, which clears the notes on prices and on an earlier order.
+ */
+export const applyEdits = (contents, edits) => edits.reduce(applyEdit, contents);
 
 /** An edit as the server takes it: the product is named, and its price is left behind. */
 export const asSent = ({ product, ...edit }) =>

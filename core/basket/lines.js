@@ -1,84 +1,118 @@
-import { hasGrown, sumAmounts } from '../amounts.js';
-import { compareText, groupBy } from '../lists.js';
-import { rememberingLast } from '../remember.js';
-import { countPacks } from './count.js';
+import { sumAmounts } from '../amounts.js';
+import { compareText, groupBy, unique } from '../lists.js';
+import { decisionOn, hasOutgrownAside, productFor } from './decisions.js';
 import { strictestDiet, suitsDiet } from './diet.js';
-import { isDormant, isExtra, withoutProduct } from './items.js';
+import { quantityOf } from './handQuantity.js';
+import { isCovered } from './needs.js';
+import { mealsById } from './plannedMeals.js';
 
-/** Items with the same key may share a line. Items with different keys never affect each other. */
-export const sharingKey = (item) =>
-  item.product && !isExtra(item) ? `product ${item.product.productId}` : `item ${item.id}`;
+// A line is what the shopper sees and the bill adds up. Its `kind` is 'need', for the needs that
+// share one product, or 'extra'. Its `itemIds` name those needs or that extra.
 
-function quantityOf(items, product) {
-  if (!product) return { qty: 0, countedQty: 0, checkAmount: false, qtyByHand: false };
-  const { qty: countedQty, checkAmount } = countPacks(items, product);
-  const { handQty } = items[0];
-  return handQty !== null && items.every((item) => item.handQty === handQty)
-    ? { qty: handQty, countedQty, checkAmount: false, qtyByHand: true }
-    : { qty: countedQty, countedQty, checkAmount, qtyByHand: false };
-}
+const NO_QUANTITY = { qty: 0, countedQty: 0, checkAmount: false, qtyByHand: false };
 
-function lineOf(items, { haveAlready = false, removed = false }) {
-  const [first] = items;
-  const { product } = first;
-  // Items are stored in order of first use, so the first one's first meal is the line's earliest.
-  const [use] = first.uses;
-  const otherUses = items
-    .flatMap((item) => item.uses)
-    .filter(({ recipeId }) => recipeId !== use.recipeId)
-    .sort((a, b) => compareText(a.date, b.date));
-  const diet = strictestDiet(items.map((item) => item.diet));
+const productFields = (product) => ({
+  productId: product?.productId ?? null,
+  productName: product?.productName ?? null,
+  unitPricePence: product?.unitPricePence ?? null,
+  packSize: product?.packSize ?? null,
+  priceVaries: Boolean(product?.priceVaries),
+  difference: product?.difference ?? null,
+});
+
+/** Needs with the same key share a line, unless the user has put some of them aside. */
+export const sharingKey = (need, decisions) => productFor(need, decisions)?.productId ?? need.id;
+
+function needLine(needs, { decisions, meals }, { haveAlready = false, removed = false } = {}) {
+  const covered = isCovered(needs[0]);
+  const product = covered ? null : productFor(needs[0], decisions);
+  const [meal, ...laterMeals] = needs
+    .flatMap((need) => need.uses)
+    .map((use) => meals.get(use.entryId));
+  const others = covered ? [] : laterMeals.filter(({ recipeId }) => recipeId !== meal.recipeId);
+  const diet = strictestDiet(needs.map((need) => need.diet));
   return {
-    id: first.id,
-    itemIds: items.map((item) => item.id),
-    recipeId: use?.recipeId ?? null,
-    recipeTitle: use?.title ?? null,
-    alsoFor: [...new Set(otherUses.map(({ title }) => title))],
-    ingredientName: use ? [...new Set(items.map((item) => item.name))].join(', ') : null,
-    // An extra keeps its name when its product is gone, so that the user can look for another.
-    productName: product?.productName ?? (use ? null : first.name),
-    productId: product?.productId ?? null,
-    unitPricePence: product?.unitPricePence ?? null,
-    packSize: product?.packSize ?? null,
-    amounts: sumAmounts(items.flatMap((item) => item.amounts)),
-    ...quantityOf(items, product),
+    id: needs[0].id,
+    kind: 'need',
+    itemIds: needs.map((need) => need.id),
+    // Needs are in order of first use, so the first one's first meal is the line's earliest.
+    recipeId: meal.recipeId,
+    recipeTitle: meal.title,
+    alsoFor: unique(others.sort((a, b) => compareText(a.date, b.date)).map(({ title }) => title)),
+    ingredientName: unique(needs.map((need) => need.name)).join(', '),
+    amounts: sumAmounts(needs.flatMap((need) => need.amounts)),
+    ...productFields(product),
+    ...(product ? quantityOf(needs, decisions, product) : NO_QUANTITY),
+    chosen: needs.some((need) => Boolean(decisionOn(need, decisions).product ?? need.chosen)),
     haveAlready,
-    needGrew: (haveAlready || removed) && items.some((i) => hasGrown(i.amounts, i.baseline)),
-    partlyOrdered: items.some((item) => item.outstanding < 1),
+    removed,
+    probablyHave: false,
+    needGrew:
+      (haveAlready || removed) && needs.some((one) => hasOutgrownAside(one, decisions, meals)),
+    partlyOrdered: needs.some((need) => Boolean(need.shortfall)),
     unsuitableFor: product && !suitsDiet(product, diet) ? diet : null,
   };
 }
 
-const keptLines = rememberingLast((...items) => {
-  const unclaimed = items.filter((item) => item.have !== true);
-  if (unclaimed.every((item) => item.have === null && item.pantry)) {
-    return [lineOf(items, { haveAlready: true })];
-  }
-  const claimed = items.filter((item) => item.have === true);
-  const toBuy = lineOf(unclaimed, {});
-  return claimed.length > 0 ? [toBuy, lineOf(claimed, { haveAlready: true })] : [toBuy];
+const extraLine = ({ id, name, product, qty, haveAlready, removed }) => ({
+  id,
+  kind: 'extra',
+  itemIds: [id],
+  recipeId: null,
+  recipeTitle: null,
+  alsoFor: [],
+  ingredientName: null,
+  amounts: [],
+  ...productFields(product),
+  // An extra keeps its name when its product is gone, so that the user can look for another.
+  productName: product?.productName ?? name,
+  ...(product ? { ...NO_QUANTITY, qty, qtyByHand: true } : NO_QUANTITY),
+  chosen: false,
+  haveAlready,
+  removed,
+  probablyHave: false,
+  needGrew: false,
+  partlyOrdered: false,
+  unsuitableFor: null,
 });
 
-function placeOf(item) {
-  if (isDormant(item)) return 'unseen';
-  if (item.removed) return isExtra(item) ? 'unseen' : 'removed';
-  return item.outstanding === 0 ? 'covered' : 'kept';
+/** A product's needs make one line, or two when the user has some of them and lacks others. */
+function wantedLines(needs, context) {
+  const saidOf = (need) => decisionOn(need, context.decisions).haveAlready;
+  const had = needs.filter((need) => saidOf(need));
+  const lacked = needs.filter((need) => !saidOf(need));
+  if (lacked.every((need) => need.pantry && saidOf(need) === undefined)) {
+    return [needLine(needs, context, { haveAlready: true })];
+  }
+  const toBuy = needLine(lacked, context);
+  return had.length > 0 ? [toBuy, needLine(had, context, { haveAlready: true })] : [toBuy];
 }
 
-/** A basket's lines, the ones that the user removed, and the ones that earlier orders cover. */
-export function linesOf(items) {
-  const places = groupBy(items, placeOf);
-  const groups = (place) => [...groupBy(places.get(place) ?? [], sharingKey).values()];
+/** A basket's `lines`, those that the user removed, and those that earlier orders cover. */
+export function linesOf({ needs, decisions, extras, meals }) {
+  const context = { decisions, meals: mealsById(meals) };
+  const places = groupBy(needs, (need) => {
+    if (decisionOn(need, decisions).removed) return 'removed';
+    return isCovered(need) ? 'covered' : 'wanted';
+  });
+  const sharing = (place) => [
+    ...groupBy(places.get(place) ?? [], (need) => sharingKey(need, decisions)).values(),
+  ];
   return {
-    lines: groups('kept').flatMap((group) => keptLines(...group)),
-    removedLines: groups('removed').map((group) => lineOf(group, { removed: true })),
-    // Their product is what a top-up would buy, which need not be what was ordered.
-    coveredLines: groups('covered').map((group) => lineOf(group.map(withoutProduct), {})),
+    lines: [
+      ...sharing('wanted').flatMap((group) => wantedLines(group, context)),
+      ...extras.filter((extra) => !extra.removed).map(extraLine),
+    ],
+    removedLines: [
+      ...sharing('removed').map((group) => needLine(group, context, { removed: true })),
+      ...extras.filter((extra) => extra.removed).map(extraLine),
+    ],
+    coveredLines: sharing('covered').map((group) => needLine(group, context)),
   };
 }
 
-/** Finds the items behind a line. */
-export function itemFinder(items) {
-  const byId = new Map(items.map((item) => [item.id, item]));
-  return (line) => line.itemIds.map((id) => byId.get(id));
+/** Gives `needsOf(line)`, the needs behind a line. An extra has none. */
+export function needFinder(needs) {
+  const byId = new Map(needs.map((need) => [need.id, need]));
+  return (line) => line.itemIds.flatMap((id) => byId.get(id) ?? []);
 }

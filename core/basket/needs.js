@@ -1,7 +1,7 @@
 import { scaleIngredient, sumAmounts } from '../amounts.js';
-import { compareText, groupBy } from '../lists.js';
+import { compareText, groupBy, unique } from '../lists.js';
 import { shoppingParts } from '../needTerm.js';
-import { rememberingLast } from '../remember.js';
+import { termKey } from '../terms.js';
 import { strictestDiet } from './diet.js';
 
 // A meal is a plan entry joined with its recipe: `{id, date, servings, recipe}`.
@@ -12,61 +12,64 @@ export const isAvailable = (meal) => meal.recipe.status === 'published';
 export const mealsToShopFor = (meals) =>
   meals.filter(isAvailable).sort((a, b) => compareText(a.date, b.date) || compareText(a.id, b.id));
 
-/** Changes whenever a change to the plan or its recipes could change the basket. */
-export const planKeyOf = (meals) =>
-  mealsToShopFor(meals)
-    .map((meal) => [meal.date, meal.recipe.id, meal.servings, meal.recipe.updatedAt].join(','))
-    .sort()
-    .join(';');
+/** As long as a recipe's search term may be. Folding can lengthen one, which is then cut to this. */
+export const MAX_TERM_LENGTH = 120;
+const withinLimit = (term) =>
+  term.length > MAX_TERM_LENGTH ? termKey(term.slice(0, MAX_TERM_LENGTH)) : term;
 
-const partsIn = (recipe) =>
+/** What a recipe asks the shop for: `{term, name, quantity, unit, pantry}`. */
+export const partsOf = (recipe) =>
   recipe.ingredients.flatMap((ingredient) =>
-    shoppingParts(ingredient).map((part) => ({ ...part, pantry: ingredient.pantry })),
+    shoppingParts(ingredient).map((part) => ({
+      ...part,
+      term: withinLimit(part.term),
+      pantry: ingredient.pantry,
+    })),
   );
-const termOf = (part) => part.term;
 
-const termsIn = rememberingLast((recipe) => partsIn(recipe).map(termOf));
-
-export const termsOf = (recipes) => [...new Set(recipes.flatMap((recipe) => termsIn(recipe)))];
-
-/** What one meal asks for, a part for each search term. */
-const partsOf = rememberingLast(({ id: entryId, date, servings, recipe }) => {
-  const use = {
-    entryId,
-    recipeId: recipe.id,
-    title: recipe.title,
-    date,
-    diet: strictestDiet(recipe.tags),
-  };
-  return [...groupBy(partsIn(recipe), termOf)].map(([term, ingredients]) => ({
-    term,
-    name: ingredients[0].name,
-    pantry: ingredients.every((ingredient) => ingredient.pantry),
-    use: {
-      ...use,
-      amounts: ingredients.map((one) => scaleIngredient(one, servings, recipe.baseServings)),
-    },
-  }));
-});
-
-const needFrom = rememberingLast((...parts) => {
-  const uses = parts.map((part) => part.use);
-  return {
-    term: parts[0].term,
-    name: parts[0].name,
-    pantry: parts.every((part) => part.pantry),
-    diet: strictestDiet(uses.map((use) => use.diet)),
-    uses,
-    recipeIds: [...new Set(uses.map((use) => use.recipeId))],
-    amounts: sumAmounts(uses.flatMap((use) => use.amounts)),
-    outstanding: 1,
-  };
-});
-
-/** One need per search term, summed over the meals, in order of first use. */
-export function needsOf(meals) {
-  const parts = mealsToShopFor(meals).flatMap((meal) => partsOf(meal));
-  return [...groupBy(parts, (part) => part.term).values()].map((group) => needFrom(...group));
-}
+export const termsOf = (recipes) => unique(recipes.flatMap(partsOf).map((part) => part.term));
 
 export const weekTerms = (meals) => termsOf(meals.filter(isAvailable).map(({ recipe }) => recipe));
+
+export const needIdOf = (term) => `need-${term.replace(/ /g, '-')}`;
+
+function useOf(meal, parts) {
+  const amounts = parts.map((part) =>
+    scaleIngredient(part, meal.servings, meal.recipe.baseServings),
+  );
+  return { entryId: meal.id, amounts: sumAmounts(amounts) };
+}
+
+/**
+ * One need for each search term, in order of first use. A need has the week's `amounts`, and its
+ * `uses` say how much of that each meal takes. `meals` are in calendar order.
+ */
+export function needsOf(meals) {
+  const asked = meals.flatMap((meal) => partsOf(meal.recipe).map((part) => ({ meal, part })));
+  return [...groupBy(asked, ({ part }) => part.term)].map(([term, rows]) => {
+    const uses = [...groupBy(rows, ({ meal }) => meal)].map(([meal, own]) =>
+      useOf(
+        meal,
+        own.map(({ part }) => part),
+      ),
+    );
+    return {
+      id: needIdOf(term),
+      term,
+      name: rows[0].part.name,
+      pantry: rows.every(({ part }) => part.pantry),
+      diet: strictestDiet(rows.flatMap(({ meal }) => meal.recipe.tags)),
+      uses,
+      amounts: sumAmounts(uses.flatMap((use) => use.amounts)),
+    };
+  });
+}
+
+/** What is still to buy of a need or a use. It has a `shortfall` once some is already in the house. */
+export const shortfallOf = (need) => need.shortfall ?? need.amounts;
+
+export const isCovered = (need) => shortfallOf(need).length === 0;
+
+/** Needs as pack counting takes them. */
+export const amountsToBuy = (needs) =>
+  needs.map((need) => ({ term: need.term, amounts: shortfallOf(need) }));

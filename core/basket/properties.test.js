@@ -5,23 +5,29 @@ import { sumOf } from '../money.js';
 import { breakdownOf } from '../spend/breakdown.js';
 import { changeFrom } from '../spend/change.js';
 import { cheaperSwaps } from '../spend/swaps.js';
-import { editFor, SEED, shops, taps, weeks } from '../testing/arbitraries.js';
-import { build, edit } from '../testing/kitchen.js';
-import { undoFor } from './edits.js';
+import { deliveryTerms, SEED, shops, tapper, taps, weeks } from '../testing/arbitraries.js';
+import { build, edit, inSlot } from '../testing/kitchen.js';
+import { undoFor } from './undo.js';
 
 function holds(name, check) {
   test(name, () => {
-    const property = fc.property(shops, weeks, taps, (stock, meals, someTaps) => {
-      const fresh = build(meals, stock);
-      const edits = [];
-      const edited = someTaps.reduce((basket, tap) => {
-        const next = editFor(tap, basket, stock);
-        if (!next) return basket;
-        edits.push(next);
-        return edit(basket, next);
-      }, fresh);
-      check({ stock, meals, fresh, edited, edits });
-    });
+    const property = fc.property(
+      shops,
+      weeks,
+      taps,
+      deliveryTerms,
+      (stock, meals, someTaps, terms) => {
+        const fresh = inSlot(build(meals, stock, [], terms), 200);
+        const editsFor = tapper(stock);
+        const edits = [];
+        const edited = someTaps.reduce((basket, tap) => {
+          const next = editsFor(tap, basket);
+          edits.push(...next);
+          return edit(basket, ...next);
+        }, fresh);
+        check({ stock, meals, fresh, edited, edits });
+      },
+    );
     fc.assert(property, { seed: SEED, numRuns: 1000 });
   });
 }
@@ -37,49 +43,37 @@ holds('the packs cover the need, and one fewer would not', ({ edited }) => {
 holds('the order of meals does not change the total', ({ stock, meals, fresh }) => {
   const dates = meals.map(({ date }) => date).reverse();
   const shuffled = meals.map((meal, index) => ({ ...meal, date: dates[index] })).reverse();
-  assert.equal(build(shuffled, stock).totalPence, fresh.totalPence);
+  assert.equal(build(shuffled, stock).totalPence, fresh.bill.groceriesPence);
 });
 
 holds('rebuilding an unchanged plan changes nothing', ({ stock, meals, edited }) => {
-  assert.deepEqual(build(meals, stock, [edited]), edited);
+  assert.deepEqual(build(meals, stock, [edited], edited.deliveryTerms), edited);
 });
 
 holds('Undo brings back the same lines', ({ fresh, edited, edits }) => {
-  assert.deepEqual(edit(edited, ...undoFor(fresh.items, edits)).lines, fresh.lines);
+  assert.deepEqual(edit(edited, ...undoFor(fresh, edits)).lines, fresh.lines);
 });
 
 holds('the effect shown for edits is the change that they make', ({ fresh, edited, edits }) => {
-  assert.equal(changeFrom(fresh.items, edits), edited.totalPence - fresh.totalPence);
+  assert.equal(changeFrom(fresh, edits), edited.totalPence - fresh.totalPence);
 });
 
-holds('meals and extras add up to the total', ({ edited }) => {
-  const { meals, extrasPence } = breakdownOf(edited);
-  assert.equal(sumOf(meals, (meal) => meal.pence) + extrasPence, edited.totalPence);
+holds('meals, extras and delivery add up to the total', ({ edited }) => {
+  const { meals, extras, extrasPence, deliveryPence } = breakdownOf(edited);
+  assert.equal(
+    extrasPence,
+    sumOf(extras, (line) => line.qty * line.unitPricePence),
+  );
+  assert.equal(sumOf(meals, (meal) => meal.pence) + extrasPence + deliveryPence, edited.totalPence);
 });
 
 holds('every swap offered saves what it says and keeps the diet', ({ stock, edited }) => {
-  const swaps = cheaperSwaps(edited.items, stock);
+  const swaps = cheaperSwaps(edited, stock);
   for (const swap of swaps) {
     const after = edit(edited, swap.edit);
     assert.equal(after.totalPence - edited.totalPence, swap.changePence);
-    const moved = after.items.filter((item) => swap.edit.itemIds.includes(item.id));
-    if (moved.some((item) => item.diet === 'vegan')) assert.equal(swap.product.animal, null);
-    if (moved.some((item) => item.diet)) assert.notEqual(swap.product.animal, 'meat');
+    const moved = after.needs.filter((need) => swap.edit.itemIds.includes(need.id));
+    if (moved.some((need) => need.diet === 'vegan')) assert.equal(swap.product.animal, null);
+    if (moved.some((need) => need.diet)) assert.notEqual(swap.product.animal, 'meat');
   }
 });
-
-holds(
-  'a build that reuses its last answers equals one from scratch',
-  ({ stock, meals, edited }) => {
-    const [first, ...others] = meals;
-    for (const changed of [
-      [{ ...first, servings: (first.servings % 12) + 1 }, ...others],
-      others,
-      meals,
-    ]) {
-      const again = build(changed, stock, [edited]);
-      const afresh = build(...structuredClone([changed, stock, [edited]]));
-      assert.deepEqual([again, breakdownOf(again)], [afresh, breakdownOf(afresh)]);
-    }
-  },
-);

@@ -7,7 +7,7 @@ import { splitPence, sumOf } from '../money.js';
 
 const MILLILITRES = { tsp: 5, tbsp: 15, pinch: 0.5 };
 
-const isExtra = (item) => item.term === null;
+export const isExtra = (item) => item.term === null;
 const lineKey = (item) => (item.product && !isExtra(item) ? item.product.productId : item.id);
 const sharingLines = (items) => [...groupBy(items, lineKey).values()];
 
@@ -51,7 +51,10 @@ function lineOf(items, product, qty, haveAlready = false) {
     packSize: product?.packSize ?? null,
     amounts: sumAmounts(items.flatMap((item) => item.amounts)),
     qty: product ? qty : 0,
+    qtyByHand: Boolean(product) && items.every((item) => item.handQty === qty),
+    partlyOrdered: items.some((item) => item.outstanding < 1),
     haveAlready,
+    removed: first.removed,
     probablyHave: false,
   };
 }
@@ -87,14 +90,27 @@ const usesBoughtFor = (items) =>
   );
 
 /** The meals of a 0.1.0 basket. Its `planKey` held each recipe's `updatedAt`. */
-export function meals1({ meals, planKey }) {
+export function meals1({ meals, planKey, items }) {
+  const diets = new Map(items.flatMap((item) => item.uses).map((use) => [use.entryId, use.diet]));
   const parts = planKey.split(';').map((meal) => meal.split(','));
   const updatedAt = new Map(parts.map(([, recipeId, , instant]) => [recipeId, instant]));
   return meals.map((meal) => ({
     ...meal,
+    diet: diets.get(meal.entryId) ?? null,
     recipeUpdatedAt: updatedAt.get(meal.recipeId),
     shoppingKey: null,
   }));
+}
+
+/** The decisions, by need id, that removed a need or said whether the user has it. */
+export function putAside1(items) {
+  const decided = items.filter((item) => !isExtra(item) && (item.removed || item.have !== null));
+  const decisionOf = ({ have, removed, baseline, recipeIds }) => ({
+    ...(have !== null && { haveAlready: have }),
+    ...(removed && { removed }),
+    ...((have || removed) && { asideFor: { amounts: baseline, recipeIds } }),
+  });
+  return Object.fromEntries(decided.map((item) => [item.id, decisionOf(item)]));
 }
 
 /** `{sent, purchases}` for a basket's `contents`. The order's lines are in the order of the basket's. */
@@ -105,16 +121,16 @@ export function sentBasketFrom1(contents, order) {
   const shares = new Map();
 
   const purchases = bought.map((line) => {
-    const { qty, ...product } = recorded.get(line);
+    const { qty, unitPricePence } = recorded.get(line);
     const uses = usesBoughtFor(line.items);
     const weights = uses.map((use) => sizeOf(use.amounts));
-    splitPence(qty * product.unitPricePence, weights).forEach((pence, index) => {
+    splitPence(qty * unitPricePence, weights).forEach((pence, index) => {
       const { entryId } = uses[index];
       shares.set(entryId, (shares.get(entryId) ?? 0) + pence);
     });
     return {
       kind: isExtra(line.items[0]) ? 'extra' : 'need',
-      product: { ...line.items[0].product, ...product },
+      product: { ...line.items[0].product, unitPricePence },
       qty,
       chosenFor: line.items.filter((item) => item.picked && !isExtra(item)).map(({ term }) => term),
       uses: uses.map(({ entryId, ...use }) => use),
@@ -134,6 +150,7 @@ export function sentBasketFrom1(contents, order) {
       coveredLines: covered.map((items) => lineOf(items, null)),
       meals: meals1(contents).map((meal) => ({ ...meal, pence: shares.get(meal.entryId) ?? 0 })),
       leftOut: contents.leftOut,
+      putAside: putAside1(contents.items),
       bill: {
         groceriesPence: order.totalPence - deliveryPence,
         deliveryPence,

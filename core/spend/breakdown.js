@@ -1,39 +1,38 @@
-import { itemFinder, linesOf } from '../basket/lines.js';
-import { waitingUses } from '../basket/uses.js';
-import { splitPence, sumOf } from '../money.js';
-import { rememberingLast } from '../remember.js';
-import { boughtLines, costOf } from './total.js';
-
-/** Each meal's part of a line: by how much of it the meal uses, or evenly when that is unknown. */
-const sharesOf = rememberingLast((line, ...items) => {
-  const uses = items.flatMap(waitingUses);
-  const measured = uses.every((use) => use.countable);
-  const weights = uses.map((use) => (measured ? use.packs : 1));
-  return splitPence(costOf(line), weights).map((pence, index) => [uses[index].entryId, pence]);
-});
+import { compareText, groupBy } from '../lists.js';
+import { sumOf } from '../money.js';
+import { boughtLines } from './bill.js';
+import { mealsWithShares } from './shares.js';
 
 /**
- * Where the total goes. Meals, extras and delivery add up to it exactly. A top-up holds only
- * part of each meal, so it has no cost per serving.
+ * Where a week's money goes, over its sent baskets (`orders`) and the draft or estimate in
+ * `figures`, if any. Meals, extras and delivery add up to `totalPence` exactly.
  */
-export function breakdownOf({ items, meals, slot, orderedPence }) {
-  const itemsOf = itemFinder(items);
-  const bought = boughtLines(linesOf(items).lines);
-  const byMeal = new Map();
-  for (const line of bought.filter(({ recipeId }) => recipeId)) {
-    for (const [entryId, pence] of sharesOf(line, ...itemsOf(line))) {
-      byMeal.set(entryId, (byMeal.get(entryId) ?? 0) + pence);
-    }
-  }
-  const extras = bought.filter(({ recipeId }) => !recipeId);
+export function breakdownOf(figures, orders = []) {
+  const unsent = figures && { ...figures, meals: mealsWithShares(figures, figures.lines) };
+  const baskets = unsent ? [...orders, unsent] : orders;
+  const latest = baskets.findLast((basket) => basket.meals.length > 0);
+  const planned = new Set(latest?.meals.map((meal) => meal.entryId));
+  const meals = [
+    ...groupBy(
+      baskets.flatMap((basket) => basket.meals),
+      (meal) => meal.entryId,
+    ).values(),
+  ]
+    .map((parts) => ({ ...parts.at(-1), pence: sumOf(parts, (part) => part.pence) }))
+    // A meal that has left the plan is listed only if it was paid for.
+    .filter((meal) => meal.pence > 0 || planned.has(meal.entryId))
+    .map((meal) => ({ ...meal, perServingPence: Math.round(meal.pence / meal.servings) }))
+    .sort((a, b) => compareText(a.date, b.date));
+  const total = (part) => sumOf(baskets, (basket) => basket.bill[part]);
+
   return {
-    meals: meals.map((meal) => {
-      const pence = byMeal.get(meal.entryId) ?? 0;
-      const perServingPence = orderedPence > 0 ? null : Math.round(pence / meal.servings);
-      return { ...meal, pence, perServingPence };
-    }),
-    extras,
-    extrasPence: sumOf(extras, costOf),
-    deliveryPence: slot?.pricePence ?? null,
+    meals,
+    extras: baskets.flatMap(({ lines }) =>
+      boughtLines(lines).filter(({ kind }) => kind === 'extra'),
+    ),
+    extrasPence: total('groceriesPence') - sumOf(meals, (meal) => meal.pence),
+    deliveryPence: total('deliveryPence'),
+    smallBasketPence: total('smallBasketPence'),
+    totalPence: total('totalPence'),
   };
 }

@@ -1,17 +1,34 @@
 import { applyEdits } from '../basket/edits.js';
 import { linesOf, sharingKey } from '../basket/lines.js';
-import { totalOf } from './total.js';
+import { billOf } from './bill.js';
 
-export const costOfItems = (items) => totalOf(linesOf(items).lines);
+// `figures` is a draft or an estimate from `summarise`.
 
-/** The real change in the total that edits would make, with packs shared between lines recounted. */
-export function changeFrom(items, edits) {
-  const after = applyEdits(items, edits);
-  const known = new Set(items);
-  const touched = after.filter((item) => !known.has(item));
-  const touchedIds = new Set(touched.map((item) => item.id));
-  // Only the lines that an item left or joined can differ, so the rest are not worked out.
-  const keys = new Set([...touched, ...items.filter((i) => touchedIds.has(i.id))].map(sharingKey));
-  const cost = (list) => costOfItems(list.filter((i) => keys.has(sharingKey(i))));
-  return cost(after) - cost(items);
+/** The lines after edits. Only a line that a need left or joined can differ, so only those are recounted. */
+export function linesAfter(figures, edits) {
+  const after = applyEdits(figures, edits);
+  const named = new Set(edits.flatMap((edit) => edit.itemIds ?? []));
+  const keys = new Set(
+    figures.needs
+      .filter((need) => named.has(need.id))
+      .flatMap((need) => [sharingKey(need, figures.decisions), sharingKey(need, after.decisions)]),
+  );
+  const needs = figures.needs.filter((need) => keys.has(sharingKey(need, after.decisions)));
+  const recounted = new Set(needs.map((need) => need.id));
+  return [
+    ...figures.lines.filter((line) => line.kind === 'need' && !recounted.has(line.id)),
+    ...linesOf({ ...after, needs }).lines,
+  ];
 }
+
+/** The bill with other `lines`, or in another `slot`, less the bill as it stands. */
+export const changeTo = (figures, { lines = figures.lines, slot = figures.slot }) =>
+  billOf(lines, slot, figures.deliveryTerms).totalPence - figures.totalPence;
+
+/** The real change in the total that edits would make. */
+export const changeFrom = (figures, edits) =>
+  changeTo(figures, { lines: linesAfter(figures, edits) });
+
+/** The change in the total from adding a product as an extra. */
+export const changeOfAdding = (figures, product, qty = 1) =>
+  changeTo(figures, { lines: [...figures.lines, { ...product, qty }] });

@@ -1,14 +1,14 @@
-import { itemFinder } from '../basket/lines.js';
-import { waitingUses } from '../basket/uses.js';
+import { needFinder } from '../basket/lines.js';
 import { londonDate, londonTime } from '../london.js';
-import { boughtLines } from './total.js';
+import { boughtLines } from './bill.js';
+import { usesToBuyFor } from './shares.js';
 
 // Meals have a day but no time. A van that can't come before this is too late for that day's dinner.
 const DINNER_TIME = '19:00';
 
 /** The meals that this basket buys something for. In a top-up the others already have their food. */
-export function mealsWaiting({ items, lines, meals }) {
-  const uses = boughtLines(lines).flatMap(itemFinder(items)).flatMap(waitingUses);
+export function mealsWaiting({ needs, lines, meals }) {
+  const uses = usesToBuyFor(boughtLines(lines).flatMap(needFinder(needs)));
   const waiting = new Set(uses.map((use) => use.entryId));
   return meals.filter((meal) => waiting.has(meal.entryId));
 }
@@ -32,4 +32,10 @@ export function cheaperSlot(basket, slots) {
     .filter((slot) => mealsMissedBy(slot, meals).length <= missed)
     .sort((a, b) => a.pricePence - b.pricePence || distance(a) - distance(b));
   return best ?? null;
+}
+
+/** `{chargePence, morePence}` while the groceries are too few to avoid a small-basket charge, or null. */
+export function smallBasketGap({ bill, deliveryTerms: { smallBasket } }) {
+  const morePence = smallBasket && smallBasket.underPence - bill.groceriesPence;
+  return morePence > 0 ? { chargePence: smallBasket.chargePence, morePence } : null;
 }

@@ -1,8 +1,9 @@
 import { applyEdits } from '../basket/edits.js';
-import { isExtra } from '../basket/items.js';
+import { linesOf, sharingKey } from '../basket/lines.js';
 import { groupBy } from '../lists.js';
-import { costOfItems } from './change.js';
-import { swappableLines } from './swaps.js';
+import { billOf, NO_DELIVERY_TERMS } from './bill.js';
+import { changeFrom } from './change.js';
+import { cheaperSwaps, swappableLines } from './swaps.js';
 
 // Lines that could share a pack are weighed together, since two swaps can save more, or less, than
 // the sum of each. The work triples with every line in such a group, so a group has a limit.
@@ -10,6 +11,8 @@ const MAX_GROUP = 6;
 
 // A plan is `{count, savingPence, swaps}`. A list of plans holds the best one at each count.
 const NO_SWAPS = { count: 0, savingPence: 0, swaps: [] };
+
+const editsOf = (swaps) => swaps.map(({ edit }) => edit);
 
 function keepBest(plans, one, other) {
   const count = one.count + other.count;
@@ -20,13 +23,13 @@ function keepBest(plans, one, other) {
 }
 
 /** Of the products that matter to no other line, only the cheapest can be in a best plan. */
-function withoutDearerOptions(choices, itemsOn) {
+function withoutDearerOptions(choices, needsOn) {
   const wanted = groupBy(
     choices.flatMap((choice) => choice.options),
     ({ product }) => product.productId,
   );
   const isShared = ({ product: { productId } }) =>
-    itemsOn.has(productId) || wanted.get(productId).length > 1;
+    needsOn.has(productId) || wanted.get(productId).length > 1;
   return choices.map(({ options, ...choice }) => {
     const cheapest = options.find((option) => !isShared(option));
     return { ...choice, options: options.filter((one) => one === cheapest || isShared(one)) };
@@ -65,31 +68,34 @@ function groupsOf(choices) {
 const subsetsOf = (list) =>
   list.reduce((subsets, entry) => [...subsets, ...subsets.map((some) => [...some, entry])], [[]]);
 
-/** The plan that leaves exactly `takers` on a product, beside its `staying` items. */
-function planFor(takers, staying, costNow) {
+/** What some of a draft's needs alone cost after `edits`. */
+function groceriesPence(figures, needs, edits = []) {
+  const { lines } = linesOf(applyEdits({ ...figures, needs, extras: [] }, edits));
+  return billOf(lines, null, NO_DELIVERY_TERMS).groceriesPence;
+}
+
+/** The plan that leaves exactly `takers` on a product, beside its `staying` needs. */
+function planFor(figures, takers, staying, costNow) {
   const swaps = takers
     .filter(({ product }) => product)
     .map(({ choice: { line }, product }) => ({ line, edit: { itemIds: line.itemIds, product } }));
-  const items = [...staying, ...takers.flatMap(({ choice }) => choice.needs)];
-  const after = applyEdits(
-    items,
-    swaps.map(({ edit }) => edit),
-  );
-  return { count: swaps.length, savingPence: costNow - costOfItems(after), swaps };
+  const needs = [...staying, ...takers.flatMap(({ choice }) => choice.needs)];
+  const savingPence = costNow - groceriesPence(figures, needs, editsOf(swaps));
+  return { count: swaps.length, savingPence, swaps };
 }
 
 /** Gives out a group's lines product by product. A bit for each line says which are placed so far. */
-function plansFor({ choices, takers }, itemsOn) {
+function plansFor(figures, { choices, takers }, needsOn) {
   const movable = new Set(choices.flatMap((choice) => choice.needs));
   let byPlaced = [[NO_SWAPS]];
   for (const [productId, possible] of takers) {
-    const here = itemsOn.get(productId) ?? [];
-    const staying = here.filter((item) => !movable.has(item));
-    const costNow = costOfItems(here);
+    const here = needsOn.get(productId) ?? [];
+    const staying = here.filter((need) => !movable.has(need));
+    const costNow = groceriesPence(figures, here);
     const next = [];
     for (const some of subsetsOf(possible)) {
       const bits = some.reduce((all, { choice }) => all | (1 << choices.indexOf(choice)), 0);
-      const step = planFor(some, staying, costNow);
+      const step = planFor(figures, some, staying, costNow);
       byPlaced.forEach((plans, placed) => {
         if (placed & bits) return;
         plans.forEach((plan) => keepBest((next[placed | bits] ??= []), plan, step));
@@ -104,21 +110,22 @@ function plansFor({ choices, takers }, itemsOn) {
  * The fewest swaps that save `targetPence`, and of those the ones that save most. When that is out
  * of reach, the most that swaps can save, with `shortPence` still to find.
  */
-export function fewestSwaps(items, shelves, targetPence) {
-  const itemsOn = groupBy(
-    items.filter((item) => item.product && !isExtra(item)),
-    (item) => item.product.productId,
-  );
+export function fewestSwaps(figures, shelves, targetPence) {
+  const needsOn = groupBy(figures.needs, (need) => sharingKey(need, figures.decisions));
   let best = [NO_SWAPS];
-  for (const group of groupsOf(withoutDearerOptions(swappableLines(items, shelves), itemsOn))) {
-    const useful = plansFor(group, itemsOn).filter((plan) => plan.savingPence > 0);
+  for (const group of groupsOf(withoutDearerOptions(swappableLines(figures, shelves), needsOn))) {
+    const useful = plansFor(figures, group, needsOn).filter((plan) => plan.savingPence > 0);
     const next = [...best];
     for (const plan of best.filter(Boolean)) useful.forEach((more) => keepBest(next, plan, more));
     best = next;
   }
 
-  const plans = best.filter(Boolean);
+  // The most off the groceries may bring on a small-basket charge, which a lesser swap avoids.
+  const singles = cheaperSwaps(figures, shelves).map((swap) => [swap]);
+  const plans = [...best.filter(Boolean).map((plan) => plan.swaps.flat(Infinity)), ...singles]
+    .map((swaps) => ({ swaps, savingPence: 0 - changeFrom(figures, editsOf(swaps)) }))
+    .sort((a, b) => a.swaps.length - b.swaps.length || b.savingPence - a.savingPence);
   const reachable = Math.min(targetPence, Math.max(...plans.map((plan) => plan.savingPence)));
-  const { swaps, savingPence } = plans.find((plan) => plan.savingPence >= reachable);
-  return { swaps: swaps.flat(Infinity), savingPence, shortPence: targetPence - reachable };
+  const plan = plans.find(({ savingPence }) => savingPence >= reachable);
+  return { ...plan, shortPence: targetPence - reachable };
 }

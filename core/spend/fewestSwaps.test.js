@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 import fc from 'fast-check';
-import { editFor, overlappingShops, SEED, taps, weeks } from '../testing/arbitraries.js';
-import { build, edit, editLine, meal, product, uses } from '../testing/kitchen.js';
+import { overlappingShops, SEED, tapper, taps, weeks } from '../testing/arbitraries.js';
+import { build, edit, editLine, inSlot, meal, product, uses } from '../testing/kitchen.js';
 import { fewestSwaps } from './fewestSwaps.js';
 import { swappableLines } from './swaps.js';
 
@@ -14,7 +14,7 @@ function basketOf(stock) {
 }
 
 function planFor(stock, target) {
-  const { swaps, shortPence } = fewestSwaps(basketOf(stock).items, stock, target);
+  const { swaps, shortPence } = fewestSwaps(basketOf(stock), stock, target);
   return [swaps.map(({ line }) => line.ingredientName).sort(), shortPence];
 }
 
@@ -24,6 +24,15 @@ test('the fewest swaps are chosen, or how near they get is told', () => {
   assert.deepEqual(planFor(stock, 200), [['tofu'], 0]);
   assert.deepEqual(planFor(stock, 201), [['barley', 'tofu'], 0]);
   assert.deepEqual(planFor(stock, 400), [['barley', 'rice', 'tofu'], 60]);
+});
+
+test('a swap that would bring on a small-basket charge gives way to one that would not', () => {
+  const shelf = (name, saving) => [product(name, '500g', 2600), value(name, '500g', 2600 - saving)];
+  const stock = { rice: shelf('Rice', 150), tofu: shelf('Tofu', 300) };
+  const deliveryTerms = { smallBasket: { underPence: 5000, chargePence: 500 } };
+  const basket = inSlot({ ...basketOf(stock), deliveryTerms }, 300);
+  const { swaps, savingPence } = fewestSwaps(basket, stock, 100);
+  assert.deepEqual([swaps.map(({ line }) => line.ingredientName), savingPence], [['rice'], 150]);
 });
 
 test('two swaps that save only by sharing a pack are found', () => {
@@ -41,8 +50,8 @@ test('joining a line that was counted by hand is not offered as a saving', () =>
   const bag = product('Onions', '1kg', 120);
   const stock = { onion: [bag], 'brown onion': [product('Brown Onions', '500g', 70), bag] };
   const basket = build([meal('A', [uses('onion', 300), uses('brown onion', 300)])], stock);
-  assert.equal(fewestSwaps(basket.items, stock, 1).savingPence, 70);
-  assert.equal(fewestSwaps(editLine(basket, 'onion', { qty: 5 }).items, stock, 1).savingPence, 0);
+  assert.equal(fewestSwaps(basket, stock, 1).savingPence, 70);
+  assert.equal(fewestSwaps(editLine(basket, 'onion', { qty: 5 }), stock, 1).savingPence, 0);
 });
 
 test('with more lines on one shelf than are weighed together, the saving is still true', () => {
@@ -54,7 +63,7 @@ test('with more lines on one shelf than are weighed together, the saving is stil
     ]),
   );
   const basket = basketOf(stock);
-  const { swaps, savingPence } = fewestSwaps(basket.items, stock, basket.totalPence);
+  const { swaps, savingPence } = fewestSwaps(basket, stock, basket.totalPence);
   assert.equal(swaps.length, 20);
   const after = edit(basket, ...swaps.map((swap) => swap.edit));
   assert.equal(basket.totalPence - after.totalPence, savingPence);
@@ -62,7 +71,7 @@ test('with more lines on one shelf than are weighed together, the saving is stil
 
 /** Every way to leave or swap each line, with what it saves. */
 function everyPlan(basket, stock) {
-  const editLists = swappableLines(basket.items, stock).reduce(
+  const editLists = swappableLines(basket, stock).reduce(
     (lists, { line: { itemIds }, options }) =>
       lists.flatMap((edits) => [
         edits,
@@ -84,8 +93,9 @@ test('no other choice of swaps is fewer, saves more with as few, or gets nearer'
     taps,
     targets,
     (stock, meals, some, part) => {
+      const editsFor = tapper(stock);
       const basket = some.reduce(
-        (now, tap) => edit(now, ...[editFor(tap, now, stock)].filter(Boolean)),
+        (now, tap) => edit(now, ...editsFor(tap, now)),
         build(meals, stock),
       );
       const target = 1 + Math.floor((basket.totalPence * part) / 100);
@@ -95,7 +105,7 @@ test('no other choice of swaps is fewer, saves more with as few, or gets nearer'
         .filter(({ saving }) => saving >= reachable)
         .sort((a, b) => a.count - b.count || b.saving - a.saving);
 
-      const { swaps, savingPence, shortPence } = fewestSwaps(basket.items, stock, target);
+      const { swaps, savingPence, shortPence } = fewestSwaps(basket, stock, target);
       assert.deepEqual({ count: swaps.length, saving: savingPence }, best);
       assert.equal(shortPence, target - reachable);
       const after = edit(basket, ...swaps.map((swap) => swap.edit));

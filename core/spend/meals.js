@@ -2,7 +2,7 @@ import { isAvailable } from '../basket/needs.js';
 import { isOrdered } from '../basket/week.js';
 import { estimateWeek } from './summary.js';
 
-// `week` is what `estimateWeek` takes: `{meals, baskets, prices}`.
+// `week` is what `estimateWeek` takes: `{meals, baskets, household, prices}`.
 
 /** What one more meal adds, given the packs that the others already buy; null without prices. */
 export function costOfAdding(week, meal) {

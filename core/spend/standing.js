@@ -15,27 +15,34 @@ export function standingOf(totalPence, limitPence) {
   };
 }
 
-/** The whole week's standing, once orders have been placed in it. */
-export function weekStandingOf(totalPence, orderedPence, limitPence) {
-  const weekPence = totalPence + orderedPence;
-  const { over, overPence, message } = standingOf(weekPence, limitPence);
-  const ordered = `${formatPence(orderedPence)} already ordered`;
-  if (over) return { over, message: `${ordered}: the week is ${formatPence(overPence)} over` };
-  return { over, message: `${ordered}: ${message ?? formatPence(weekPence)} for the week` };
-}
+/** The limit is the week's, so what has been ordered counts with what has not. */
+export const weekPenceOf = ({ totalPence, orderedPence }) => totalPence + orderedPence;
 
 /** What a choice would do, for showing before it is made. */
-export function effectOf(changePence, { totalPence, orderedPence }, limitPence) {
-  const own = standingOf(totalPence + changePence, limitPence);
-  const week = standingOf(totalPence + orderedPence + changePence, limitPence);
-  let warning = null;
-  if (own.over) warning = own.message;
-  else if (week.over) warning = `Week ${week.message}`;
-  return { change: formatChange(changePence), warning };
+export function effectOf(changePence, figures, limitPence) {
+  const { over, message } = standingOf(weekPenceOf(figures) + changePence, limitPence);
+  return { change: formatChange(changePence), warning: over ? message : null };
+}
+
+/** The two figures behind a week that has an order, or null for one that has none. */
+export function orderedText({ totalPence, orderedPence }) {
+  if (orderedPence === 0) return null;
+  const ordered = `${formatPence(orderedPence)} already ordered`;
+  return totalPence > 0 ? `${ordered} + ${formatPence(totalPence)} to order` : ordered;
 }
 
 /** What a total leaves out, so that nobody takes it for the final bill. */
-export function omissionsOf({ hasSlot, unpricedCount }) {
+export function omissionsOf({
+  hasSlot,
+  buysSomething,
+  orderedPence,
+  leastDeliveryPence,
+  unpricedCount,
+}) {
+  const least = leastDeliveryPence ? `: at least ${formatPence(leastDeliveryPence)}` : '';
+  const needsSlot = !hasSlot && (buysSomething || !orderedPence);
   const unpriced = `${unpricedCount} ${unpricedCount === 1 ? 'item' : 'items'} not priced`;
-  return [!hasSlot && 'Delivery not included yet', unpricedCount > 0 && unpriced].filter(Boolean);
+  return [needsSlot && `Delivery not included yet${least}`, unpricedCount > 0 && unpriced].filter(
+    Boolean,
+  );
 }

@@ -1,30 +1,68 @@
 import { buildContents } from '../basket/build.js';
 import { linesOf } from '../basket/lines.js';
 import { isAvailable, weekTerms } from '../basket/needs.js';
-import { carriedItems, openBasketOf, orderedPenceOf } from '../basket/week.js';
-import { totalOf, unpricedLines } from './total.js';
+import { planChangeOf } from '../basket/plannedMeals.js';
+import { openBasketOf, orderedPenceOf } from '../basket/week.js';
+import { billOf, boughtLines, cheapestBillOf, NO_DELIVERY_TERMS, unpricedLines } from './bill.js';
 
-/** Contents with their lines and every figure that the spend bar shows. */
+/** A draft's or an estimate's figures: its contents with their lines, bill and what the bar shows. */
 export function summarise(contents, slot, orderedPence) {
-  const derived = linesOf(contents.items);
+  const derived = linesOf(contents);
+  const { lines } = derived;
+  const bill = billOf(lines, slot, contents.deliveryTerms);
+  const buysSomething = boughtLines(lines).length > 0;
+  const cheapest = !slot && buysSomething && cheapestBillOf(lines, contents.deliveryTerms);
   return {
     ...contents,
     ...derived,
     slot,
+    bill,
+    totalPence: bill.totalPence,
     orderedPence,
-    totalPence: totalOf(derived.lines, slot),
+    buysSomething,
     hasSlot: slot !== null,
-    unpricedCount: unpricedLines(derived.lines).length,
+    leastDeliveryPence: cheapest ? cheapest.deliveryPence : null,
+    unpricedCount: unpricedLines(lines).length,
   };
 }
 
-/** What building the week now would give, or null until every price that it needs is known. */
-export function estimateWeek({ meals, baskets, prices }) {
+const NOTHING = {
+  meals: [],
+  needs: [],
+  decisions: {},
+  extras: [],
+  deliveryTerms: NO_DELIVERY_TERMS,
+};
+
+/** The figures of a week that has only its orders. */
+export const figuresWithoutDraft = (orderedPence) => summarise(NOTHING, null, orderedPence);
+
+function hasPricesFor(meals, prices) {
+  if (!prices || meals.some((meal) => isAvailable(meal) && !meal.recipe.ingredients)) return false;
+  return weekTerms(meals).every((term) => Array.isArray(prices.shelves[term]));
+}
+
+/**
+ * What the week comes to: its draft while that matches the plan, so that there is only one total,
+ * and otherwise what building it would give. Null until every price that it needs is known.
+ */
+export function estimateWeek({ meals, baskets, household, prices }) {
   const draft = openBasketOf(baskets);
-  if (draft && draft.retailerId !== prices.retailerId) return null;
-  if (meals.some((meal) => isAvailable(meal) && !meal.recipe.ingredients)) return null;
-  if (weekTerms(meals).some((term) => !Array.isArray(prices.shelves[term]))) return null;
-  const carried = carriedItems(baskets, prices.retailerId);
-  const contents = buildContents({ meals, carried, baskets, prices });
-  return summarise(contents, draft?.slot ?? null, orderedPenceOf(baskets));
+  if (draft && prices && draft.retailerId !== prices.retailerId) return null;
+  const orderedPence = orderedPenceOf(baskets);
+  if (draft && isBuiltFor(draft, meals)) return summarise(draft, draft.slot, orderedPence);
+  if (!hasPricesFor(meals, prices)) return null;
+  const contents = buildContents({ meals, draft, household, prices });
+  return summarise(contents, slotKeptBy(contents, draft?.slot, orderedPence > 0), orderedPence);
+}
+
+// A meal that was removed and planned again is no change to the shopping, but has another id.
+const isBuiltFor = (draft, meals) =>
+  !planChangeOf(draft.meals, meals) &&
+  draft.meals.every(({ entryId }) => meals.some(({ id }) => id === entryId));
+
+/** A rebuild keeps the slot, unless the week is ordered and there is nothing more to bring. */
+export function slotKeptBy(contents, slot, hasOrder) {
+  if (!slot) return null;
+  return hasOrder && boughtLines(linesOf(contents).lines).length === 0 ? null : slot;
 }

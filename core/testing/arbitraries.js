@@ -1,4 +1,6 @@
 import fc from 'fast-check';
+import { EditRefused } from '../basket/editRefused.js';
+import { undoFor } from '../basket/undo.js';
 import { meal, product, uses } from './kitchen.js';
 
 // Random shops, weeks and edits for property tests. Everything is weighed in grams, so a test can
@@ -60,10 +62,10 @@ export const weeks = fc
   )
   .map((rows) => rows.map(({ list, ...more }, index) => meal(`Meal ${index}`, list, more)));
 
-/** Taps, which `editFor` turns into edits of whatever the basket holds by then. */
+/** Taps, which a `tapper` turns into edits of whatever the basket holds by then. */
 export const taps = fc.array(
   fc.record({
-    kind: fc.constantFrom('qty', 'swap', 'have', 'remove', 'extra'),
+    kind: fc.constantFrom('qty', 'swap', 'have', 'remove', 'extra', 'undo'),
     at: fc.nat(50),
     value: fc.nat(50),
   }),
@@ -72,7 +74,7 @@ export const taps = fc.array(
 
 let extrasMade = 0;
 
-export function editFor({ kind, at, value }, basket, stock) {
+function editFor({ kind, at, value }, basket, stock) {
   const everything = Object.values(stock).flat();
   const any = everything[value % everything.length];
   if (kind === 'extra') {
@@ -87,3 +89,32 @@ export function editFor({ kind, at, value }, basket, stock) {
   if (kind === 'have') return { itemIds, haveAlready: !line.haveAlready };
   return { itemIds, removed: basket.lines.includes(line) };
 }
+
+/**
+ * Gives `editsFor(tap, basket)`, which has none for a tap that the basket would refuse. An 'undo' tap
+ * takes back any one of the taps before it.
+ */
+export function tapper(stock) {
+  const undos = [];
+  return (tap, basket) => {
+    const isUndo = tap.kind === 'undo';
+    const edits = isUndo
+      ? undos.splice(tap.at % undos.length, 1).flat()
+      : [editFor(tap, basket, stock) ?? []].flat();
+    try {
+      const undo = undoFor(basket, edits);
+      if (!isUndo) undos.push(undo);
+      return edits;
+    } catch (error) {
+      if (error instanceof EditRefused) return [];
+      throw error;
+    }
+  };
+}
+
+export const deliveryTerms = fc.record({
+  cheapestSlotPence: fc.constant(100),
+  smallBasket: fc.option(
+    fc.record({ underPence: fc.integer({ min: 200, max: 4000 }), chargePence: fc.constant(300) }),
+  ),
+});

@@ -1,7 +1,10 @@
 import { buildContents } from '../basket/build.js';
 import { applyEdits } from '../basket/edits.js';
 import { weekTerms } from '../basket/needs.js';
-import { carriedItems } from '../basket/week.js';
+import { freeze } from '../basket/sent.js';
+import { supplyFrom } from '../basket/supplies.js';
+import { isOrdered, openBasketOf, orderedPenceOf } from '../basket/week.js';
+import { NO_DELIVERY_TERMS } from '../spend/bill.js';
 import { summarise } from '../spend/summary.js';
 
 // Small builders for tests of the basket rules.
@@ -42,28 +45,50 @@ export const meal = (title, ingredients, more = {}) => {
   };
 };
 
-const asDraft = (contents) => ({
-  ...summarise(contents, null, 0),
+const asDraft = (contents, slot = null, orderedPence = 0) => ({
+  ...summarise(contents, slot, orderedPence),
   status: 'draft',
   open: true,
   retailerId: 'shop',
 });
 
-/** Builds a draft from `stock`, the right products by term, after the week's `baskets`. */
-export function build(meals, stock, baskets = [], products = {}) {
-  const terms = weekTerms(meals);
-  const shelves = Object.fromEntries(terms.map((term) => [term, stock[term] ?? []]));
-  const carried = carriedItems(baskets, 'shop');
-  return asDraft(buildContents({ meals, carried, baskets, prices: { shelves, products } }));
+/** What `estimateWeek` takes, from `stock`, the right products by term, and the week's `baskets`. */
+export function weekOf(meals, stock, baskets = [], deliveryTerms = NO_DELIVERY_TERMS) {
+  const shelves = Object.fromEntries(weekTerms(meals).map((term) => [term, stock[term] ?? []]));
+  const orders = baskets.filter(isOrdered);
+  const household = {
+    supplies: orders.flatMap((order) => order.purchases).map(supplyFrom),
+    decisions: orders.at(-1)?.putAside ?? {},
+    choices: {},
+  };
+  return { meals, baskets, household, prices: { retailerId: 'shop', shelves, deliveryTerms } };
+}
+
+/** Builds the draft of a `weekOf`. */
+export function build(...given) {
+  const week = weekOf(...given);
+  const draft = openBasketOf(week.baskets);
+  return asDraft(buildContents({ ...week, draft }), draft?.slot, orderedPenceOf(week.baskets));
 }
 
 export const edit = (basket, ...edits) =>
-  asDraft({ ...basket, items: applyEdits(basket.items, edits) });
+  asDraft(applyEdits(basket, edits), basket.slot, basket.orderedPence);
 
 export const editLine = (basket, name, change) =>
   edit(basket, { itemIds: lineFor(basket, name).itemIds, ...change });
 
-export const ordered = (basket) => ({ ...basket, status: 'checkedOut', open: false });
+export const inSlot = (basket, pricePence) => asDraft(basket, { pricePence }, basket.orderedPence);
+
+export function ordered(basket) {
+  const { sent, purchases } = freeze(basket, basket.slot);
+  return {
+    ...sent,
+    purchases,
+    totalPence: sent.bill.totalPence,
+    status: 'checkedOut',
+    open: false,
+  };
+}
 
 export const lineFor = (basket, name) =>
   [...basket.lines, ...basket.removedLines].find((line) => line.ingredientName?.includes(name));

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { MAX_HAND_QTY } from '../basket/edits.js';
+import { MAX_HAND_QTY } from '../basket/handQuantity.js';
+import { MAX_TERM_LENGTH } from '../basket/needs.js';
 import { isCalendarDate, weekStartOf } from '../calendar.js';
 import { wholeNumber } from './fields.js';
 
@@ -13,7 +14,7 @@ export const weekSchema = z.object({
     .refine((date) => isCalendarDate(date) && weekStartOf(date) === date, WEEK_MESSAGE),
 });
 
-/** A line's id holds its term, and folding can turn each of a term's 120 characters into 18. */
+/** A line's id holds its term, which in drafts from 0.1.0 can be 18 times a recipe's 120 characters. */
 export const MAX_ID_LENGTH = 2200;
 
 const key = z.string().min(1).max(MAX_ID_LENGTH);
@@ -30,10 +31,9 @@ const itemChanges = z
   .object({
     qty: qty.nullable(),
     productId: key.nullable(),
-    picked: z.boolean(),
+    fewer: qty,
     haveAlready: z.boolean().nullable(),
     removed: z.boolean(),
-    undoing: z.boolean(),
   })
   .partial()
   .extend({ itemIds: z.array(key).min(1).max(50) });
@@ -43,13 +43,24 @@ const extraId = z.string().regex(/^(?!need-)[\w-]{1,64}$/);
 
 export const editsSchema = z.object({
   edits: z
-    .array(z.union([itemChanges, newLineSchema.extend({ extraId })]))
+    .array(
+      z.union([
+        itemChanges,
+        newLineSchema.extend({ extraId }),
+        z.object({ notesRead: z.literal(true) }),
+      ]),
+    )
     .max(MAX_EDITS, `Send at most ${MAX_EDITS} changes at once`),
   since: wholeNumber('The version', 1, Number.MAX_SAFE_INTEGER).optional(),
 });
 
-const lookups = z
-  .array(key)
-  .max(MAX_PRICE_LOOKUPS, `Ask for at most ${MAX_PRICE_LOOKUPS} prices at once`)
-  .default([]);
-export const priceLookupSchema = z.object({ terms: lookups, productIds: lookups });
+const lookups = (schema) =>
+  z
+    .array(schema)
+    .max(MAX_PRICE_LOOKUPS, `Ask for at most ${MAX_PRICE_LOOKUPS} prices at once`)
+    .default([]);
+const term = z
+  .string()
+  .min(1)
+  .max(MAX_TERM_LENGTH, `A term can have at most ${MAX_TERM_LENGTH} characters`);
+export const priceLookupSchema = z.object({ terms: lookups(term), productIds: lookups(key) });

@@ -80,7 +80,7 @@ test('lines can be counted, swapped, filled, put aside and removed', async () =>
   const total = async (reply) => bodyOf(await reply).totalPence;
   const [small, milk] = [await findProduct(cook, 'onions 500g'), await findProduct(cook, 'milk')];
   assert.equal(await total(cook.patch(onion, { qty: 3 })), 360);
-  assert.equal(await total(cook.patch(onion, { productId: small.productId })), 140);
+  assert.equal(await total(cook.patch(onion, { productId: small.productId })), 420);
   assert.equal(await total(cook.patch(onion, { haveAlready: true })), 0);
   assert.equal(await total(cook.patch(yuzu, { productId: milk.productId })), 115);
   assert.equal(bodyOf(await cook.delete(yuzu)).lines.length, 1);
@@ -178,7 +178,7 @@ test('an ordered basket never changes, and the next build is a new draft', async
   assert.equal(items[1].totalPence, 0);
 });
 
-test('an edit answers with only what changed since the version that the caller holds', async () => {
+test('an edit answers with only what it can change, to a caller that holds the latest version', async () => {
   const { cook, basket, path, read } = await cookWithBasket();
   const send = async (qty, since, headers) => {
     const edits = [{ itemIds: ['need-onion'], qty }];
@@ -186,13 +186,39 @@ test('an edit answers with only what changed since the version that the caller h
   };
   const key = { 'Idempotency-Key': 'once' };
 
-  const brief = await send(2, basket.version, key);
+  const changes = await send(2, basket.version, key);
   const whole = await read();
-  assert.deepEqual(brief.items, [whole.items[0], 'need-yuzu']);
-  assert.deepEqual([brief.totalPence, brief.version, brief.lines], [240, whole.version, undefined]);
+  assert.deepEqual([changes.totalPence, changes.needs, changes.lines], [240, undefined, undefined]);
+  assert.deepEqual({ ...basket, ...changes, lines: whole.lines }, whole);
 
-  // A retry, and a caller that has missed a change, get every item.
-  assert.deepEqual((await send(2, basket.version, key)).items, whole.items);
-  assert.deepEqual((await send(3, basket.version)).items, (await read()).items);
+  // A retry, and a caller that has missed a change, get the whole basket.
+  assert.deepEqual(await send(2, basket.version, key), whole);
+  assert.deepEqual(await send(3, basket.version), await read());
   assert.deepEqual(await send(4, undefined), await read());
+});
+
+test('a recipe that is saved again makes the draft stale only if it needs other things', async () => {
+  const cook = await signUpShopper(server);
+  const editor = await server.signUpEditor();
+  const soup = await server.publishRecipe({ ingredients: byWeight({ onion: 100 }) });
+  await planMeal(cook, soup);
+  const { id } = await buildWeek(cook);
+  async function isStaleAfter(changes) {
+    const { updatedAt, ...recipe } = soup;
+    bodyOf(await editor.put(`/recipes/${soup.id}`, { ...recipe, ...changes }));
+    return (await cook.get(`/baskets/${id}`)).body.stale;
+  }
+  assert.equal(await isStaleAfter({}), false);
+  assert.equal(
+    await isStaleAfter({ title: 'Better soup', steps: [{ text: 'Stir well.' }] }),
+    false,
+  );
+  assert.equal(await isStaleAfter({ ingredients: byWeight({ onion: 200 }) }), true);
+  assert.equal(await isStaleAfter({ tags: ['vegan'] }), true);
+});
+
+test('a term longer than a recipe allows is refused', async () => {
+  const cook = await signUpShopper(server);
+  const { status, body } = await cook.post('/prices', { terms: ['x'.repeat(121)] });
+  assert.deepEqual([status, /at most 120 characters/.test(body.message)], [400, true]);
 });

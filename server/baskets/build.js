@@ -1,30 +1,49 @@
 import { buildContents } from '../../core/basket/build.js';
-import { isExtra, pinnedProductIds } from '../../core/basket/items.js';
+import { withoutProducts } from '../../core/basket/decisions.js';
 import { weekTerms } from '../../core/basket/needs.js';
-import { carriedItems, openBasketOf } from '../../core/basket/week.js';
+import { isOrdered, openBasketOf } from '../../core/basket/week.js';
+import { slotKeptBy } from '../../core/spend/summary.js';
 import { loadWeekMeals } from '../plans/weekMeals.js';
 import { releaseHold } from '../slots/holds.js';
+import { loadHousehold } from './household.js';
 import { moveExtras } from './moveExtras.js';
-import { pricesFrom } from './prices.js';
-import { findWeekBaskets, newBasket, retrying, saveBasket, withoutSlot } from './store.js';
+import { pricesFrom, repricedWithNote } from './prices.js';
+import {
+  findWeekBaskets,
+  newBasket,
+  retrying,
+  saveBasket,
+  withContents,
+  withoutSlot,
+} from './store.js';
 
 const SHOP_CHANGED = 'You changed supermarket, so choose a new delivery slot.';
+const NO_NOTES = { priceChanges: [], orderNotice: null };
+
+/** A draft with the user's decisions and extras brought to a partner, at its current prices. */
+async function broughtTo(app, partner, draft) {
+  const here =
+    draft.retailerId === partner.id
+      ? await repricedWithNote(partner, draft)
+      : withContents(withoutSlot(draft, SHOP_CHANGED), {
+          decisions: withoutProducts(draft.contents.decisions),
+          priceChanges: [],
+        });
+  return withContents(here, { extras: await moveExtras(app, here, partner) });
+}
 
 /** The week's draft, rebuilt at a partner from `records`, the week's baskets. Nothing is saved. */
 export async function draftFrom(app, partner, draft, records, meals) {
-  const baskets = records.map((record) => ({ ...record, items: record.contents.items }));
-  const moving = draft.version > 0 && draft.retailerId !== partner.id;
-  const kept = carriedItems(baskets, partner.id);
-  const carried = moving
-    ? [...kept.filter((item) => !isExtra(item)), ...(await moveExtras(app, draft, partner))]
-    : kept;
-  const prices = await pricesFrom(partner, weekTerms(meals), pinnedProductIds(carried));
-  const base = moving ? withoutSlot(draft, SHOP_CHANGED) : draft;
+  const base = draft.contents ? await broughtTo(app, partner, draft) : draft;
+  const household = await loadHousehold(app.db, records, meals, partner);
+  const prices = await pricesFrom(partner, weekTerms(meals));
+  const built = buildContents({ meals, draft: base.contents, household, prices });
   return {
     ...base,
     retailerId: partner.id,
     status: 'draft',
-    contents: { ...base.contents, ...buildContents({ meals, carried, baskets, prices }) },
+    slot: slotKeptBy(built, base.slot, records.some(isOrdered)),
+    contents: { ...NO_NOTES, ...base.contents, ...built },
   };
 }
 

@@ -1,4 +1,5 @@
-import { applyEdits, EditRefused } from '../../core/basket/edits.js';
+import { EditRefused } from '../../core/basket/editRefused.js';
+import { applyEdits } from '../../core/basket/edits.js';
 import { linesOf } from '../../core/basket/lines.js';
 import { ApiError, notFound } from '../errors.js';
 import { linkedPartner } from '../retailers/links.js';
@@ -25,9 +26,9 @@ async function withProducts(app, user, record, edits) {
   });
 }
 
-function edited(items, edits) {
+function edited(contents, edits) {
   try {
-    return applyEdits(items, edits);
+    return applyEdits(contents, edits);
   } catch (error) {
     if (!(error instanceof EditRefused)) throw error;
     throw new ApiError(error.code === 'not_found' ? 404 : 422, error.code, error.message);
@@ -41,13 +42,12 @@ function edited(items, edits) {
 export function editBasket(app, user, basketId, editsFor, key) {
   return retrying(async () => {
     const record = await findBasket(app.db, user.id, basketId);
-    const { items, editKeys = [] } = record.contents;
+    const { editKeys = [] } = record.contents;
     if (editKeys.includes(key)) return record;
     assertEditable(record);
     const edits = await withProducts(app, user, record, editsFor(record));
     const contents = {
-      ...record.contents,
-      items: edited(items, edits),
+      ...edited(record.contents, edits),
       editKeys: key ? [...editKeys, key].slice(-KEYS_REMEMBERED) : editKeys,
     };
     return saveBasket(app.db, { ...record, status: 'draft', contents });
@@ -56,7 +56,7 @@ export function editBasket(app, user, basketId, editsFor, key) {
 
 export function editLine(app, user, { id, lineId }, changes) {
   return editBasket(app, user, id, ({ contents }) => {
-    const line = linesOf(contents.items).lines.find(({ itemIds }) => itemIds.includes(lineId));
+    const line = linesOf(contents).lines.find(({ itemIds }) => itemIds.includes(lineId));
     if (!line) throw notFound('line');
     return [{ itemIds: line.itemIds, ...changes }];
   });

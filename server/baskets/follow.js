@@ -1,5 +1,5 @@
 import { addDays, today, weekStartOf } from '../../core/calendar.js';
-import { isOutage } from '../retailers/gateway.js';
+import { ignoreOutage } from '../retailers/gateway.js';
 import { linkedPartner } from '../retailers/links.js';
 import { releaseHold } from '../slots/holds.js';
 import { buildBasket } from './build.js';
@@ -11,9 +11,7 @@ export async function followRetailerChange(app, user) {
   const oldestWeek = weekStartOf(addDays(today(), -1));
   for (const { retailerId, weekStart } of await findOpenBaskets(app.db, user.id)) {
     if (retailerId === partner.id || weekStart < oldestWeek) continue;
-    await buildBasket(app, user, partner, weekStart).catch((error) => {
-      if (!isOutage(error)) throw error;
-    });
+    await buildBasket(app, user, partner, weekStart).catch(ignoreOutage);
   }
 }
 

@@ -1,46 +1,51 @@
-import { isExtra, withoutProduct } from '../../core/basket/items.js';
-import { parsePackSize } from '../../core/packSize.js';
-import { termKey } from '../../core/terms.js';
-import { asProduct, shelvesFor } from '../retailers/shelves.js';
+import { originalOf } from '../../core/basket/extras.js';
+import { packRatio, qtyInOtherPacks } from '../../core/basket/handQuantity.js';
+import { currentProducts } from '../retailers/currentProducts.js';
+import { equivalentsOf } from '../retailers/equivalents.js';
 
-const SEARCH_RESULTS = 20;
-// Shops round the same pack differently: 4 pints is printed as 2.27 or 2.272 litres.
-const SIZE_TOLERANCE = 0.03;
-
-/** What a product is, without its size or its shop's own name. */
-function describe({ productName, packSize }, shopName) {
-  const dropped = new Set(termKey(`${packSize} ${shopName.split(' ')[0]}`).split(' '));
-  const words = termKey(productName).split(' ');
-  return words.filter((word) => !dropped.has(word)).join(' ') || productName;
-}
-
-function samePack(a, b) {
-  const [one, other] = [a, b].map((product) => parsePackSize(product.packSize) ?? {});
-  return ['grams', 'millilitres', 'count'].every((measure) => {
-    const [x, y] = [one[measure] ?? 0, other[measure] ?? 0];
-    return Math.abs(x - y) <= x * SIZE_TOLERANCE;
-  });
-}
-
-async function counterpart(product, oldShopName, partner) {
-  const term = termKey(describe(product, oldShopName));
-  const [shelves, found] = await Promise.all([
-    shelvesFor(partner, [term]),
-    partner.search({ query: term, limit: SEARCH_RESULTS }),
-  ]);
-  const namesakes = found.filter((other) => describe(other, partner.name) === term).map(asProduct);
-  return [...namesakes, ...shelves[term]].find((other) => samePack(product, other));
-}
-
-/** A basket's extras at another supermarket: the same thing in the same size, or no product. */
-export function moveExtras(app, { retailerId, contents }, partner) {
-  const extras = contents.items.filter((item) => isExtra(item) && !item.removed);
-  if (retailerId === partner.id) return extras;
-  const oldShopName = app.partners.get(retailerId)?.name ?? retailerId;
-  return Promise.all(
-    extras.map(async (item) => {
-      const product = item.product && (await counterpart(item.product, oldShopName, partner));
-      return product ? { ...item, product, name: product.productName } : withoutProduct(item);
-    }),
+/** The nearest thing to a product at another shop. Any way in which it differs is its `difference`. */
+async function counterpartOf(product, shopName, partner) {
+  const distance = (other) => Math.abs(Math.log(packRatio(product, other) ?? Infinity));
+  const found = await equivalentsOf(partner, product, { shopName });
+  const same = found.filter((other) => !other.difference);
+  // The sort is stable, so of equal sizes the best match stays first.
+  const [best] = (same.length > 0 ? same : found).toSorted(
+    (a, b) => distance(a) - distance(b) || 0,
   );
+  if (!best || distance(best) === 0) return best;
+  const size =
+    product.packSize && best.packSize
+      ? `${best.packSize}, not ${product.packSize}`
+      : 'another size';
+  return { ...best, difference: [best.difference, size].filter(Boolean).join(', ') };
+}
+
+async function moved(app, { original: _, ...extra }, original, partner) {
+  const { retailerId, product: chosen, qty } = original;
+  const isHome = retailerId === partner.id;
+  const product = isHome
+    ? (await currentProducts(partner, [chosen])).get(chosen.productId)
+    : await counterpartOf(chosen, app.partners.get(retailerId)?.name ?? retailerId, partner);
+  if (!product) return { ...extra, name: chosen.productName, product: null, original };
+  return {
+    ...extra,
+    name: product.productName,
+    product,
+    qty: qtyInOtherPacks(qty, chosen, product),
+    ...(!isHome && { original }),
+  };
+}
+
+/**
+ * A basket's extras at a partner. Each is sought from what the user first chose, so changing back
+ * restores it, and so does a sold-out product's return.
+ */
+export async function moveExtras(app, { retailerId, contents }, partner) {
+  const isMove = retailerId !== partner.id;
+  const extras = [];
+  for (const extra of contents.extras.filter(({ removed }) => !(isMove && removed))) {
+    const original = (isMove || !extra.product) && originalOf(extra, retailerId);
+    extras.push(original ? await moved(app, extra, original, partner) : extra);
+  }
+  return extras;
 }

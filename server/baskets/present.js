@@ -1,39 +1,50 @@
-import { abbreviateItems } from '../../core/basket/briefItems.js';
 import { linesOf } from '../../core/basket/lines.js';
-import { planKeyOf } from '../../core/basket/needs.js';
-import { totalOf } from '../../core/spend/total.js';
-import { loadWeekOutline } from '../plans/weekMeals.js';
+import { planChangeOf } from '../../core/basket/plannedMeals.js';
+import { billOf } from '../../core/spend/bill.js';
+import { loadWeekMeals } from '../plans/weekMeals.js';
 
-export function presentSlot({ holdRef, ...slot }) {
-  return slot;
+/** A basket's slot. Its price includes any small-basket charge, and `basePence` is the price without. */
+export function presentSlot(slot, deliveryPence) {
+  if (!slot) return null;
+  const { holdRef, pricePence, ...shown } = slot;
+  return { ...shown, pricePence: deliveryPence, basePence: pricePence };
 }
 
-/** A basket as callers see it, given its week's meals. Only a draft's lines are counted. */
-export function basketJson({ contents, slot, sent, purchases, ...record }, meals) {
-  const { editKeys, slotNotice = null, ...shown } = contents;
-  const { lines, removedLines, coveredLines } = record.open ? linesOf(contents.items) : sent;
+function draftFields({ contents: { editKeys, ...contents }, slot }) {
+  const derived = linesOf(contents);
+  return { ...contents, ...derived, bill: billOf(derived.lines, slot, contents.deliveryTerms) };
+}
+
+function fieldsOf(record) {
+  const { contents, slot, sent, purchases, ...columns } = record;
+  const { putAside, slotNotice = null, ...shown } = record.open ? draftFields(record) : sent;
   return {
-    ...record,
-    totalPence: record.open ? totalOf(lines, slot) : sent.bill.totalPence,
+    ...columns,
+    totalPence: shown.bill.totalPence,
     slotId: slot?.id ?? null,
-    slot: slot && presentSlot(slot),
+    slot: presentSlot(slot, shown.bill.deliveryPence),
     slotNotice,
-    stale: record.open && contents.planKey !== planKeyOf(meals),
-    lines: lines.map((line) => ({ ...line, basketId: record.id })),
-    removedLines,
-    coveredLines,
     ...shown,
-    meals: record.open ? shown.meals : sent.meals,
   };
 }
 
-/** A presented basket without its lines, and with only the ids of the items in `known`. */
-export const briefly = ({ lines, removedLines, coveredLines, ...basket }, known) => ({
-  ...basket,
-  items: abbreviateItems(basket.items, known),
-});
+/** A basket as callers see it, given its week's meals. Only a draft's lines are counted afresh. */
+export function basketJson(record, meals) {
+  const basket = fieldsOf(record);
+  return {
+    ...basket,
+    stale: record.open && planChangeOf(basket.meals, meals) !== null,
+    lines: basket.lines.map((line) => ({ ...line, basketId: record.id })),
+  };
+}
 
 export async function presentBasket(db, record) {
-  const meals = record.open ? await loadWeekOutline(db, record.userId, record.weekStart) : [];
+  const meals = record.open ? await loadWeekMeals(db, record.userId, record.weekStart) : [];
   return basketJson(record, meals);
+}
+
+/** A draft without its lines, which can be derived, or its meals and needs, which no edit changes. */
+export function presentChanges(record) {
+  const { lines, removedLines, coveredLines, meals, needs, ...changes } = fieldsOf(record);
+  return changes;
 }

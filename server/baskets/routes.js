@@ -9,13 +9,14 @@ import {
 } from '../../core/validation/basket.js';
 import { idempotencyHeaders as headers, idParams, wholeList } from '../http/schemas.js';
 import { settleOrders } from '../orders/settle.js';
-import { loadWeekOutline } from '../plans/weekMeals.js';
 import { linkedPartner } from '../retailers/links.js';
+import { productsFor } from '../retailers/shelves.js';
 import { buildBasket } from './build.js';
 import { editBasket, editLine } from './edit.js';
-import { basketJson, briefly, presentBasket } from './present.js';
+import { basketJson, presentBasket, presentChanges } from './present.js';
 import { pricesFrom } from './prices.js';
-import { findBasket, findWeekBaskets } from './store.js';
+import { readWeek } from './readWeek.js';
+import { findBasket } from './store.js';
 
 const lineParams = idParams.extend({ lineId: z.string() });
 
@@ -45,18 +46,29 @@ export default async function basketRoutes(app) {
     { schema: { summary: "A week's orders and draft, oldest first", querystring: weekSchema } },
     async ({ user, query: { weekStart } }) => {
       await settleOrders(app, user, weekStart);
-      const records = await findWeekBaskets(app.db, user.id, weekStart);
-      const meals = await loadWeekOutline(app.db, user.id, weekStart);
-      return wholeList(records.map((record) => basketJson(record, meals)));
+      const { records, meals, household } = await readWeek(app, user, weekStart);
+      return { ...wholeList(records.map((record) => basketJson(record, meals))), household };
     },
   );
 
   app.post(
     '/prices',
-    { schema: { summary: 'Right products by term, and products by id', body: priceLookupSchema } },
+    {
+      schema: {
+        summary: 'Right and near products by term, and products by id',
+        body: priceLookupSchema,
+      },
+    },
     async ({ user, body }) => {
       const { partner } = await linkedPartner(app, user);
-      return pricesFrom(partner, body.terms, body.productIds);
+      const [prices, inStock] = await Promise.all([
+        pricesFrom(partner, body.terms),
+        productsFor(partner, body.productIds),
+      ]);
+      const products = Object.fromEntries(
+        body.productIds.map((id) => [id, inStock.get(id) ?? null]),
+      );
+      return { ...prices, products };
     },
   );
 
@@ -89,13 +101,12 @@ export default async function basketRoutes(app) {
     },
     async (request) => {
       const { edits, since } = request.body;
-      let known = [];
+      let callerWasCurrent = false;
       const record = await editOnce(request, (before) => {
-        if (before.version === since) known = before.contents.items;
+        callerWasCurrent = before.version === since;
         return edits;
       });
-      const basket = await presentBasket(app.db, record);
-      return since === undefined ? basket : briefly(basket, known);
+      return callerWasCurrent ? presentChanges(record) : presentBasket(app.db, record);
     },
   );
 

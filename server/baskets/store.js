@@ -28,8 +28,13 @@ export async function retrying(attempt) {
   }
 }
 
+export const withContents = (record, changes) => ({
+  ...record,
+  contents: { ...record.contents, ...changes },
+});
+
 export const withoutSlot = (record, slotNotice) =>
-  record.slot ? { ...record, slot: null, contents: { ...record.contents, slotNotice } } : record;
+  record.slot ? { ...withContents(record, { slotNotice }), slot: null } : record;
 
 function fromRow(row) {
   const record = {
@@ -46,6 +51,14 @@ function fromRow(row) {
 
 const selectBaskets = (db, userId) => owned(db, 'baskets', userId).select().selectAll();
 
+// A sent basket keeps its contents only in case its order fails, so lists leave them unread.
+const selectListed = (db, userId) =>
+  owned(db, 'baskets', userId)
+    .select()
+    .select(['id', 'userId', 'retailerId', 'weekStart', 'status', 'open', 'slot', 'orderId'])
+    .select(['sent', 'purchases', 'version', 'createdAt', 'updatedAt'])
+    .select((eb) => eb.case().when('open', '=', 1).then(eb.ref('contents')).end().as('contents'));
+
 export async function findBasket(db, userId, id) {
   const row = await selectBaskets(db, userId).where('id', '=', id).executeTakeFirst();
   if (!row) throw notFound('basket');
@@ -54,11 +67,12 @@ export async function findBasket(db, userId, id) {
 
 /** The week's orders and its draft, oldest first. A failed basket that was taken over is left out. */
 export async function findWeekBaskets(db, userId, weekStart) {
-  const rows = await selectBaskets(db, userId)
+  const rows = await selectListed(db, userId)
     .where('weekStart', '=', weekStart)
+    .where((eb) => eb.or([eb('open', '=', 1), eb('status', '<>', 'failed')]))
     .orderBy('createdAt')
     .execute();
-  return rows.map(fromRow).filter((record) => record.open || isOrdered(record));
+  return rows.map(fromRow);
 }
 
 export async function findOpenBaskets(db, userId) {
@@ -71,7 +85,7 @@ export const newBasket = (userId, weekStart) => ({
   weekStart,
   open: true,
   slot: null,
-  contents: {},
+  contents: null,
   orderId: null,
   version: 0,
   createdAt: now(),

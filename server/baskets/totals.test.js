@@ -1,78 +1,38 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import fc from 'fast-check';
-import { expandItems } from '../../core/basket/briefItems.js';
 import { applyEdits, asSent } from '../../core/basket/edits.js';
-import { pinnedProductIds } from '../../core/basket/items.js';
-import { linesOf } from '../../core/basket/lines.js';
-import { weekTerms } from '../../core/basket/needs.js';
 import { addDays } from '../../core/calendar.js';
 import { estimateWeek, summarise } from '../../core/spend/summary.js';
 import { cheaperSwaps } from '../../core/spend/swaps.js';
-import { editFor, SEED, taps, TERMS, weeks } from '../../core/testing/arbitraries.js';
+import { SEED, tapper, taps, TERMS, weeks } from '../../core/testing/arbitraries.js';
 import { bodyOf } from '../testing/client.js';
 import { startTestServer } from '../testing/server.js';
-import { signUpShopper } from '../testing/shopper.js';
+import { signUpShopper, submit, withSlot } from '../testing/shopper.js';
+import { switchesFor } from '../testing/switches.js';
+import { openTill } from '../testing/till.js';
 import { NEXT_WEEK, buildWeek, planMeal, stocked } from '../testing/week.js';
 
 // The arithmetic doesn't depend on the database, so the second one gets a tenth of the run.
 const WEEKS = process.env.TEST_DATABASE_URL ? 10 : 100;
 const SEQUENCES_PER_WEEK = 100;
+const SEQUENCES_PER_PRICE_CHANGE = 20;
+const SHOPS = ['north', 'east', 'south', 'west'];
+const smallBasket = { underPence: 2500, chargePence: 300 };
 
-const shop = ['Rice', 'Lentils', 'Pearl Barley', 'Tofu'].flatMap((name, n) => [
+const catalogue = ['Rice', 'Lentils', 'Pearl Barley', 'Tofu'].flatMap((name, n) => [
   stocked(name, '250g', 83 + 17 * n),
   stocked(name, '1000g', 239 + 31 * n),
   stocked(name, '500g', 71 + 13 * n, 'value'),
+  stocked(name, 'per kg', 305 + 41 * n),
 ]);
 
 let server;
-before(async () => (server = await startTestServer({ catalogues: { shop } })));
+before(async () => {
+  const catalogues = Object.fromEntries(SHOPS.map((id) => [id, catalogue]));
+  server = await startTestServer({ catalogues });
+});
 after(() => server.close());
-
-/** A till that shares no code with core: it keeps its own rows and adds them up in whole numbers. */
-function independentTill(meals, firstLines) {
-  const rows = [];
-  for (const { servings, recipe } of meals) {
-    for (const { name, quantity, pantry } of recipe.ingredients) {
-      const id = `need-${name.replace(' ', '-')}`;
-      const line = firstLines.find(({ itemIds }) => itemIds.includes(id));
-      const product = line.productId && line;
-      // Sixtieths of a gram divide exactly by every base of one to six servings.
-      rows.push({ id, product, pantry, size: (quantity * servings * 60) / recipe.baseServings });
-    }
-  }
-  function apply({ itemIds, product, qty, haveAlready, removed, extraId }) {
-    if (extraId) {
-      const same = (row) =>
-        row.extra && !row.removed && !row.have && row.product.productId === product.productId;
-      if (rows.some(same)) rows.find(same).hand += qty;
-      else rows.push({ id: extraId, extra: true, product, hand: qty });
-      return;
-    }
-    for (const row of rows.filter(({ id }) => itemIds.includes(id))) {
-      if (product) Object.assign(row, { product, hand: row.extra ? row.hand : undefined });
-      row.hand = qty ?? row.hand;
-      row.have = haveAlready ?? row.have;
-      row.removed = removed ?? row.removed;
-    }
-  }
-  function total() {
-    const wanted = rows.filter((row) => row.product && !row.removed && !row.have);
-    const key = (row) => (row.extra ? row.id : row.product.productId);
-    let pence = 0;
-    for (const name of new Set(wanted.map(key))) {
-      const group = wanted.filter((row) => key(row) === name);
-      if (group.every((row) => row.pantry && row.have === undefined)) continue;
-      const { product, hand } = group[0];
-      const size = group.reduce((sum, row) => sum + row.size, 0);
-      const counted = Math.ceil(size / (parseInt(product.packSize, 10) * 60));
-      const byHand = hand && group.every((row) => row.hand === hand);
-      pence += product.unitPricePence * (byHand ? hand : counted);
-    }
-    return pence;
-  }
-  return { apply, total };
-}
 
 async function plan(cook, week, date) {
   const meals = [];
@@ -86,58 +46,93 @@ async function plan(cook, week, date) {
   return meals;
 }
 
-async function buildAsEstimated(cook, meals, weekStart, baskets) {
-  const productIds = pinnedProductIds(baskets.flatMap(({ items }) => items));
-  const prices = bodyOf(await cook.post('/prices', { terms: weekTerms(meals), productIds }));
+const figuresOf = (basket) =>
+  summarise(basket, basket.slot && { pricePence: basket.slot.basePence }, 0);
+
+/** What the app holds once it has read a week and its prices. */
+async function openWeek(cook, weekStart) {
+  const { items, household } = bodyOf(await cook.get(`/baskets?weekStart=${weekStart}`));
+  const prices = bodyOf(await cook.post('/prices', { terms: TERMS }));
+  const priceOf = new Map(
+    Object.values(prices.shelves)
+      .flat()
+      .map((one) => [one.productId, one.unitPricePence]),
+  );
+  return { basket: items[0], baskets: items.map(figuresOf), household, prices, priceOf };
+}
+
+async function buildAsEstimated(cook, meals, weekStart) {
+  const estimate = estimateWeek({ meals, ...(await openWeek(cook, weekStart)) });
   const built = await buildWeek(cook, weekStart);
-  assert.equal(estimateWeek({ meals, baskets, prices }).totalPence, built.totalPence);
+  assert.equal(estimate.totalPence, built.totalPence);
   return built;
 }
 
-async function shopOneWeek(cook, week, index) {
+/** Taps on the device, checking each total against the till. Answers with the edits to send. */
+function tapThrough(sequence, editsFor, { basket, prices, priceOf }, till) {
+  let device = figuresOf(basket);
+  const sent = [];
+  function make(edits) {
+    sent.push(...edits.map(asSent));
+    edits.forEach(till.apply);
+    device = summarise(applyEdits(device, edits), device.slot, 0);
+    assert.equal(device.totalPence, till.total(priceOf));
+  }
+  // An Undo that was offered before a change of price is made at today's.
+  const atToday = (edit) =>
+    edit.product
+      ? {
+          ...edit,
+          product: { ...edit.product, unitPricePence: priceOf.get(edit.product.productId) },
+        }
+      : edit;
+  for (const tap of sequence) make(editsFor(tap, device).map(atToday));
+  const [saving] = cheaperSwaps(device, prices.shelves);
+  if (saving) {
+    const promised = device.totalPence + saving.changePence;
+    make([saving.edit]);
+    assert.equal(device.totalPence, promised);
+  }
+  return sent;
+}
+
+async function shopOneWeek(cook, switches, week, index) {
   const weekStart = addDays(NEXT_WEEK, 7 * index);
   const meals = await plan(cook, week, weekStart);
-  const { shelves } = bodyOf(await cook.post('/prices', { terms: TERMS }));
-  let basket = await buildAsEstimated(cook, meals, weekStart, []);
-  const till = independentTill(meals, basket.lines);
+  const first = await withSlot(cook, await buildAsEstimated(cook, meals, weekStart));
+  const till = openTill(meals, first.lines, { slotPence: first.slot.basePence, smallBasket });
+  let held = await openWeek(cook, weekStart);
+  const editsFor = tapper(held.prices.shelves);
 
-  for (const sequence of fc.sample(taps, { seed: SEED + index, numRuns: SEQUENCES_PER_WEEK })) {
-    let device = basket;
-    const edits = [];
-    const tap = (edit) => {
-      edits.push(asSent(edit));
-      till.apply(edit);
-      device = summarise({ items: applyEdits(device.items, [edit]) }, null, 0);
-      assert.equal(device.totalPence, till.total());
-    };
-    for (const edit of sequence) {
-      const made = editFor(edit, device, shelves);
-      if (made) tap(made);
+  const sequences = fc.sample(taps, { seed: SEED + index, numRuns: SEQUENCES_PER_WEEK });
+  for (const [count, sequence] of sequences.entries()) {
+    if (count % SEQUENCES_PER_PRICE_CHANGE === 1) {
+      const ids = [...held.priceOf.keys()];
+      switches.setPrice(ids[(index + count) % ids.length], 40 + ((index * count) % 300));
+      held = await openWeek(cook, weekStart);
     }
-    const [saving] = cheaperSwaps(device.items, shelves);
-    if (saving) {
-      const promised = device.totalPence + saving.changePence;
-      tap(saving.edit);
-      assert.equal(device.totalPence, promised);
-    }
-    const since = basket.version;
-    const reply = bodyOf(await cook.post(`/baskets/${basket.id}/edits`, { edits, since }));
-    const items = expandItems(reply.items, basket.items);
-    basket = { ...reply, items, ...linesOf(items) };
-    assert.equal(basket.totalPence, till.total());
+    const edits = tapThrough(sequence, editsFor, held, till);
+    const { id, version: since } = held.basket;
+    const changes = bodyOf(await cook.post(`/baskets/${id}/edits`, { edits, since }));
+    held.basket = { ...held.basket, ...changes };
+    assert.equal(changes.totalPence, till.total(held.priceOf));
   }
 
-  assert.deepEqual(basket.items, bodyOf(await cook.get(`/baskets/${basket.id}`)).items);
-
   bodyOf(await cook.delete(`/plan-entries/${meals[0].id}`));
-  await buildAsEstimated(cook, meals.slice(1), weekStart, [basket]);
+  const last = await buildAsEstimated(cook, meals.slice(1), weekStart);
+  // The shop's own till refuses an order whose total differs from its sum.
+  assert.equal((await submit(cook, last)).status, figuresOf(last).buysSomething ? 200 : 422);
 }
 
 test(`over ${WEEKS * SEQUENCES_PER_WEEK} sequences of edits, device, server and till agree`, async () => {
-  const cook = await signUpShopper(server);
-  const waiting = fc.sample(weeks, { seed: SEED, numRuns: WEEKS }).entries();
-  const shopper = async () => {
-    for (const [index, week] of waiting) await shopOneWeek(cook, week, index);
-  };
-  await Promise.all([shopper(), shopper(), shopper(), shopper()]);
+  const all = [...fc.sample(weeks, { seed: SEED, numRuns: WEEKS }).entries()];
+  await Promise.all(
+    SHOPS.map(async (id, place) => {
+      const switches = switchesFor(server, id);
+      switches.setSmallBasket(smallBasket);
+      for (const [index, week] of all.filter(([at]) => at % SHOPS.length === place)) {
+        await shopOneWeek(await signUpShopper(server, id), switches, week, index);
+      }
+    }),
+  );
 });

@@ -1,52 +1,42 @@
-import { reprice } from '../../core/basket/reprice.js';
-import { boughtLines, totalOf, unpricedLines } from '../../core/spend/total.js';
+import { boughtLines, unpricedLines } from '../../core/spend/bill.js';
 import { presentBasket } from '../baskets/present.js';
+import { repriced } from '../baskets/prices.js';
 import { saveBasket, withoutSlot } from '../baskets/store.js';
 import { ApiError } from '../errors.js';
 import { asShopper, assertNotExpired } from '../retailers/links.js';
-import { forgetShelves, productsFor } from '../retailers/shelves.js';
 import { assertPricedBy } from '../slots/reserve.js';
 
 const SLOT_GONE = 'Your delivery slot is no longer held. Choose another.';
 
 /**
  * Everything that must hold before a basket is sent, ending with the partner's current prices,
- * stock and slot. Answers with the lines to buy; a change is saved and thrown for the user to see.
+ * stock and slot. Answers with the basket to send; a change is saved and thrown for the user to see.
  */
-export async function checkForHandoff(
-  app,
-  { partner, link },
-  record,
-  { expectedTotalPence, keepStale },
-) {
+export async function checkForHandoff(app, { partner, link }, record, agreed) {
   assertNotExpired(link);
   assertPricedBy(partner, record);
-  const basket = await presentBasket(app.db, record);
-  assertReady(basket, keepStale);
+  assertReady(await presentBasket(app.db, record), agreed.keepStale);
 
-  const bought = boughtLines(basket.lines);
-  const [slot, products] = await Promise.all([
+  const [slot, { record: current, changes }] = await Promise.all([
     asShopper(app, link, (token) => partner.checkHold({ token, holdRef: record.slot.holdRef })),
-    productsFor(
-      partner,
-      bought.map((line) => line.productId),
-    ),
+    repriced(partner, record),
   ]);
-  const { items, changes } = reprice(record.contents.items, products);
-  if (changes.length > 0) forgetShelves(partner);
   if (slot?.pricePence !== record.slot.pricePence) {
     const toPence = slot?.pricePence ?? null;
     changes.push({ kind: 'slot', fromPence: record.slot.pricePence, toPence });
   }
+  const checked = slot ? { ...current, slot } : withoutSlot(current, SLOT_GONE);
+  // Saved even when nothing listed has changed, as the shop's terms may have.
+  const isChanged = changes.length > 0 || current !== record;
+  const saved = isChanged ? await saveBasket(app.db, checked) : record;
+  const basket = await presentBasket(app.db, saved);
 
-  if (changes.length > 0) {
-    const repriced = { ...record, contents: { ...record.contents, items } };
-    const changed = slot ? { ...repriced, slot } : withoutSlot(repriced, SLOT_GONE);
-    const saved = await saveBasket(app.db, changed);
-    throw totalChanged(changes, await presentBasket(app.db, saved));
+  if (slot && agreed.expectedSlotId && agreed.expectedSlotId !== slot.id) {
+    changes.push({ kind: 'slotMoved', slot: basket.slot });
   }
-  if (totalOf(basket.lines, slot) !== expectedTotalPence) throw totalChanged([], basket);
-  return bought;
+  if (changes.length === 0 && basket.totalPence === agreed.expectedTotalPence) return saved;
+  const message = 'Your basket has changed. Check the new total before you send it.';
+  throw new ApiError(409, 'total_changed', message, { changes, basket });
 }
 
 function assertReady(basket, keepStale) {
@@ -67,9 +57,4 @@ function whyEmpty(lines) {
   if (lines.length === 0) return 'this basket is empty';
   if (unpricedLines(lines).length > 0) return 'no product was found for what you still need';
   return 'you already have everything in this basket';
-}
-
-function totalChanged(changes, basket) {
-  const message = 'Your basket has changed. Check the new total before you send it.';
-  return new ApiError(409, 'total_changed', message, { changes, basket });
 }

@@ -10,7 +10,14 @@ import {
   rowsOf,
   startCornerShop,
 } from '../testing/cornerShop.js';
-import { linkRetailer, signUpShopper, submit, withSlot } from '../testing/shopper.js';
+import {
+  linkRetailer,
+  reserve,
+  signUpShopper,
+  slotsOf,
+  submit,
+  withSlot,
+} from '../testing/shopper.js';
 
 let shop;
 before(async () => (shop = await startCornerShop()));
@@ -36,6 +43,28 @@ it('shows a price change, and sends the new total once it is confirmed', async (
 
   const { orderId } = (await submit(user, found.basket)).body;
   assert.equal((await user.get(`/orders/${orderId}`)).body.totalPence, basket.totalPence + 45);
+});
+
+it('lists a change once when the product has since been added at its new price', async () => {
+  const { user, basket } = await shop.shopperWithSlot();
+  shop.switches.setPrice(lineFor(basket, 'Rice').productId, 245);
+  const found = await changeFound(user, await addExtra(user, basket, 'rice'));
+  assert.deepEqual(
+    found.changes.map(({ toPence }) => toPence),
+    [245],
+  );
+  assert.equal((await submit(user, found.basket)).status, 200);
+});
+
+it('shows a slot that another device has moved at the same price', async () => {
+  const { user, basket } = await shop.shopperWithSlot();
+  const other = (await slotsOf(user)).find(
+    ({ id, pricePence }) => id !== basket.slotId && pricePence === basket.slot.pricePence,
+  );
+  await reserve(user, basket, other);
+  const found = await changeFound(user, basket);
+  assert.deepEqual(found.changes, [{ kind: 'slotMoved', slot: found.basket.slot }]);
+  assert.equal((await submit(user, found.basket)).status, 200);
 });
 
 it('shows changes that leave the total as it was', async () => {

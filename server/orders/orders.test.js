@@ -129,6 +129,7 @@ it('notices a lapsed checkout without the order being polled', async () => {
     [failed.id, failed.status, failed.slot, others],
     [basket.id, 'failed', null, []],
   );
+  assert.match(failed.orderNotice, /checkout wasn't finished/);
   assert.match((await shop.call('GET', handoff.checkoutUrl)).body, /checkout has expired/);
   assert.equal((await checkOut(user, failed)).status, 'confirmed');
 });
@@ -176,6 +177,7 @@ it('hands a failed order back to the newer draft, which stays the only one', asy
   const [draft, ...others] = await weekOf(user);
   assert.deepEqual([draft.id, draft.status, others], [newer.id, 'draft', []]);
   assert.equal(draft.lines.length, 4);
+  assert.match(draft.orderNotice, /cancelled.*back in this basket/);
   assert.deepEqual(packsIn(draft), {
     'Brown Onions 500g': 3,
     'Basmati Rice 1kg': 1,
@@ -186,6 +188,42 @@ it('hands a failed order back to the newer draft, which stays the only one', asy
   assert.deepEqual(refusalOf(await submit(user, basket)), [409, 'basket_locked']);
   assert.equal((await rowsOf(shop, 'standInHolds', user)).length, 1);
   assert.equal((await submit(user, draft)).status, 200);
+});
+
+it('takes back an unfinished checkout as a draft with its slot, but not a confirmed one', async () => {
+  const { user, basket, handoff } = await atCheckout();
+  const takeBack = ({ orderId }) => user.post(`/orders/${orderId}/cancel`);
+  for (const attempt of ['first', 'repeated']) {
+    const { body } = await takeBack(handoff);
+    assert.deepEqual(
+      [...statesOf(body), body.basket.slot],
+      ['cancelled', 'draft', basket.slot],
+      attempt,
+    );
+  }
+  await decide(handoff.checkoutUrl, 'confirm');
+  const again = (await submit(user, await addExtra(user, basket, 'milk'))).body;
+  await decide(again.checkoutUrl, 'confirm');
+  assert.deepEqual(refusalOf(await takeBack(again)), [409, 'order_stands']);
+  assert.deepEqual(
+    (await weekOf(user)).map(({ status, totalPence }) => [status, totalPence]),
+    [['checkedOut', basket.totalPence + 115]],
+  );
+});
+
+it('holds no slot for a top-up that has nothing to buy', async () => {
+  const { user, basket } = await shop.shopperWithDraft();
+  const { slot } = await checkOut(user, basket);
+  assert.deepEqual(refusalOf(await reserve(user, await build(user), slot)), [
+    422,
+    'nothing_to_buy',
+  ]);
+
+  const entry = await shop.planMeal(user);
+  await withSlot(user, await build(user));
+  await user.delete(`/plan-entries/${entry.id}`);
+  assert.equal((await build(user)).totalPence, 0);
+  assert.equal((await rowsOf(shop, 'standInHolds', user)).length, 1);
 });
 
 it("hides a user's order and basket from strangers", async () => {
@@ -202,7 +240,7 @@ it("hides a user's order and basket from strangers", async () => {
 it('leaves nothing of a deleted account in any table', async () => {
   const { user, handoff } = await atCheckout();
   await decide(handoff.checkoutUrl, 'confirm');
-  await withSlot(user, await build(user));
+  await withSlot(user, await addExtra(user, await build(user), 'milk'));
   await signInAt(user, 'rival');
   const tablesMentioningUser = async () => {
     const found = [];

@@ -8,6 +8,7 @@ const MOVED = 'Your postcode changed after this was sent, so choose a new delive
 const FAILURES = {
   refused: 'The supermarket refused this order.',
   cancelled: 'The checkout was cancelled.',
+  takenBack: 'You took this order back.',
   lapsed: "The checkout wasn't finished while the delivery slot was held.",
 };
 
@@ -48,9 +49,9 @@ function fail(app, user, order, fields) {
     // A basket that can be retried keeps its slot, unless that was booked for an old address.
     const moved = order.postcode !== user.postcode;
     const failing = moved ? withoutSlot(basket, MOVED) : basket;
-    await reopenFailed(app, user, failing, (trx) => updateOrder(trx, order, fields));
+    await reopenFailed(app, user, failing, fields, (trx) => updateOrder(trx, order, fields));
     const failed = await findBasket(app.db, user.id, basket.id);
-    const takenOver = failed.status === 'failed' && !failed.open;
+    const takenOver = !failed.open && failed.status === 'failed';
     if (moved || takenOver) await releaseHold(app, basket);
   });
 }

@@ -1,3 +1,5 @@
+import { sumOf } from '../../core/money.js';
+import { costOf } from '../../core/spend/bill.js';
 import { presentBasket, presentSlot } from '../baskets/present.js';
 import { findBasket } from '../baskets/store.js';
 
@@ -17,6 +19,8 @@ export const presentHandoff = (order, origin) => ({
 export async function presentOrder(app, order, origin) {
   const { id, userId, basketId, retailerId, retailerOrderRef, status, totalPence, updatedAt } =
     order;
+  const { lines, slot } = order;
+  const groceriesPence = sumOf(lines, costOf);
   const needsLink = status === 'unknown' && order.needsLink;
   return {
     id,
@@ -29,8 +33,9 @@ export async function presentOrder(app, order, origin) {
     needsLink: Boolean(needsLink),
     checkoutUrl: checkoutUrlOf(order, origin),
     totalPence,
-    lines: order.lines,
-    slot: presentSlot(order.slot),
+    lines,
+    bill: { groceriesPence, deliveryPence: totalPence - groceriesPence, totalPence },
+    slot: presentSlot(slot, totalPence - groceriesPence),
     updatedAt,
     basket: await presentBasket(app.db, await findBasket(app.db, userId, basketId)),
   };

@@ -2,12 +2,13 @@ import { z } from 'zod';
 import { idParams } from '../http/schemas.js';
 import { originOf } from '../retailers/origin.js';
 import { presentHandoff, presentOrder } from './present.js';
-import { refreshOrder } from './settle.js';
+import { refreshOrder, takeBackOrder } from './settle.js';
 import { findOrder } from './store.js';
 import { submitBasket } from './submit.js';
 
 const submitBody = z.object({
   expectedTotalPence: z.int().min(0),
+  expectedSlotId: z.string().max(2000).nullish(),
   keepStale: z.boolean().optional(),
 });
 
@@ -24,13 +25,23 @@ export default async function orderRoutes(app) {
     },
   );
 
-  app.get(
-    '/orders/:id',
-    { schema: { summary: 'An order, as its partner now has it', params: idParams } },
-    async (request) => {
-      const stored = await findOrder(app.db, request.user.id, request.params.id);
-      const order = await refreshOrder(app, request.user, stored);
-      return presentOrder(app, order, originOf(request));
-    },
+  /** A route that answers with the order that `act` makes of the stored one. */
+  const orderRoute = (method, url, summary, act) =>
+    app.route({
+      method,
+      url,
+      schema: { summary, params: idParams },
+      async handler(request) {
+        const stored = await findOrder(app.db, request.user.id, request.params.id);
+        return presentOrder(app, await act(app, request.user, stored), originOf(request));
+      },
+    });
+
+  orderRoute('GET', '/orders/:id', 'An order, as its partner now has it', refreshOrder);
+  orderRoute(
+    'POST',
+    '/orders/:id/cancel',
+    'Take back an order whose checkout is unfinished',
+    takeBackOrder,
   );
 }

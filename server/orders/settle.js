@@ -1,3 +1,4 @@
+import { ApiError } from '../errors.js';
 import { isOutage, refusalError } from '../retailers/gateway.js';
 import { asShopper, currentLink } from '../retailers/links.js';
 import { now } from '../time.js';
@@ -24,12 +25,32 @@ export async function refreshOrder(app, user, order, partner = partnerOf(app, or
   if (!isUnsettled(order) || !partner) return order;
   return learn(app, user, order, async () => {
     const outcome = await partner.findOrder(order.id);
+    // Its delivery details went when the address's owner took over the account, so it can't go on.
+    if (!order.slot) return { status: outcome?.status === 'confirmed' ? 'confirmed' : 'cancelled' };
     if (outcome) return outcome;
     // "No such order" may only mean "not yet": the first sending could still be on its way. So the
     // same attempt is sent again, until its hold has expired and no copy of it can be accepted.
     if (order.slot.holdExpiresAt > now()) return send(app, user, order, partner);
     return { status: 'lapsed', reason: `This order didn't reach ${partner.name} in time.` };
   });
+}
+
+/** Withdraws an unfinished checkout, which makes its basket a draft again, with its slot. */
+export async function takeBackOrder(app, user, stored) {
+  const order = await refreshOrder(app, user, stored);
+  const outcome =
+    order.status === 'pending' && (await partnerOf(app, order, 1)?.cancelOrder(order.id));
+  if (outcome) {
+    const status = outcome.status === 'cancelled' ? 'takenBack' : outcome.status;
+    await recordOutcome(app, user, order, { ...outcome, status });
+  }
+  const after = await findOrder(app.db, user.id, order.id);
+  if (after.status === 'cancelled') return after;
+  const message =
+    after.status === 'confirmed'
+      ? "This order is already confirmed, so it can't be taken back"
+      : "The supermarket can't take this order back now. Finish or cancel it at their checkout.";
+  throw new ApiError(409, 'order_stands', message);
 }
 
 /** Sends an attempt that has just been recorded. */

@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { boughtLines } from '../../core/spend/bill.js';
 import { owned } from '../database/owned.js';
-import { notFound } from '../errors.js';
+import { ApiError, notFound } from '../errors.js';
 import { now } from '../time.js';
 
+// Reading a week reads all of its orders.
+const MAX_ORDERS_PER_WEEK = 14;
 const UNSETTLED = ['unknown', 'pending'];
 
 export const isUnsettled = (order) => UNSETTLED.includes(order.status);
@@ -34,7 +37,8 @@ export async function unsettledOrders(db, userId, weekStart) {
  * An attempt to order a basket. Its id is the partner's idempotency key, and it keeps its own copy
  * of what is sent, so that sending it again sends the same thing.
  */
-export function newOrder(user, basket, lines, totalPence) {
+export function newOrder(user, basket) {
+  const { lines, bill } = basket.sent;
   const createdAt = now();
   return {
     id: randomUUID(),
@@ -44,8 +48,8 @@ export function newOrder(user, basket, lines, totalPence) {
     weekStart: basket.weekStart,
     postcode: user.postcode,
     status: 'unknown',
-    totalPence,
-    lines: lines.map(({ productId, productName, unitPricePence, qty }) => ({
+    totalPence: bill.totalPence,
+    lines: boughtLines(lines).map(({ productId, productName, unitPricePence, qty }) => ({
       productId,
       productName,
       unitPricePence,
@@ -55,6 +59,17 @@ export function newOrder(user, basket, lines, totalPence) {
     createdAt,
     updatedAt: createdAt,
   };
+}
+
+export async function assertRoomForOrder(db, { userId, weekStart }) {
+  const live = await owned(db, 'orders', userId)
+    .select()
+    .select('id')
+    .where('weekStart', '=', weekStart)
+    .where('status', '<>', 'cancelled')
+    .execute();
+  if (live.length < MAX_ORDERS_PER_WEEK) return;
+  throw new ApiError(422, 'too_many', `A week can have at most ${MAX_ORDERS_PER_WEEK} orders`);
 }
 
 export async function insertOrder(db, order) {
@@ -69,5 +84,7 @@ export async function updateOrder(db, order, fields) {
     .update({ ...fields, updatedAt: now() })
     .where('id', '=', order.id)
     .where('status', 'in', UNSETTLED)
+    // An answer that was on its way while the order's details were erased mustn't bring them back.
+    .$if(Boolean(order.slot), (query) => query.where('slot', '<>', 'null'))
     .execute();
 }

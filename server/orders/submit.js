@@ -1,6 +1,5 @@
-import { linesOf } from '../../core/basket/lines.js';
+import { freeze } from '../../core/basket/sent.js';
 import { isOrdered } from '../../core/basket/week.js';
-import { sentBasketFrom1 } from '../../core/formats/sentBasket1.js';
 import { presentBasket } from '../baskets/present.js';
 import { assertEditable, findBasket, retrying, saveBasket } from '../baskets/store.js';
 import { ApiError } from '../errors.js';
@@ -8,7 +7,7 @@ import { refusalError } from '../retailers/gateway.js';
 import { linkedPartner } from '../retailers/links.js';
 import { checkForHandoff } from './checks.js';
 import { refreshOrder, sendOrder, settleOrders } from './settle.js';
-import { findOrder, insertOrder, newOrder } from './store.js';
+import { assertRoomForOrder, findOrder, insertOrder, newOrder } from './store.js';
 
 /** Hands a basket to its partner. However often it is called, the basket has one live order. */
 export async function submitBasket(app, user, basketId, agreed) {
@@ -40,13 +39,13 @@ async function firstOrder(app, user, { id, weekStart }, agreed) {
     const basket = await findBasket(app.db, user.id, id);
     if (isOrdered(basket)) return standingOrder(app, user, basket, linked.partner);
     assertEditable(basket);
-    const lines = await checkForHandoff(app, linked, basket, agreed);
+    const checked = await checkForHandoff(app, linked, basket, agreed);
 
     // Of simultaneous submits, one passes the basket's version check. The rest find its order.
-    const order = newOrder(user, basket, lines, agreed.expectedTotalPence);
+    const frozen = { ...checked, ...freeze(checked.contents, checked.slot) };
+    const order = newOrder(user, frozen);
     await app.db.transaction().execute(async (trx) => {
-      const { sent, purchases } = sentBasketFrom1(basket.contents, order);
-      const frozen = { ...basket, purchases, sent: { ...sent, ...linesOf(basket.contents.items) } };
+      await assertRoomForOrder(trx, order);
       await saveBasket(trx, { ...frozen, status: 'submitted', open: false, orderId: order.id });
       await insertOrder(trx, order);
     });

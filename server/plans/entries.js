@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays, weekStartOf } from '../../core/calendar.js';
 import { MAX_ENTRIES_PER_WEEK } from '../../core/validation/plan.js';
 import { owned } from '../database/owned.js';
-import { lockUser } from '../database/transactions.js';
+import { inTransaction, lockUser } from '../database/transactions.js';
 import { ApiError, notFound } from '../errors.js';
 import { findPublishedRecipe } from '../recipes/recipes.js';
 import { selectSummary, toSummary } from '../recipes/rows.js';
@@ -10,8 +10,12 @@ import { now } from '../time.js';
 
 const entriesOf = (db, userId) => owned(db, 'planEntries', userId);
 
-/** A user's entries joined to their recipes, by day and then in the order they were added. */
-export const selectEntries = (db, userId) =>
+// A removed entry keeps its row, so that Undo brings back the same meal, its Idempotency-Key can't
+// plan it again, and the food of one that was eaten isn't counted as spare.
+const stillPlanned = (query) => query.where('removedAt', 'is', null);
+
+/** A user's entries, removed ones too, joined to their recipes, by day and then as they were added. */
+export const selectEveryEntry = (db, userId) =>
   entriesOf(db, userId)
     .select()
     .innerJoin('recipes', 'recipes.id', 'planEntries.recipeId')
@@ -19,6 +23,8 @@ export const selectEntries = (db, userId) =>
     .orderBy('date')
     .orderBy('planEntries.createdAt')
     .orderBy('planEntries.id');
+
+export const selectEntries = (db, userId) => stillPlanned(selectEveryEntry(db, userId));
 
 export const inWeek = (query, weekStart) =>
   query.where('date', '>=', weekStart).where('date', '<=', addDays(weekStart, 6));
@@ -32,15 +38,15 @@ export const toEntry = (row, toRecipe = toSummary) => ({
   recipe: toRecipe(row),
 });
 
-async function findEntry(db, userId, column, value) {
+async function findEntry(db, userId, id) {
   const row = await selectSummary(selectEntries(db, userId))
-    .where(`planEntries.${column}`, '=', value)
-    .executeTakeFirst();
-  return row && toEntry(row);
+    .where('planEntries.id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('meal'));
+  return toEntry(row);
 }
 
 async function assertWeekNotOverfull(trx, userId, date) {
-  const { count } = await inWeek(entriesOf(trx, userId).select(), weekStartOf(date))
+  const { count } = await inWeek(stillPlanned(entriesOf(trx, userId).select()), weekStartOf(date))
     .select((eb) => eb.fn.countAll().as('count'))
     .executeTakeFirst();
   if (count > MAX_ENTRIES_PER_WEEK) {
@@ -48,42 +54,57 @@ async function assertWeekNotOverfull(trx, userId, date) {
   }
 }
 
+/** The entry that an Idempotency-Key first made, if it was for the same meal and is still planned. */
+async function entryMadeWith(trx, userId, idempotencyKey, plannedAs) {
+  const earlier = await entriesOf(trx, userId)
+    .select()
+    .select(['id', 'plannedAs', 'removedAt'])
+    .where('idempotencyKey', '=', idempotencyKey)
+    .executeTakeFirst();
+  if (!earlier) return null;
+  if (earlier.plannedAs !== plannedAs) {
+    throw new ApiError(409, 'key_reused', 'That Idempotency-Key was used for another meal');
+  }
+  if (earlier.removedAt) {
+    throw new ApiError(409, 'key_reused', 'That meal was planned, and has since been removed');
+  }
+  return findEntry(trx, userId, earlier.id);
+}
+
 /** Repeating an `idempotencyKey` returns the entry that it first made. */
 export const addEntry = (db, userId, { recipeId, date, servings }, idempotencyKey = null) =>
-  db.transaction().execute(async (trx) => {
+  inTransaction(db, async (trx) => {
     await lockUser(trx, userId);
-    const earlier =
-      idempotencyKey && (await findEntry(trx, userId, 'idempotencyKey', idempotencyKey));
-    if (earlier?.recipeId === recipeId) return earlier;
-    if (earlier) {
-      throw new ApiError(409, 'key_reused', 'That Idempotency-Key was used for another meal');
-    }
+    const plannedAs = `${recipeId} ${date} ${servings}`;
+    const earlier = idempotencyKey && (await entryMadeWith(trx, userId, idempotencyKey, plannedAs));
+    if (earlier) return earlier;
 
     await findPublishedRecipe(trx, recipeId);
     const id = randomUUID();
-    const createdAt = now();
     await entriesOf(trx, userId)
-      .insert({ id, recipeId, date, servings, idempotencyKey, createdAt })
+      .insert({ id, recipeId, date, servings, idempotencyKey, plannedAs, createdAt: now() })
       .execute();
     await assertWeekNotOverfull(trx, userId, date);
-    return findEntry(trx, userId, 'id', id);
+    return findEntry(trx, userId, id);
   });
 
 export const changeEntry = (db, userId, id, changes) =>
-  db.transaction().execute(async (trx) => {
+  inTransaction(db, async (trx) => {
     await lockUser(trx, userId);
     if (Object.keys(changes).length > 0) {
       await entriesOf(trx, userId).update(changes).where('id', '=', id).execute();
     }
-    const entry = await findEntry(trx, userId, 'id', id);
-    if (!entry) throw notFound('meal');
-    if (changes.date) await assertWeekNotOverfull(trx, userId, changes.date);
+    const entry = await findEntry(trx, userId, id);
+    if ('date' in changes || 'removedAt' in changes)
+      await assertWeekNotOverfull(trx, userId, entry.date);
     return entry;
   });
 
 export const removeEntry = (db, userId, id) =>
-  entriesOf(db, userId)
-    .delete()
+  stillPlanned(entriesOf(db, userId).update({ removedAt: now() }))
     .where('id', '=', id)
     .returning('id')
     .executeTakeFirstOrThrow(() => notFound('meal'));
+
+/** Puts a removed entry back. One that was never removed stays as it is, so Undo can't double a meal. */
+export const restoreEntry = (db, userId, id) => changeEntry(db, userId, id, { removedAt: null });

@@ -3,7 +3,14 @@ import { dateSchema, planEntryChangesSchema, planEntrySchema } from '../../core/
 import { cursorSchema, pageOf } from '../http/cursors.js';
 import { idParams, idempotencyHeaders } from '../http/schemas.js';
 import { selectSummary } from '../recipes/rows.js';
-import { addEntry, changeEntry, removeEntry, selectEntries, toEntry } from './entries.js';
+import {
+  addEntry,
+  changeEntry,
+  removeEntry,
+  restoreEntry,
+  selectEntries,
+  toEntry,
+} from './entries.js';
 
 const PAGE_SIZE = 2000;
 const ORDER_COLUMNS = ['date', 'planEntries.createdAt', 'planEntries.id'];
@@ -57,6 +64,12 @@ export default async function planRoutes(app) {
       schema: { summary: 'Move or resize a meal', params: idParams, body: planEntryChangesSchema },
     },
     ({ user, params, body }) => changeEntry(db, user.id, params.id, body),
+  );
+
+  app.post(
+    '/plan-entries/:id/restore',
+    { schema: { summary: 'Put a removed meal back', params: idParams } },
+    ({ user, params }) => restoreEntry(db, user.id, params.id),
   );
 
   app.delete(

@@ -98,7 +98,29 @@ test('an Idempotency-Key makes one entry, per user', async () => {
   assert.equal((await entriesOf(cook)).length, 1);
 
   const { id: recipeId } = await server.publishRecipe();
-  assertRefused(await plan(cook, { recipeId }, key), 409, 'key_reused');
+  for (const other of [{ recipeId }, { date: '2027-06-09' }, { servings: 7 }]) {
+    assertRefused(await plan(cook, other, key), 409, 'key_reused');
+  }
+
+  const path = `/plan-entries/${replies[0].body.id}`;
+  await cook.patch(path, { date: '2027-06-10' });
+  assert.equal((await plan(cook, {}, key)).body.date, '2027-06-10');
+  await cook.delete(path);
+  assertRefused(await plan(cook, {}, key), 409, 'key_reused', /removed/);
+  assert.deepEqual(await entriesOf(cook), []);
+});
+
+test('a removed meal can be put back, once however often it is asked for', async () => {
+  const cook = await server.signUp();
+  const { body: entry } = await plan(cook, {});
+  const path = `/plan-entries/${entry.id}`;
+  await cook.delete(path);
+  assert.deepEqual(
+    statusesOf([await cook.patch(path, { servings: 1 }), await cook.delete(path)]),
+    [404, 404],
+  );
+  await Promise.all([cook.post(`${path}/restore`), cook.post(`${path}/restore`)]);
+  assert.deepEqual(await entriesOf(cook), [entry]);
 });
 
 test('a full week takes no more meals, whether added at once or moved in', async () => {

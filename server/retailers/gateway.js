@@ -1,3 +1,4 @@
+import { NO_DELIVERY_TERMS } from '../../core/spend/bill.js';
 import { ApiError } from '../errors.js';
 
 const CALL_TIMEOUT_MS = 3000;
@@ -9,6 +10,7 @@ export const PARTNER_CALLS = [
   'revoke',
   'candidates',
   'products',
+  'productsNamed',
   'search',
   'slots',
   'holdSlot',
@@ -16,7 +18,11 @@ export const PARTNER_CALLS = [
   'releaseHold',
   'placeOrder',
   'findOrder',
+  'cancelOrder',
 ];
+
+/** What stands in for a call that an adapter leaves out. */
+const WHEN_ABSENT = { productsNamed: async () => [], cancelOrder: async () => null };
 
 const REFUSALS = {
   link_failed: [400, "This supermarket can't be linked right now"],
@@ -49,6 +55,7 @@ export function guard(adapter, timeoutMs = CALL_TIMEOUT_MS, deadline = Infinity)
     name: adapter.name,
     description: adapter.description,
     standIn: adapter.standIn,
+    deliveryTerms: adapter.deliveryTerms ?? NO_DELIVERY_TERMS,
     adapter,
     serves: (postcode) => !postcode || adapter.serves(postcode),
     /** The same partner, with all further calls together limited to this many time-outs. */
@@ -59,7 +66,8 @@ export function guard(adapter, timeoutMs = CALL_TIMEOUT_MS, deadline = Infinity)
     partner[name] = async (argument) => {
       const allowedMs = Math.min(timeoutMs, deadline - Date.now());
       try {
-        return await withTimeout(allowedMs, (signal) => adapter[name](argument, { signal }));
+        const call = adapter[name]?.bind(adapter) ?? WHEN_ABSENT[name];
+        return await withTimeout(allowedMs, (signal) => call(argument, { signal }));
       } catch (error) {
         throw error instanceof PartnerRefusal ? refusalError(error.code) : outage(adapter, error);
       }
@@ -88,4 +96,9 @@ async function withTimeout(ms, call) {
 function outage(adapter, cause) {
   const message = `${adapter.name} isn't answering right now. Try again in a moment.`;
   return Object.assign(new ApiError(502, 'retailer_unavailable', message), { cause });
+}
+
+/** For `.catch()` on work that can go without the partner: an outage gives undefined. */
+export function ignoreOutage(error) {
+  if (!isOutage(error)) throw error;
 }

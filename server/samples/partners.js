@@ -27,6 +27,7 @@ export const SAMPLE_PARTNERS = [
     description: 'Fewer lines at lower prices, in larger towns and cities.',
     postcodeAreas: areas(LONDON, MIDLANDS, NORTH, CENTRAL_SCOTLAND, SOUTH_WALES),
     slotPricesPence: [100, 250, 350, 500],
+    smallBasket: { underPence: 4000, chargePence: 300 },
   },
   {
     id: 'fernwhistle',
@@ -34,6 +35,7 @@ export const SAMPLE_PARTNERS = [
     description: 'More organic and speciality food, in London and the south.',
     postcodeAreas: areas(LONDON, SOUTH),
     slotPricesPence: [200, 400, 550, 700],
+    smallBasket: { underPence: 5000, chargePence: 500 },
   },
 ].map((partner) => ({
   ...partner,

@@ -1,7 +1,18 @@
-import { assertEditable, findBasket, retrying, saveBasket } from '../baskets/store.js';
+import { linesOf } from '../../core/basket/lines.js';
+import { isOrdered } from '../../core/basket/week.js';
+import { boughtLines } from '../../core/spend/bill.js';
+import {
+  assertEditable,
+  findBasket,
+  findWeekBaskets,
+  retrying,
+  saveBasket,
+} from '../baskets/store.js';
 import { ApiError } from '../errors.js';
 import { asShopper, linkedPartner } from '../retailers/links.js';
 import { releaseHold } from './holds.js';
+
+const POSTCODE_CHANGED = 'Your postcode changed, so choose a new delivery slot.';
 
 /** Secures the new hold, stores it on the basket, and only then lets the old one go. */
 export async function reserveSlot(app, user, basketId, slotId) {
@@ -9,11 +20,13 @@ export async function reserveSlot(app, user, basketId, slotId) {
   assertEditable(basket);
   const { partner, link } = await linkedPartner(app, user);
   assertPricedBy(partner, basket);
+  await assertWorthDelivering(app, basket);
   const slot = await asShopper(app, link, (token) =>
     partner.holdSlot({ token, slotId, postcode: user.postcode }),
   );
+  let held;
   try {
-    return await replaceSlot(app, user, basketId, (record) => {
+    held = await replaceSlot(app, user, basketId, (record) => {
       assertPricedBy(partner, record);
       return slot;
     });
@@ -23,6 +36,27 @@ export async function reserveSlot(app, user, basketId, slotId) {
     }
     throw error;
   }
+  // A change of postcode drops the slots stored before it. This catches one stored after it.
+  if ((await postcodeOf(app.db, user.id)) === user.postcode) return held;
+  await replaceSlot(app, user, basketId, ({ slot: now }) =>
+    now?.holdRef === slot.holdRef ? null : now,
+  );
+  throw new ApiError(409, 'postcode_changed', POSTCODE_CHANGED);
+}
+
+async function postcodeOf(db, id) {
+  const user = await db
+    .selectFrom('users')
+    .select('postcode')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return user?.postcode;
+}
+
+async function assertWorthDelivering(app, { userId, weekStart, contents }) {
+  if (boughtLines(linesOf(contents).lines).length > 0) return;
+  if (!(await findWeekBaskets(app.db, userId, weekStart)).some(isOrdered)) return;
+  throw new ApiError(422, 'nothing_to_buy', 'Nothing more to buy: your order covers this week.');
 }
 
 export const giveUpSlot = (app, user, basketId) => replaceSlot(app, user, basketId, () => null);

@@ -12,7 +12,8 @@ export default async function slotRoutes(app) {
     const slots = await asShopper(app, link, (token) =>
       partner.slots({ token, postcode: user.postcode }),
     );
-    return wholeList(slots.map((slot) => ({ ...slot, retailerId: partner.id })));
+    const items = slots.map((slot) => ({ ...slot, retailerId: partner.id }));
+    return { ...wholeList(items), deliveryTerms: partner.deliveryTerms };
   });
 
   app.post(

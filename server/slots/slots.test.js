@@ -34,7 +34,11 @@ it("stores a slot's price and hold expiry with the basket", async () => {
     basketId: basket.id,
     pricePence: 1,
   });
-  assert.deepEqual(body.slot, { ...offered, holdExpiresAt: body.slot.holdExpiresAt });
+  assert.deepEqual(body.slot, {
+    ...offered,
+    basePence: slot.pricePence,
+    holdExpiresAt: body.slot.holdExpiresAt,
+  });
   assert.ok(Date.parse(body.slot.holdExpiresAt) > Date.now());
   assert.deepEqual([body.slotId, body.totalPence], [slot.id, 320 + slot.pricePence]);
   assert.deepEqual(await reload(user, basket), body);
@@ -147,4 +151,15 @@ it("holds nothing for a stranger's basket or another partner's slot", async () =
   await linkRetailer(stranger.user, 'rival');
   assert.equal((await reserve(stranger.user, stranger.basket, slot)).status, 409);
   assert.deepEqual(await heldSlotIds(stranger.user), []);
+});
+
+it('keeps no slot that was reserved while the postcode changed', async () => {
+  const { user, basket } = await shop.shopperWithDraft();
+  shop.switches.intercept('holdSlot', async (request, holdSlot) => {
+    await user.patch('/me', { postcode: 'EH1 1YZ' });
+    return holdSlot(request);
+  });
+  const reply = await reserve(user, basket, await slotWithRoomFor(5));
+  assert.deepEqual(refusalOf(reply), [409, 'postcode_changed']);
+  assert.deepEqual([(await reload(user, basket)).slot, await heldSlotIds(user)], [null, []]);
 });

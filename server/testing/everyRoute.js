@@ -84,6 +84,7 @@ export function routeCases({ user, entry, basket, slot, orderId, checkoutUrl, si
     'POST /plan-entries': ['user', { body: { recipeId, date: WEEK, servings: 2 } }],
     'PATCH /plan-entries/:id': onEntry({ date: WEEK, servings: 3 }),
     'DELETE /plan-entries/:id': onEntry(),
+    'POST /plan-entries/:id/restore': onEntry(),
 
     'GET /retailers': ['user', { query: { postcode: 'M1 1AE' } }],
     'POST /retailers/:id/match': [
@@ -110,6 +111,7 @@ export function routeCases({ user, entry, basket, slot, orderId, checkoutUrl, si
     'POST /baskets/:id/submit': onBasket({ expectedTotalPence: basket.totalPence }),
     'DELETE /baskets/:id/slot': onBasket(),
     'GET /orders/:id': ['owner', { params: { id: orderId } }],
+    'POST /orders/:id/cancel': ['owner', { params: { id: orderId } }],
 
     // A stand-in's pages are reached by an unguessable key, in a browser that has no token.
     'GET /stand-ins/:partnerId/sign-in/:key': onPage(signInUrl),

@@ -36,7 +36,10 @@ export async function withSlot(user, basket) {
 }
 
 export const submit = (user, basket) =>
-  user.post(`/baskets/${basket.id}/submit`, { expectedTotalPence: basket.totalPence });
+  user.post(`/baskets/${basket.id}/submit`, {
+    expectedTotalPence: basket.totalPence,
+    expectedSlotId: basket.slotId,
+  });
 
 /** Polls the order of a hand-off's answer, or of a basket. */
 export const orderOf = async (user, { orderId }) => bodyOf(await user.get(`/orders/${orderId}`));

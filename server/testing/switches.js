@@ -55,7 +55,14 @@ export function switchesFor(server, partnerId) {
 
     setPrice: (productId, unitPricePence) =>
       changeProduct(productId, (product) => [{ ...product, unitPricePence }]),
+    /** The product comes back under another id, as when a price list renames its category. */
+    renumber: (productId) =>
+      changeProduct(productId, (product) => [{ ...product, productId: `new-${productId}` }]),
     runOut: (productId) => changeProduct(productId, () => []),
+
+    setSmallBasket(smallBasket) {
+      shop.deliveryTerms.smallBasket = smallBasket;
+    },
 
     expireLink: (userId) => expire('standInTokens', userId),
 

@@ -1,37 +1,37 @@
-import { nanoid } from '@reduxjs/toolkit';
 import { client } from '../../api/client';
 import { isOnline } from '../../api/connectivity';
 import { BASKET_OFFLINE } from '../../api/errors';
-import { createQueue } from '../../api/queue';
-import { expandItems } from '../../core/basket/briefItems.js';
-import { asSent, undoFor } from '../../core/basket/edits.js';
+import { undoFor } from '../../core/basket/undo.js';
+import { openBasketOf } from '../../core/basket/week.js';
 import { today } from '../../core/calendar.js';
-
 import { planSettled } from '../plan';
+import { serverApi } from '../serverApi';
+import { draftEdits } from './draftEdits';
 import { selectDraft, selectWeekStart } from './selectors';
-import { basketLoaded, editsMade, editsSettled, weekLoaded, weekViewed } from './slice';
-
-const MAX_BATCH = 50;
-
-// One call at a time, in the order of the taps, so the latest intent wins and no reply is stale.
-const inOrder = createQueue();
+import { basketLoaded, crossedOffFolded, weekLoaded, weekViewed } from './slice';
 
 async function shop(request) {
   return (await client.request({ ...request, shopping: true })).data;
 }
 
-/** Offline this fails at once, rather than when its turn comes. */
-const whenOnline = (task) => (isOnline() ? inOrder(task) : Promise.reject(BASKET_OFFLINE));
+/** Waits its turn behind the edits, so that no reply is stale. Offline it fails at once. */
+const whenOnline = (task) =>
+  isOnline() ? draftEdits.inOrder(task) : Promise.reject(BASKET_OFFLINE);
 
 export const viewWeek = (weekStart) => weekViewed({ weekStart, on: today() });
 
-async function fetchWeek(dispatch, weekStart) {
-  const { items } = await shop({ url: '/baskets', params: { weekStart } });
-  dispatch(weekLoaded({ weekStart, baskets: items }));
-}
-
-export const syncWeek = (weekStart) => (dispatch) =>
-  whenOnline(() => fetchWeek(dispatch, weekStart));
+export const syncWeek = (weekStart) => (dispatch, getState) =>
+  whenOnline(async () => {
+    const notedChanges = () =>
+      openBasketOf(getState().baskets.weeks[weekStart] ?? [])?.priceChanges;
+    const { items, household } = await shop({ url: '/baskets', params: { weekStart } });
+    const before = notedChanges();
+    dispatch(weekLoaded({ weekStart, baskets: items, household }));
+    // Prices fetched a moment earlier may predate the change that this read has found.
+    if (notedChanges()?.length > 0 && notedChanges() !== before) {
+      dispatch(serverApi.util.invalidateTags(['Prices']));
+    }
+  });
 
 const changeBasket = (request) => (dispatch) =>
   whenOnline(async () => {
@@ -41,19 +41,25 @@ const changeBasket = (request) => (dispatch) =>
     return basket;
   });
 
-export const buildBasket = (weekStart) =>
-  changeBasket({ url: '/baskets/build', data: { weekStart } });
+export const buildBasket = (weekStart) => async (dispatch) => {
+  const basket = await dispatch(changeBasket({ url: '/baskets/build', data: { weekStart } }));
+  dispatch(crossedOffFolded());
+  return basket;
+};
 
 export const reserveSlot = (basketId, slotId) =>
   changeBasket({ url: `/slots/${encodeURIComponent(slotId)}/reserve`, data: { basketId } });
 
-/** Sends the total that the user saw. Whatever the answer, the week is then read again. */
+export const giveUpSlot = (basketId) =>
+  changeBasket({ method: 'delete', url: `/baskets/${basketId}/slot` });
+
+/** Sends the total and the slot that the user saw. Whatever the answer, the week is then read again. */
 export const submitBasket =
-  ({ id, weekStart, totalPence }, keepStale) =>
+  ({ id, weekStart, totalPence, slot }, keepStale) =>
   (dispatch) =>
     whenOnline(async () => {
       try {
-        const data = { expectedTotalPence: totalPence, keepStale };
+        const data = { expectedTotalPence: totalPence, expectedSlotId: slot?.id, keepStale };
         return await shop({ method: 'post', url: `/baskets/${id}/submit`, data });
       } catch (error) {
         if (error.details?.basket) dispatch(basketLoaded(error.details.basket));
@@ -63,60 +69,38 @@ export const submitBasket =
       }
     });
 
-/**
- * Taps that queued up behind a slow reply go together. One that names a product goes alone, since
- * the supermarket may refuse it, and so does a retry, whose key the server may already know.
- */
-function nextBatch([first, ...rest]) {
-  const travelsAlone = ({ basketId, edits, retried }) =>
-    retried || basketId !== first.basketId || edits.some((edit) => edit.product);
-  if (travelsAlone(first)) return [first];
-  const end = rest.findIndex(travelsAlone);
-  return [first, ...rest.slice(0, end < 0 ? undefined : end)].slice(0, MAX_BATCH);
-}
-
-async function sendPending(dispatch, { pending, weeks }, weekStart) {
-  const batch = nextBatch(pending);
-  const [{ basketId, key }] = batch;
-  const keys = batch.map((entry) => entry.key);
-  const edits = batch.flatMap((entry) => entry.edits);
-  // The server answers with only the items that differ from these.
-  const held = weeks[weekStart]?.find(({ id }) => id === basketId);
-  try {
-    const reply = await shop({
-      method: 'post',
-      url: `/baskets/${basketId}/edits`,
-      data: { edits: edits.map(asSent), since: held?.version },
-      headers: { 'Idempotency-Key': key },
-    });
-    const basket = { ...reply, items: expandItems(reply.items, held?.items ?? []) };
-    dispatch(editsSettled({ keys, basket }));
-  } catch (error) {
-    dispatch(editsSettled({ keys }));
-    // A refusal may mean that the basket changed elsewhere, and a lost reply that the edit landed.
-    dispatch(syncWeek(weekStart)).catch(() => {});
-    throw { ...error, unsent: { edits, key } };
-  }
-}
+/** Withdraws an order whose checkout is unfinished, which makes its basket a draft again. */
+export const takeBackOrder = (orderId) => async (dispatch) => {
+  const { basket } = await whenOnline(() =>
+    shop({ method: 'post', url: `/orders/${orderId}/cancel` }),
+  );
+  dispatch(viewWeek(basket.weekStart));
+  await dispatch(syncWeek(basket.weekStart));
+};
 
 /**
  * Shows edits to a week's draft at once, then sends them. Answers `{undo, saved}`: the edits that take
  * these back, and a promise that rejects if they were rolled back. Its error's `unsent` holds the
- * `edits` and `key` to try again with. Throws, changing nothing, if they can't be made.
+ * `edits` and `key` to try again with, as `retryKey`. Throws, changing nothing, if they can't be made.
+ * With `crossesOff`, the lines that they put aside stay in place for now.
  */
-export const editDraft = (weekStart, edits, retryKey) => (dispatch, getState) => {
-  if (!isOnline()) throw BASKET_OFFLINE;
-  // Undo and Retry can come after the user has moved on, and take them back to see the change.
-  if (weekStart !== selectWeekStart(getState())) dispatch(viewWeek(weekStart));
-  const draft = selectDraft(getState());
-  if (!draft) throw { code: 'basket_locked', message: 'This week has no basket to change' };
-  const undo = undoFor(draft.items, edits);
-  const key = retryKey ?? nanoid();
-  dispatch(editsMade({ basketId: draft.id, edits, key, retried: Boolean(retryKey) }));
+export const editDraft =
+  (weekStart, edits, { retryKey, crossesOff } = {}) =>
+  (dispatch, getState) => {
+    if (!isOnline()) throw BASKET_OFFLINE;
+    // Undo and Retry can come after the user has moved on, and take them back to see the change.
+    if (weekStart !== selectWeekStart(getState())) dispatch(viewWeek(weekStart));
+    const draft = selectDraft(getState());
+    if (!draft) throw { code: 'basket_locked', message: 'This week has no basket to change' };
+    const undo = undoFor(draft, edits);
 
-  const saved = inOrder(async () => {
-    const { baskets } = getState();
-    if (baskets.pending[0]?.key === key) await sendPending(dispatch, baskets, weekStart);
-  });
-  return { undo, saved };
-};
+    const tap = { basketId: draft.id, weekStart, edits, crossesOff };
+    const saved = dispatch(
+      draftEdits.make({ ...tap, key: retryKey, retried: Boolean(retryKey) }),
+    ).catch(({ edits: taps, ...error }) => {
+      // A refusal may mean that the basket changed elsewhere, and a lost reply that the edit landed.
+      dispatch(syncWeek(weekStart)).catch(() => {});
+      throw { ...error, unsent: { edits: taps.flatMap((one) => one.edits), key: taps[0].key } };
+    });
+    return { undo, saved };
+  };

@@ -1,36 +1,53 @@
-import { createSlice, original } from '@reduxjs/toolkit';
-import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
-import { client } from '../../api/client';
-import { createQueue } from '../../api/queue';
+import { createSelector } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { MAX_PRICE_LOOKUPS } from '../../core/validation/basket.js';
+import { serverApi } from '../serverApi';
 
-/** The linked supermarket's prices, from which the device estimates. They are never stored. */
-export const pricesSlice = createSlice({
-  name: 'prices',
-  initialState: { retailerId: null, shelves: {}, products: {} },
-  reducers: {
-    pricesLoaded(state, { payload }) {
-      if (state.retailerId !== payload.retailerId) return payload;
-      // Prices that haven't moved leave the state as it is, so nothing is estimated again.
-      const held = original(state);
-      return copyWithStructuralSharing(held, {
-        ...held,
-        shelves: { ...held.shelves, ...payload.shelves },
-        products: { ...held.products, ...payload.products },
-      });
-    },
-  },
+const KEPT_SECONDS = 300;
+
+const merged = (replies) => ({
+  ...replies.at(-1),
+  shelves: Object.assign({}, ...replies.map((reply) => reply.shelves)),
 });
 
-const inOrder = createQueue();
+export const { usePricesQuery } = serverApi.injectEndpoints({
+  endpoints: (build) => ({
+    /** Takes `{retailerId, terms}`. Prices are never stored on the device. */
+    prices: build.query({
+      async queryFn({ terms }, _api, _options, request) {
+        const replies = [];
+        for (let from = 0; from === 0 || from < terms.length; from += MAX_PRICE_LOOKUPS) {
+          const data = { terms: terms.slice(from, from + MAX_PRICE_LOOKUPS) };
+          const reply = await request({ method: 'post', url: '/prices', data, shopping: true });
+          if (reply.error) return reply;
+          replies.push(reply.data);
+        }
+        return { data: merged(replies) };
+      },
+      providesTags: ['Prices'],
+      keepUnusedDataFor: KEPT_SECONDS,
+    }),
+  }),
+});
 
-export const loadPrices = (terms, productIds) => (dispatch) =>
-  inOrder(async () => {
-    const count = Math.max(1, terms.length, productIds.length);
-    for (let from = 0; from < count; from += MAX_PRICE_LOOKUPS) {
-      const part = (list) => list.slice(from, from + MAX_PRICE_LOOKUPS);
-      const body = { terms: part(terms), productIds: part(productIds) };
-      const { data } = await client.post('/prices', body, { shopping: true });
-      dispatch(pricesSlice.actions.pricesLoaded(data));
-    }
-  });
+const selectReplies = createSelector(
+  [(state) => state[serverApi.reducerPath].queries],
+  (queries) =>
+    Object.values(queries)
+      .filter(({ endpointName, data }) => endpointName === 'prices' && data)
+      .sort((a, b) => a.fulfilledTimeStamp - b.fulfilledTimeStamp)
+      .map(({ data }) => data),
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
+
+/**
+ * `(state, retailerId)`: all the prices held for a supermarket, or null. Each reply adds to the others,
+ * so a change of plan can be priced before its own has arrived.
+ */
+export const selectPricesAt = createSelector(
+  [selectReplies, (_state, retailerId) => retailerId],
+  (replies, retailerId) => {
+    const theirs = replies.filter((reply) => reply.retailerId === retailerId);
+    return theirs.length > 0 ? merged(theirs) : null;
+  },
+);

@@ -1,5 +1,4 @@
-import { isExtra } from '../../core/basket/items.js';
-import { addPlanEntry, removePlanEntry } from '../plan';
+import { removePlanEntry, restorePlanEntry } from '../plan';
 import { buildBasket, editDraft, reserveSlot } from './actions';
 import { selectDraft } from './selectors';
 
@@ -20,28 +19,14 @@ export const takeSlot = (slotId) => () => async (dispatch, getState) => {
   return reserveSlot(id, slot.id);
 };
 
-export const dropMeal = (meal) => (weekStart) => async (dispatch, getState) => {
-  // A change of need ends a quantity set by hand, so Undo sets those again.
-  const byHand = selectDraft(getState()).items.filter((i) => !isExtra(i) && i.handQty !== null);
+export const dropMeal = (meal) => (weekStart) => async (dispatch) => {
   await dispatch(removePlanEntry(meal.id));
-  const { recipe, date, servings } = meal;
-  const putBack = addPlanEntry({ recipe, date, servings });
   await dispatch(buildBasket(weekStart)).catch(async (error) => {
-    await dispatch(putBack);
+    await dispatch(restorePlanEntry(meal.id));
     throw error;
   });
-
   return async () => {
-    await dispatch(putBack);
-    const { items } = await dispatch(buildBasket(weekStart));
-    const edits = byHand
-      .filter(({ id }) => items.some((item) => item.id === id && item.handQty === null))
-      .map(({ id, product, picked, handQty }) => ({
-        itemIds: [id],
-        product,
-        picked,
-        qty: handQty,
-      }));
-    if (edits.length > 0) await dispatch(editAndWait(weekStart, edits));
+    await dispatch(restorePlanEntry(meal.id));
+    await dispatch(buildBasket(weekStart));
   };
 };

@@ -1,14 +1,18 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { applyEdits, EditRefused } from '../../core/basket/edits.js';
-import { pinnedProductIds } from '../../core/basket/items.js';
-import { isAvailable, planKeyOf, termsOf } from '../../core/basket/needs.js';
+import { shallowEqual } from 'react-redux';
+import { EditRefused } from '../../core/basket/editRefused.js';
+import { applyEdits } from '../../core/basket/edits.js';
+import { isAvailable, MAX_TERM_LENGTH, termsOf } from '../../core/basket/needs.js';
+import { planChangeOf } from '../../core/basket/plannedMeals.js';
 import { isOrdered, openBasketOf, orderedPenceOf } from '../../core/basket/week.js';
 import { openingWeek, today } from '../../core/calendar.js';
-import { rememberingLast } from '../../core/remember.js';
+import { unique } from '../../core/lists.js';
 import { breakdownOf } from '../../core/spend/breakdown.js';
-import { estimateWeek, summarise } from '../../core/spend/summary.js';
+import { estimateWeek, figuresWithoutDraft, summarise } from '../../core/spend/summary.js';
 import { selectLink, selectUser } from '../me';
 import { selectPlanLoaded, selectWeekEntries } from '../plan';
+import { draftEdits } from './draftEdits';
+import { selectPricesAt } from './prices';
 
 // All of these are about the week in view, which Week Plan, Add to week and Basket share.
 
@@ -28,22 +32,20 @@ export const selectMeals = (state) => selectWeekEntries(state, selectWeekStart(s
 const selectSaved = (state) => state.baskets.weeks[selectWeekStart(state)];
 export const selectWeekLoaded = (state) => selectSaved(state) !== undefined;
 
-// Remembered, so that a tap applies only its own edit and not all those still unanswered.
-const withEdits = rememberingLast((basket, { basketId, edits }) => {
+function withEdits(basket, { basketId, edits }) {
   if (basketId !== basket.id || !basket.open) return basket;
   try {
-    return { ...basket, status: 'draft', items: applyEdits(basket.items, edits) };
+    return { ...applyEdits(basket, edits), status: 'draft' };
   } catch (error) {
     // The basket has moved on beneath the edit. The server will refuse it too, and say why.
     if (error instanceof EditRefused) return basket;
     throw error;
   }
-});
+}
 
 export const selectBaskets = createSelector(
-  [selectSaved, (state) => state.baskets.pending],
-  (saved = NONE, pending) =>
-    saved.map((basket) => pending.reduce((now, entry) => withEdits(now, entry), basket)),
+  [selectSaved, draftEdits.select],
+  (saved = NONE, taps) => saved.map((basket) => taps.reduce(withEdits, basket)),
 );
 
 /** The week's draft with its lines and figures, unanswered edits included, or null. */
@@ -58,27 +60,44 @@ export function selectLine(state, lineId) {
   return lines.find(({ id }) => id === lineId);
 }
 
-export const selectOrders = createSelector([selectSaved], (saved = NONE) =>
-  saved
-    .filter(isOrdered)
-    .map(({ orderId, status, totalPence, slot }) => ({ orderId, status, totalPence, slot })),
+/** The week's sent baskets. */
+export const selectOrders = createSelector(
+  [selectSaved],
+  (saved = NONE) => saved.filter(isOrdered),
+  {
+    memoizeOptions: { resultEqualityCheck: shallowEqual },
+  },
 );
+
+const selectOrderedFigures = createSelector([selectOrders], (orders) =>
+  orders.length > 0 ? figuresWithoutDraft(orderedPenceOf(orders)) : null,
+);
+
+/** What the Basket's bar shows: the draft, or else what has been ordered, or null. */
+export const selectBasketFigures = (state) => selectDraft(state) ?? selectOrderedFigures(state);
+
+/** The id of the order that a change to the week should wait for, as its checkout is unfinished. */
+export const selectUnfinishedOrderId = (state) =>
+  selectDraft(state)
+    ? undefined
+    : selectOrders(state).find(({ status }) => status === 'submitted')?.orderId;
 
 export const selectOrderedBasket = (state, orderId) =>
   Object.values(state.baskets.weeks)
     .flat()
     .find((basket) => basket.orderId === orderId);
 
-/** The basket that the plan has moved on from: the draft, or else the last order. Otherwise null. */
-export const selectOutdatedBasket = createSelector(
+/** How the plan has moved on from the draft, or else from the last order: `{kind, titles, basket}` or null. */
+export const selectPlanChange = createSelector(
   [selectSaved, selectMeals, selectPlanLoaded],
   (saved = NONE, meals, planLoaded) => {
-    const latest = openBasketOf(saved) ?? saved.filter(isOrdered).at(-1);
-    return planLoaded && latest && latest.planKey !== planKeyOf(meals) ? latest : null;
+    const basket = openBasketOf(saved) ?? saved.filter(isOrdered).at(-1);
+    const change = planLoaded && basket && planChangeOf(basket.meals, meals);
+    return change ? { ...change, basket } : null;
   },
 );
 
-export const selectIsStale = (state) => Boolean(selectOutdatedBasket(state)?.open);
+export const selectIsStale = (state) => Boolean(selectPlanChange(state)?.basket.open);
 
 export const selectCanShop = (state) => Boolean(selectLink(state)?.servesPostcode);
 
@@ -92,15 +111,15 @@ export function selectShopChanged(state) {
 
 /** The linked supermarket's prices, or null while there are none. */
 export const selectPrices = (state) =>
-  selectCanShop(state) && selectLink(state).retailerId === state.prices.retailerId
-    ? state.prices
-    : null;
+  selectCanShop(state) ? selectPricesAt(state, selectLink(state).retailerId) : null;
+
+const selectHousehold = (state) => state.baskets.households[selectWeekStart(state)];
 
 /** What core needs to price the week, or null until all of it is here. */
 export const selectPricedWeek = createSelector(
-  [selectMeals, selectBaskets, selectPrices, selectWeekLoaded, selectPlanLoaded],
-  (meals, baskets, prices, ...loaded) =>
-    prices && loaded.every(Boolean) ? { meals, baskets, prices } : null,
+  [selectMeals, selectBaskets, selectHousehold, selectPrices, selectPlanLoaded],
+  (meals, baskets, household, prices, planLoaded) =>
+    prices && household && planLoaded ? { meals, baskets, household, prices } : null,
 );
 
 export const selectEstimate = createSelector(
@@ -108,24 +127,25 @@ export const selectEstimate = createSelector(
   (week) => week && estimateWeek(week),
 );
 
-/** Each meal's part of the estimate, by its plan entry's id. */
-export const selectMealShares = createSelector([selectEstimate], (estimate) => {
-  const meals = estimate ? breakdownOf(estimate).meals : NONE;
-  return new Map(
-    meals.map(({ entryId, pence, perServingPence }) => [entryId, { pence, perServingPence }]),
-  );
-});
+/** Each meal's part of the week's orders and estimate, by its plan entry's id. */
+export const selectMealShares = createSelector(
+  [selectEstimate, selectOrders],
+  (estimate, orders) => {
+    const { meals } = breakdownOf(estimate, orders);
+    return new Map(
+      meals.map(({ entryId, pence, perServingPence }) => [entryId, { pence, perServingPence }]),
+    );
+  },
+);
 
-/** The terms and products whose prices the week depends on, with `recipe`'s if one is given. */
-export function selectPriceLookups(state, recipe) {
-  const items = selectBaskets(state).flatMap((basket) => basket.items);
-  const recipes = [
-    ...selectMeals(state)
-      .filter(isAvailable)
-      .map((meal) => meal.recipe),
-    recipe,
-  ];
-  const planned = termsOf(recipes.filter((one) => one?.ingredients));
-  const inBasket = items.filter((item) => item.uses.length > 0).map((item) => item.term);
-  return { terms: [...new Set([...planned, ...inBasket])], productIds: pinnedProductIds(items) };
-}
+const selectDraftNeeds = (state) => openBasketOf(selectSaved(state) ?? NONE)?.needs ?? NONE;
+
+/** `(state, recipe)`: the terms whose prices the week depends on, with `recipe`'s if one is given. */
+export const selectTermsToPrice = createSelector(
+  [selectMeals, selectDraftNeeds, (_state, recipe) => recipe],
+  (meals, needs, recipe) => {
+    const recipes = [...meals.filter(isAvailable).map((meal) => meal.recipe), recipe];
+    const inDraft = needs.map((need) => need.term).filter((term) => term.length <= MAX_TERM_LENGTH);
+    return unique([...termsOf(recipes.filter((one) => one?.ingredients)), ...inDraft]).sort();
+  },
+);

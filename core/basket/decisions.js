@@ -1,0 +1,100 @@
+import { hasGrown } from '../amounts.js';
+import { groupBy, unique } from '../lists.js';
+import { isOutgrown } from './handQuantity.js';
+
+/**
+ * A decision is what the user said about one need, and is kept under the need's id. It has any of:
+ *
+ * - `product`, one that they swapped to or found by hand;
+ * - `byHand`, a quantity that they set, with `countedProduct`, the product that they counted;
+ * - `haveAlready`. Without it, the recipes' pantry flags decide;
+ * - `removed`;
+ * - `asideFor`, the need's `{amounts, recipeIds}` when it was removed or marked as had.
+ *
+ * A decision outlives its need, so that it comes back with the meal.
+ */
+const NO_DECISION = Object.freeze({});
+
+export const decisionOn = (need, decisions) => decisions[need.id] ?? NO_DECISION;
+
+export function productFor(need, decisions) {
+  const { product, countedProduct } = decisionOn(need, decisions);
+  return product ?? countedProduct ?? need.product;
+}
+
+export const isPutAside = (decision) => Boolean(decision.haveAlready || decision.removed);
+
+const recipeIdsOf = (need, mealsById) =>
+  unique(need.uses.map((use) => mealsById.get(use.entryId).recipeId));
+
+export const asideFor = (need, mealsById) => ({
+  amounts: need.amounts,
+  recipeIds: recipeIdsOf(need, mealsById),
+});
+
+/** Whether the week wants more of something put aside than it did then, or wants it for another recipe. */
+export function hasOutgrownAside(need, decisions, mealsById) {
+  const then = decisionOn(need, decisions).asideFor;
+  if (!then) return hasGrown(need.amounts, need.firstAmounts ?? need.amounts);
+  return (
+    hasGrown(need.amounts, then.amounts) ||
+    recipeIdsOf(need, mealsById).some((id) => !then.recipeIds.includes(id))
+  );
+}
+
+/** Decisions after `change(decision, needId)`, less the fields and decisions that it left empty. */
+export function mapDecisions(decisions, change) {
+  const changed = Object.entries(decisions).map(([id, decision]) => {
+    const fields = Object.entries(change(decision, id)).filter(([, value]) => value != null);
+    return [id, fields];
+  });
+  return Object.fromEntries(
+    changed
+      .filter(([, fields]) => fields.length > 0)
+      .map(([id, fields]) => [id, Object.fromEntries(fields)]),
+  );
+}
+
+export const withoutProducts = (decisions) =>
+  mapDecisions(decisions, ({ product, countedProduct, ...decision }) => decision);
+
+/** What a top-up keeps of a sent basket's decisions. */
+export const putAsideIn = (decisions) =>
+  mapDecisions(decisions, ({ product, countedProduct, byHand, ...decision }) => decision);
+
+/** What a need that is new to the basket takes over from the others, if anything. */
+function inherited(need, { renamed, sharing }, decisions) {
+  // An editor, or a later release, may have changed the term of the same ingredient.
+  const former = renamed.find(({ name }) => name === need.name);
+  if (former) return decisions[former.id];
+
+  const others = (sharing.get(need.product?.productId) ?? []).map((one) =>
+    decisionOn(one, decisions),
+  );
+  if (others.length === 0 || !others.every(isPutAside)) return undefined;
+  const { haveAlready, removed } = others[0];
+  return { haveAlready, removed, asideFor: { amounts: [], recipeIds: [] } };
+}
+
+/** The decisions that hold for newly built `needs`, given the `previous` needs and decisions. */
+export function decisionsFor(needs, previous) {
+  const [ids, earlierIds] = [needs, previous.needs].map(
+    (list) => new Set(list.map(({ id }) => id)),
+  );
+  const kin = {
+    renamed: previous.needs.filter(({ id }) => !ids.has(id)),
+    sharing: groupBy(
+      needs.filter((need) => earlierIds.has(need.id) && productFor(need, previous.decisions)),
+      (need) => productFor(need, previous.decisions).productId,
+    ),
+  };
+  const decisions = { ...previous.decisions };
+  for (const need of needs.filter(({ id }) => !earlierIds.has(id))) {
+    decisions[need.id] ??= inherited(need, kin, previous.decisions) ?? NO_DECISION;
+  }
+  return mapDecisions(decisions, (decision) =>
+    decision.byHand && isOutgrown(decision.byHand, needs)
+      ? { ...decision, byHand: null, countedProduct: null }
+      : decision,
+  );
+}
