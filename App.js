@@ -1,8 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import NoticeHost from './components/NoticeHost';
-import Providers from './components/Providers';
+import Providers from './components/app/Providers';
+import NoticeHost from './components/feedback/NoticeHost';
 import Navigation from './routes/Navigation';
 import { createStore, startStore } from './store';
 import { colors, MAX_WIDTH } from './styles/theme';

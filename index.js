@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
 import App from './App';
-import './components/platformSetup';
+import './components/app/platformSetup';
 
 registerRootComponent(App);

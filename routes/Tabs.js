@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import TabFrame from '../components/app/TabFrame';
 import { guardedTabListeners } from '../components/editor/useLeaveGuard';
-import Icon from '../components/Icon';
-import TabFrame from '../components/TabFrame';
+import Icon from '../components/layout/Icon';
 import { colors } from '../styles/theme';
 import BasketStack from './BasketStack';
 import FavouritesStack from './FavouritesStack';

@@ -1,5 +1,5 @@
 import { Platform, StyleSheet, Text, useWindowDimensions } from 'react-native';
-import IconButton from '../components/IconButton';
+import IconButton from '../components/controls/IconButton';
 import { colors, MAX_WIDTH, space, type } from '../styles/theme';
 
 // A native header doesn't shorten a title that it didn't draw itself.

@@ -2,16 +2,16 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useLayoutEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import ConfirmDialog from '../components/ConfirmDialog';
+import PillButton from '../components/controls/PillButton';
 import Countdowns from '../components/cook/Countdowns';
 import StepPager from '../components/cook/StepPager';
 import { useCountdowns } from '../components/cook/useCountdowns';
-import { announce } from '../components/announce';
-import EmptyState from '../components/EmptyState';
+import { announce } from '../components/feedback/announce';
+import ConfirmDialog from '../components/feedback/ConfirmDialog';
+import EmptyState from '../components/feedback/EmptyState';
 import { useRecipe } from '../components/hooks/useRecipe';
-import PillButton from '../components/PillButton';
+import Screen from '../components/layout/Screen';
 import RecipeUnavailable from '../components/recipe/RecipeUnavailable';
-import Screen from '../components/Screen';
 
 function Cooking({ recipe: latest, servings, navigation }) {
   // An edit published mid-cook must not move the steps, or their timers, under the cook.

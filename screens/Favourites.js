@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import Banner from '../components/Banner';
-import EmptyState from '../components/EmptyState';
+import Banner from '../components/feedback/Banner';
+import EmptyState from '../components/feedback/EmptyState';
+import Loading from '../components/feedback/Loading';
 import { useOnline } from '../components/hooks/useOnline';
 import { useRefresh } from '../components/hooks/useRefresh';
 import { useTask } from '../components/hooks/useTask';
-import Loading from '../components/Loading';
-import RecipeList from '../components/RecipeList';
-import Screen from '../components/Screen';
+import Screen from '../components/layout/Screen';
+import RecipeList from '../components/recipe/RecipeList';
 import { selectFavourites, selectFavouritesLoaded, syncFavourites } from '../store/favourites';
 import { space } from '../styles/theme';
 

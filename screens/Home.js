@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import ChipRow from '../components/ChipRow';
+import ChipRow from '../components/controls/ChipRow';
+import SearchField from '../components/controls/SearchField';
 import { useDebounced } from '../components/hooks/useDebounced';
+import Screen from '../components/layout/Screen';
 import RecipeResults from '../components/recipe/RecipeResults';
-import Screen from '../components/Screen';
-import SearchField from '../components/SearchField';
 import { CHIPS } from '../core/recipes.js';
 import { selectUser } from '../store/me';
 import { space } from '../styles/theme';

@@ -8,12 +8,12 @@ import { needText, packText, PRICE_VARIES, rangeText } from '../components/baske
 import NoDraft from '../components/basket/NoDraft';
 import ShopError from '../components/basket/ShopError';
 import { useDraftEdit } from '../components/basket/useDraftEdit';
-import EmptyState from '../components/EmptyState';
+import SearchField from '../components/controls/SearchField';
+import EmptyState from '../components/feedback/EmptyState';
+import Loading from '../components/feedback/Loading';
 import { useDebounced } from '../components/hooks/useDebounced';
 import { useOnline } from '../components/hooks/useOnline';
-import Loading from '../components/Loading';
-import Screen from '../components/Screen';
-import SearchField from '../components/SearchField';
+import Screen from '../components/layout/Screen';
 import ChoiceRow from '../components/spend/ChoiceRow';
 import DraftSpendBar from '../components/spend/DraftSpendBar';
 import { formatPence, sumOf } from '../core/money.js';

@@ -1,11 +1,11 @@
 import { useDispatch, useSelector } from 'react-redux';
-import Banner from '../components/Banner';
 import EditorSection from '../components/editor/EditorSection';
+import Banner from '../components/feedback/Banner';
+import Loading from '../components/feedback/Loading';
 import { useOnline } from '../components/hooks/useOnline';
 import { useRefresh } from '../components/hooks/useRefresh';
 import { useTask } from '../components/hooks/useTask';
-import Loading from '../components/Loading';
-import Screen from '../components/Screen';
+import Screen from '../components/layout/Screen';
 import AccountSection from '../components/settings/AccountSection';
 import CookingSection from '../components/settings/CookingSection';
 import ShoppingSection from '../components/settings/ShoppingSection';

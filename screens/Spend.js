@@ -1,12 +1,12 @@
 import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, Text } from 'react-native';
 import { useSelector } from 'react-redux';
-import Banner from '../components/Banner';
 import NoDraft from '../components/basket/NoDraft';
 import StaleBanner from '../components/basket/StaleBanner';
+import Banner from '../components/feedback/Banner';
 import { useFocusedSelector } from '../components/hooks/useFocusedSelector';
 import { useOnline } from '../components/hooks/useOnline';
-import Screen from '../components/Screen';
+import Screen from '../components/layout/Screen';
 import Breakdown from '../components/spend/Breakdown';
 import PricesMissing from '../components/spend/PricesMissing';
 import SavingOffers from '../components/spend/SavingOffers';

@@ -3,13 +3,13 @@ import { useForm } from 'react-hook-form';
 import { Keyboard, StyleSheet, Text, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { POSTCODE_FIELD, postcodeResolver } from '../components/account/postcodeForm';
-import Banner from '../components/Banner';
+import PillButton from '../components/controls/PillButton';
+import TextField from '../components/controls/TextField';
+import Banner from '../components/feedback/Banner';
 import { useRefresh } from '../components/hooks/useRefresh';
-import PillButton from '../components/PillButton';
-import Screen from '../components/Screen';
+import Screen from '../components/layout/Screen';
 import { linkProblem } from '../components/supermarket/linkProblem';
 import PartnerList from '../components/supermarket/PartnerList';
-import TextField from '../components/TextField';
 import { selectLink, selectUser, syncMe } from '../store/me';
 import { space, type } from '../styles/theme';
 

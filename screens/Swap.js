@@ -4,10 +4,10 @@ import { packText, PRICE_VARIES, rangeText } from '../components/basket/basketTe
 import LineSummary from '../components/basket/LineSummary';
 import NoDraft from '../components/basket/NoDraft';
 import { useDraftEdit } from '../components/basket/useDraftEdit';
-import PillButton from '../components/PillButton';
-import { capitalise } from '../components/recipeText';
-import Screen from '../components/Screen';
-import SectionBar from '../components/SectionBar';
+import PillButton from '../components/controls/PillButton';
+import Screen from '../components/layout/Screen';
+import SectionBar from '../components/layout/SectionBar';
+import { capitalise } from '../components/recipe/recipeText';
 import ChoiceRow from '../components/spend/ChoiceRow';
 import DraftSpendBar from '../components/spend/DraftSpendBar';
 import PricesMissing from '../components/spend/PricesMissing';

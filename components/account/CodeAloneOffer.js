@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { space, type } from '../../styles/theme';
-import ConfirmDialog from '../ConfirmDialog';
-import PillButton from '../PillButton';
+import PillButton from '../controls/PillButton';
+import ConfirmDialog from '../feedback/ConfirmDialog';
 
 const WHAT_GOES =
   "the old password, sign-ins on other devices, the supermarket link, the postcode, held slots, and orders' references and delivery times";

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { BASKET_OFFLINE } from '../../api/errors';
 import { selectDraft } from '../../store/basket/selectors';
 import { space } from '../../styles/theme';
-import Banner from '../Banner';
+import Banner from '../feedback/Banner';
 import { useOnline } from '../hooks/useOnline';
 import WeekSwitcher from '../week/WeekSwitcher';
 import OrderBanners from './OrderBanners';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { colors } from '../../styles/theme';
-import { announce } from '../announce';
-import RowAction from '../RowAction';
+import RowAction from '../controls/RowAction';
+import { announce } from '../feedback/announce';
 import { asideOf, ASIDES } from './asides';
 import { lineName } from './basketText';
 

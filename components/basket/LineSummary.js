@@ -2,7 +2,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { formatPence } from '../../core/money.js';
 import { costOf } from '../../core/spend/bill.js';
 import { colors, space, type } from '../../styles/theme';
-import Icon from '../Icon';
+import Icon from '../layout/Icon';
 import { asideOf } from './asides';
 import { counted, lineName, needText, packText, PRICE_VARIES } from './basketText';
 

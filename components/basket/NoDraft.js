@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import EmptyState from '../EmptyState';
+import EmptyState from '../feedback/EmptyState';
 
 /** For a screen whose basket or line has gone while it was open, such as from another device. */
 export default function NoDraft() {

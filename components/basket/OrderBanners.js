@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { formatPence } from '../../core/money.js';
 import { selectOrders } from '../../store/basket/selectors';
-import Banner from '../Banner';
+import Banner from '../feedback/Banner';
 import { orderText, slotText } from './basketText';
 
 /** The orders placed for the week in view, each leading to its Order screen. */

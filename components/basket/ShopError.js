@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import EmptyState from '../EmptyState';
+import EmptyState from '../feedback/EmptyState';
 import { needsLinking, useShopFailure } from './useShopFailure';
 
 /** A list that the supermarket didn't give. A link that needs renewing leads to Setup, once. */

@@ -1,6 +1,6 @@
 import { shallowEqual, useSelector } from 'react-redux';
 import { selectDraft } from '../../store/basket/selectors';
-import Banner from '../Banner';
+import Banner from '../feedback/Banner';
 import { changeText } from './basketText';
 import { useDraftEdit } from './useDraftEdit';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { formatPence } from '../../core/money.js';
 import { selectDraft } from '../../store/basket/selectors';
-import Banner from '../Banner';
+import Banner from '../feedback/Banner';
 import { slotText, smallBasketText } from './basketText';
 
 function selectWords(state) {

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { selectPlanChange, selectShopChanged } from '../../store/basket/selectors';
-import Banner from '../Banner';
+import Banner from '../feedback/Banner';
 import { useBuildBasket } from './useBuildBasket';
 
 function selectMessage(state) {

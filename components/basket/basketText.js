@@ -3,7 +3,7 @@ import { formatDay, weekdayName } from '../../core/calendar.js';
 import { londonDate, londonTime } from '../../core/london.js';
 import { formatPence } from '../../core/money.js';
 import { mealsMissedBy } from '../../core/spend/delivery.js';
-import { capitalise } from '../recipeText';
+import { capitalise } from '../recipe/recipeText';
 
 export const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 

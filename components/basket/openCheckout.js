@@ -1,5 +1,5 @@
 import { openBrowserAsync } from 'expo-web-browser';
-import { notify } from '../notices';
+import { notify } from '../feedback/notices';
 
 /** Opens the supermarket's checkout. Closing it confirms nothing: only the order's status does. */
 export const openCheckout = (url) =>

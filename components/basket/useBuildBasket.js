@@ -7,8 +7,8 @@ import {
   selectUnfinishedOrderId,
   selectWeekStart,
 } from '../../store/basket/selectors';
+import { dismissNotice } from '../feedback/notices';
 import { useTask } from '../hooks/useTask';
-import { dismissNotice } from '../notices';
 import { needsLinking, useShopFailure } from './useShopFailure';
 
 /**

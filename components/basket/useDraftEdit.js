@@ -2,7 +2,7 @@ import { startTransition, useMemo } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 import { editDraft } from '../../store/basket/actions';
 import { selectWeekStart } from '../../store/basket/selectors';
-import { notify, notifyError } from '../notices';
+import { notify, notifyError } from '../feedback/notices';
 import { useShopFailure } from './useShopFailure';
 
 /**

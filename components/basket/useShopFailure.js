@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
 import { isTemporary } from '../../api/errors';
 import { syncMe } from '../../store/me';
-import { notifyError } from '../notices';
+import { notifyError } from '../feedback/notices';
 
 export const needsLinking = ({ code }) =>
   ['link_required', 'link_expired', 'postcode_not_served'].includes(code);

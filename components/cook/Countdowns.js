@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { StyleSheet, Text, Vibration, View } from 'react-native';
 import { colors, radius, space, type } from '../../styles/theme';
-import { announce } from '../announce';
-import Icon from '../Icon';
-import PillButton from '../PillButton';
+import PillButton from '../controls/PillButton';
+import { announce } from '../feedback/announce';
+import Icon from '../layout/Icon';
 import { formatCountdown } from './useCountdowns';
 
 const BUZZES = [0, 500, 300, 500, 300, 500];

@@ -1,7 +1,7 @@
 import { useChefsQuery } from '../../store/editorApi';
-import Banner from '../Banner';
+import Banner from '../feedback/Banner';
+import Loading from '../feedback/Loading';
 import { useRefresh } from '../hooks/useRefresh';
-import Loading from '../Loading';
 import SelectField from './SelectField';
 
 const NO_CHEFS = 'No chefs yet. Save this draft, then add one under Chefs in Settings.';

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { Text, View } from 'react-native';
-import ChipRow from '../ChipRow';
-import { capitalise } from '../recipeText';
+import ChipRow from '../controls/ChipRow';
+import { capitalise } from '../recipe/recipeText';
 import { formStyles } from './formStyles';
 
 /** A few words as chips. A field that holds a list takes several of them. */

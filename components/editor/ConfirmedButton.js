@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import PillButton from '../PillButton';
+import PillButton from '../controls/PillButton';
 import TaskDialog from '../settings/TaskDialog';
 
 /** A button that asks before it runs the async `task`. */

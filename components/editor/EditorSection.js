@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectIsEditor } from '../../store/session';
-import SectionBar from '../SectionBar';
+import SectionBar from '../layout/SectionBar';
 import SettingsRow from '../settings/SettingsRow';
 
 /** Settings' way into the editor. Cooks get nothing. */

@@ -1,6 +1,6 @@
 import { isTemporary } from '../../api/errors';
-import ConfirmDialog from '../ConfirmDialog';
-import PillButton from '../PillButton';
+import PillButton from '../controls/PillButton';
+import ConfirmDialog from '../feedback/ConfirmDialog';
 import { isConflict } from './useRecordForm';
 
 const KEEP_EDITING = 'Keep editing';

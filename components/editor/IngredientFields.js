@@ -3,9 +3,9 @@ import { useController, useWatch } from 'react-hook-form';
 import { Platform, StyleSheet, Text, View } from 'react-native';
 import { UNITS } from '../../core/amounts.js';
 import { space, type } from '../../styles/theme';
-import Banner from '../Banner';
-import TextField from '../TextField';
-import ToggleChip from '../ToggleChip';
+import TextField from '../controls/TextField';
+import ToggleChip from '../controls/ToggleChip';
+import Banner from '../feedback/Banner';
 import { formStyles } from './formStyles';
 import SelectField from './SelectField';
 

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { space } from '../../styles/theme';
-import Banner from '../Banner';
-import EmptyState from '../EmptyState';
-import Loading from '../Loading';
+import Banner from '../feedback/Banner';
+import EmptyState from '../feedback/EmptyState';
+import Loading from '../feedback/Loading';
 
 /**
  * Shows its children once `query` has given some `items`, and otherwise why not. `empty` holds

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import SectionBar from '../SectionBar';
-import TextField from '../TextField';
+import TextField from '../controls/TextField';
+import SectionBar from '../layout/SectionBar';
 import { formStyles } from './formStyles';
 
 export default function NutritionFields({ form }) {

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { isTemporary } from '../../api/errors';
 import { pickPicture } from '../../api/uploadPicture';
 import { radius, space } from '../../styles/theme';
-import Banner from '../Banner';
-import { dismissNotice, notify } from '../notices';
-import PillButton from '../PillButton';
-import RecipeImage from '../RecipeImage';
+import PillButton from '../controls/PillButton';
+import Banner from '../feedback/Banner';
+import { dismissNotice, notify } from '../feedback/notices';
+import RecipeImage from '../recipe/RecipeImage';
 
 const UNREADABLE = "That file can't be opened as a picture. Choose another.";
 

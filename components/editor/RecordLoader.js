@@ -1,5 +1,5 @@
-import EmptyState from '../EmptyState';
-import Loading from '../Loading';
+import EmptyState from '../feedback/EmptyState';
+import Loading from '../feedback/Loading';
 
 /** Shows `Form` with its `initial` record: the one that `query` fetches, or `blank` if skipped. */
 export default function RecordLoader({ query, blank, Form }) {

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, radius, space, TOUCH, type } from '../../styles/theme';
-import ConfirmDialog from '../ConfirmDialog';
-import Icon from '../Icon';
-import Touchable from '../Touchable';
+import Touchable from '../controls/Touchable';
+import ConfirmDialog from '../feedback/ConfirmDialog';
+import Icon from '../layout/Icon';
 import { formStyles } from './formStyles';
 
 const MARKS = {

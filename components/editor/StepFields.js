@@ -1,4 +1,4 @@
-import TextField from '../TextField';
+import TextField from '../controls/TextField';
 
 export default function StepFields({ control, path, title }) {
   return (

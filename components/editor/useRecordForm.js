@@ -4,8 +4,8 @@ import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { uploadPicture } from '../../api/uploadPicture';
+import { dismissNotice, notify } from '../feedback/notices';
 import { useTask } from '../hooks/useTask';
-import { dismissNotice, notify } from '../notices';
 import { useLeaveGuard } from './useLeaveGuard';
 
 export const isConflict = (error) => error?.code === 'edit_conflict';

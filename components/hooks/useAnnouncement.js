@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { announce } from '../announce';
+import { announce } from '../feedback/announce';
 
 /** Has a phone's screen reader say `message` whenever it changes. iOS has no live regions. */
 export function useAnnouncement(message) {

@@ -1,8 +1,8 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, radius, shadows, space, type } from '../../styles/theme';
-import HeartButton from '../HeartButton';
-import RecipeImage from '../RecipeImage';
-import { byline, labelsOf } from '../recipeText';
+import HeartButton from './HeartButton';
+import RecipeImage from './RecipeImage';
+import { byline, labelsOf } from './recipeText';
 
 const PLANT_BASED = ['Vegan', 'Vegetarian'];
 

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useRecipePagesInfiniteQuery } from '../../store/serverApi';
 import { space } from '../../styles/theme';
-import Banner from '../Banner';
-import EmptyState from '../EmptyState';
+import PillButton from '../controls/PillButton';
+import Banner from '../feedback/Banner';
+import EmptyState from '../feedback/EmptyState';
+import Loading from '../feedback/Loading';
 import { useRefresh } from '../hooks/useRefresh';
-import Loading from '../Loading';
-import PillButton from '../PillButton';
-import RecipeList from '../RecipeList';
+import RecipeList from './RecipeList';
 
 /** The published recipes that match a search and every chip, a page at a time. */
 export default function RecipeResults({ search, chips, onClear }) {

@@ -1,6 +1,6 @@
-import EmptyState from '../EmptyState';
-import Loading from '../Loading';
-import { NO_LONGER_AVAILABLE } from '../recipeText';
+import EmptyState from '../feedback/EmptyState';
+import Loading from '../feedback/Loading';
+import { NO_LONGER_AVAILABLE } from './recipeText';
 
 const WORDING = {
   not_found: {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { capitalise } from '../recipeText';
-import SectionBar from '../SectionBar';
+import SectionBar from '../layout/SectionBar';
+import { capitalise } from '../recipe/recipeText';
 import DietsDialog from './DietsDialog';
 import ServingsDialog from './ServingsDialog';
 import SettingsRow from './SettingsRow';

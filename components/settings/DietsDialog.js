@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { CHIPS, DIETS } from '../../core/recipes.js';
 import { updateMe } from '../../store/me';
-import ChipRow from '../ChipRow';
+import ChipRow from '../controls/ChipRow';
 import TaskDialog from './TaskDialog';
 
 const DIET_CHIPS = CHIPS.filter(({ id }) => DIETS.includes(id));

@@ -7,8 +7,8 @@ import {
   newPasswordSchema,
 } from '../../core/validation/account.js';
 import { setPassword } from '../../store/account';
-import { notify } from '../notices';
-import TextField from '../TextField';
+import TextField from '../controls/TextField';
+import { notify } from '../feedback/notices';
 import TaskDialog from './TaskDialog';
 
 const replacingSchema = newPasswordSchema.extend({ currentPassword: existingPasswordSchema });

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import { syncMe, updateMe } from '../../store/me';
 import { POSTCODE_FIELD, postcodeResolver } from '../account/postcodeForm';
-import TextField from '../TextField';
+import TextField from '../controls/TextField';
 import TaskDialog from './TaskDialog';
 
 export default function PostcodeDialog({ user, onDismiss }) {

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { MAX_SERVINGS, MIN_SERVINGS } from '../../core/validation/plan.js';
 import { updateMe } from '../../store/me';
-import Stepper from '../Stepper';
+import Stepper from '../controls/Stepper';
 import TaskDialog from './TaskDialog';
 
 export default function ServingsDialog({ user, onDismiss }) {

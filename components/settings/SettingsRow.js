@@ -1,7 +1,7 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, space, type } from '../../styles/theme';
-import Icon from '../Icon';
-import Touchable from '../Touchable';
+import Touchable from '../controls/Touchable';
+import Icon from '../layout/Icon';
 
 /** An icon row over a hairline. `value` is the setting as it stands. */
 export default function SettingsRow({ icon, label, value, destructive, onPress }) {

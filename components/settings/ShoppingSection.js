@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { formatPence } from '../../core/money.js';
 import { selectLink } from '../../store/me';
 import { unlinkRetailer } from '../../store/retailerLink';
-import SectionBar from '../SectionBar';
+import SectionBar from '../layout/SectionBar';
 import LimitDialog from '../spend/LimitDialog';
 import PostcodeDialog from './PostcodeDialog';
 import SettingsRow from './SettingsRow';

@@ -1,4 +1,4 @@
-import ConfirmDialog from '../ConfirmDialog';
+import ConfirmDialog from '../feedback/ConfirmDialog';
 import { useTask } from '../hooks/useTask';
 
 /**

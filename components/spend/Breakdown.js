@@ -6,7 +6,7 @@ import { breakdownOf } from '../../core/spend/breakdown.js';
 import { selectOrders } from '../../store/basket/selectors';
 import { space, type } from '../../styles/theme';
 import { lineName, orderText, servingsText, slotText, smallBasketText } from '../basket/basketText';
-import SectionBar from '../SectionBar';
+import SectionBar from '../layout/SectionBar';
 import MoneyRow from './MoneyRow';
 
 /** The week's meals, extras and delivery, adding up to its total; then how much of that is ordered. */

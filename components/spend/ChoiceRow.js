@@ -3,8 +3,8 @@ import { useSelector } from 'react-redux';
 import { effectOf } from '../../core/spend/standing.js';
 import { selectLimit } from '../../store/basket/selectors';
 import { colors, space, type } from '../../styles/theme';
-import Icon from '../Icon';
-import Touchable from '../Touchable';
+import Touchable from '../controls/Touchable';
+import Icon from '../layout/Icon';
 import OverPill from './OverPill';
 
 /**

@@ -3,10 +3,10 @@ import { useDispatch, useSelector } from 'react-redux';
 import { limitAsTyped, parseLimit } from '../../core/money.js';
 import { selectLimit } from '../../store/basket/selectors';
 import { updateMe } from '../../store/me';
-import ConfirmDialog from '../ConfirmDialog';
+import PillButton from '../controls/PillButton';
+import TextField from '../controls/TextField';
+import ConfirmDialog from '../feedback/ConfirmDialog';
 import { useTask } from '../hooks/useTask';
-import PillButton from '../PillButton';
-import TextField from '../TextField';
 
 function resolver({ limit }) {
   const { pence, error } = parseLimit(limit);

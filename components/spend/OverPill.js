@@ -1,6 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, radius, space, type } from '../../styles/theme';
-import Icon from '../Icon';
+import Icon from '../layout/Icon';
 
 /** An over-the-limit message on a white screen. Amber is only readable on ink, so it brings its own. */
 export default function OverPill({ message }) {

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { BASKET_OFFLINE } from '../../api/errors';
 import { selectCanShop, selectShopChanged } from '../../store/basket/selectors';
-import Banner from '../Banner';
+import Banner from '../feedback/Banner';
+import Loading from '../feedback/Loading';
 import { useOnline } from '../hooks/useOnline';
-import Loading from '../Loading';
 
 /** Why there are no prices to compare, and what to do. `prices` is what `usePrices` gives. */
 export default function PricesMissing({ prices: { error, retry } }) {

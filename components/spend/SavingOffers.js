@@ -12,8 +12,8 @@ import { dropMeal, takeEdits, takeSlot } from '../../store/basket/savings';
 import { useSlotsQuery } from '../../store/basket/shopApi';
 import { colors, radius, space, type } from '../../styles/theme';
 import { counted, lineName, packText, slotText } from '../basket/basketText';
-import PillButton from '../PillButton';
-import SectionBar from '../SectionBar';
+import PillButton from '../controls/PillButton';
+import SectionBar from '../layout/SectionBar';
 import ChoiceRow from './ChoiceRow';
 
 const SHOWN_AT_FIRST = 4;

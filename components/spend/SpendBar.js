@@ -5,8 +5,8 @@ import { formatPence } from '../../core/money.js';
 import { omissionsOf, orderedText, standingOf, weekPenceOf } from '../../core/spend/standing.js';
 import { selectLimit } from '../../store/basket/selectors';
 import { colors, radius, space, TOUCH, type } from '../../styles/theme';
-import Icon from '../Icon';
-import Touchable from '../Touchable';
+import Touchable from '../controls/Touchable';
+import Icon from '../layout/Icon';
 import CrossingAnnouncer from './CrossingAnnouncer';
 import LimitDialog from './LimitDialog';
 

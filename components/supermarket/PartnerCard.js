@@ -1,7 +1,7 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, radius, shadows, space, type } from '../../styles/theme';
-import Icon from '../Icon';
-import PillButton from '../PillButton';
+import PillButton from '../controls/PillButton';
+import Icon from '../layout/Icon';
 
 /** `linkStatus` is that of the user's link to this partner, if they have one. */
 export default function PartnerCard({ partner, linkStatus, busy, disabled, onLink }) {

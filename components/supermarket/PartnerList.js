@@ -3,12 +3,12 @@ import { useDispatch, useSelector } from 'react-redux';
 import { selectLink } from '../../store/me';
 import { linkRetailer } from '../../store/retailerLink';
 import { useRetailersQuery } from '../../store/serverApi';
-import Banner from '../Banner';
-import EmptyState from '../EmptyState';
+import Banner from '../feedback/Banner';
+import EmptyState from '../feedback/EmptyState';
+import Loading from '../feedback/Loading';
+import { notify } from '../feedback/notices';
 import { useTask } from '../hooks/useTask';
-import Loading from '../Loading';
-import { notify } from '../notices';
-import SectionBar from '../SectionBar';
+import SectionBar from '../layout/SectionBar';
 import PartnerCard from './PartnerCard';
 
 const CANNOT_LINK = "This supermarket can't be linked right now";

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { formatDay, today } from '../../core/calendar.js';
 import { colors, space, TOUCH, type } from '../../styles/theme';
-import PillButton from '../PillButton';
+import PillButton from '../controls/PillButton';
 
 function DayHeading({ date, empty }) {
   const navigation = useNavigation();

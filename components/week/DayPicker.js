@@ -3,8 +3,8 @@ import { useSelector } from 'react-redux';
 import { formatDay, today, weekDays } from '../../core/calendar.js';
 import { selectMeals, selectWeekStart } from '../../store/basket/selectors';
 import { colors, space, type } from '../../styles/theme';
-import Icon from '../Icon';
-import Touchable from '../Touchable';
+import Touchable from '../controls/Touchable';
+import Icon from '../layout/Icon';
 
 /** The days of the week in view, each with what is already planned. `verb` is "Add to" or "Move to". */
 export default function DayPicker({ verb, icon, except, onPick }) {

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { weekDays } from '../../core/calendar.js';
 import { selectMeals } from '../../store/basket/selectors';
 import { space } from '../../styles/theme';
-import RowList from '../RowList';
+import RowList from '../layout/RowList';
 import DayHeading from './DayHeading';
 import MealRow from './MealRow';
 

@@ -8,11 +8,11 @@ import { MAX_SERVINGS } from '../../core/validation/plan.js';
 import { selectMeals, selectMealShares } from '../../store/basket/selectors';
 import { colors, space, type } from '../../styles/theme';
 import { servingsText } from '../basket/basketText';
+import RowAction from '../controls/RowAction';
+import RowControls from '../controls/RowControls';
+import Stepper from '../controls/Stepper';
 import { useFocusedSelector } from '../hooks/useFocusedSelector';
-import RecipeCard from '../RecipeCard';
-import RowAction from '../RowAction';
-import RowControls from '../RowControls';
-import Stepper from '../Stepper';
+import RecipeCard from '../recipe/RecipeCard';
 import { usePlanEdit } from './usePlanEdit';
 
 function useOpen({ recipe, servings }) {

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectPlanChange, selectUnfinishedOrderId } from '../../store/basket/selectors';
-import ConfirmDialog from '../ConfirmDialog';
+import ConfirmDialog from '../feedback/ConfirmDialog';
 
 const CONFIRMED = 'That order stands. Rebuilding makes a new basket with only what you still need.';
 const UNFINISHED = "Its checkout isn't finished, so you can take it back and change it.";

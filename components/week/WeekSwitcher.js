@@ -4,7 +4,7 @@ import { addDays, formatWeek, today, weekStartOf } from '../../core/calendar.js'
 import { viewWeek } from '../../store/basket/actions';
 import { selectWeekStart } from '../../store/basket/selectors';
 import { space, type } from '../../styles/theme';
-import IconButton from '../IconButton';
+import IconButton from '../controls/IconButton';
 
 const NEAR_WEEKS = [
   [-7, 'Last week'],

@@ -1,7 +1,7 @@
 import { useDispatch } from 'react-redux';
 import { isTemporary } from '../../api/errors';
 import { addPlanEntry, changePlanEntry, removePlanEntry, restorePlanEntry } from '../../store/plan';
-import { notify, notifyError } from '../notices';
+import { notify, notifyError } from '../feedback/notices';
 
 /** Changes to the plan that show at once, and say so if they have to be rolled back. */
 export function usePlanEdit() {

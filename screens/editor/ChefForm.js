@@ -1,14 +1,14 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import PillButton from '../../components/controls/PillButton';
+import TextField from '../../components/controls/TextField';
 import ConfirmedButton from '../../components/editor/ConfirmedButton';
 import FormDialogs from '../../components/editor/FormDialogs';
 import { formStyles } from '../../components/editor/formStyles';
 import PictureField from '../../components/editor/PictureField';
 import RecordLoader from '../../components/editor/RecordLoader';
 import { useRecordForm } from '../../components/editor/useRecordForm';
-import { notify } from '../../components/notices';
-import PillButton from '../../components/PillButton';
-import Screen from '../../components/Screen';
-import TextField from '../../components/TextField';
+import { notify } from '../../components/feedback/notices';
+import Screen from '../../components/layout/Screen';
 import { chefSchema } from '../../core/validation/recipe.js';
 import {
   useChefToEditQuery,

@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, Text, View } from 'react-native';
+import PillButton from '../../components/controls/PillButton';
+import Touchable from '../../components/controls/Touchable';
 import ListStates from '../../components/editor/ListStates';
 import { useRefresh } from '../../components/hooks/useRefresh';
-import Icon from '../../components/Icon';
-import PillButton from '../../components/PillButton';
-import RecipeImage from '../../components/RecipeImage';
-import Screen from '../../components/Screen';
-import Touchable from '../../components/Touchable';
+import Icon from '../../components/layout/Icon';
+import Screen from '../../components/layout/Screen';
+import RecipeImage from '../../components/recipe/RecipeImage';
 import { useChefsQuery } from '../../store/editorApi';
 import { colors, radius, space, type } from '../../styles/theme';
 

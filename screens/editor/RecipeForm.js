@@ -1,8 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
-import Banner from '../../components/Banner';
-import ConfirmDialog from '../../components/ConfirmDialog';
+import PillButton from '../../components/controls/PillButton';
 import ConfirmedButton from '../../components/editor/ConfirmedButton';
+import EditableRows from '../../components/editor/EditableRows';
 import FormDialogs from '../../components/editor/FormDialogs';
 import { formStyles } from '../../components/editor/formStyles';
 import IngredientFields from '../../components/editor/IngredientFields';
@@ -18,13 +18,13 @@ import {
   toRecipeValues,
 } from '../../components/editor/recipeValues';
 import RecordLoader from '../../components/editor/RecordLoader';
-import RowList from '../../components/editor/RowList';
 import StepFields from '../../components/editor/StepFields';
 import { useRecordForm } from '../../components/editor/useRecordForm';
-import ErrorText from '../../components/ErrorText';
-import { notify } from '../../components/notices';
-import PillButton from '../../components/PillButton';
-import Screen from '../../components/Screen';
+import Banner from '../../components/feedback/Banner';
+import ConfirmDialog from '../../components/feedback/ConfirmDialog';
+import ErrorText from '../../components/feedback/ErrorText';
+import { notify } from '../../components/feedback/notices';
+import Screen from '../../components/layout/Screen';
 import { MAX_INGREDIENTS, MAX_STEPS } from '../../core/validation/recipe.js';
 import {
   usePublishRecipeMutation,
@@ -126,8 +126,8 @@ function Form({ initial }) {
       <Banner {...STATUS_NOTES[record.status]} />
       <PictureField control={form.control} upload={upload} />
       <RecipeFields control={form.control} recipe={record} />
-      <RowList form={form} {...INGREDIENTS} />
-      <RowList form={form} {...STEPS} />
+      <EditableRows form={form} {...INGREDIENTS} />
+      <EditableRows form={form} {...STEPS} />
       <NutritionFields form={form} />
       <FormDialogs editing={editing} />
       <ConfirmDialog

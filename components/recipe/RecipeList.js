@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
-import { space } from '../styles/theme';
-import { useTask } from './hooks/useTask';
+import { space } from '../../styles/theme';
+import { useTask } from '../hooks/useTask';
 import RecipeCard from './RecipeCard';
 
 const keyOf = ({ id }) => id;

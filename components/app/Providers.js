@@ -1,8 +1,8 @@
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { paperTheme } from '../styles/theme';
-import Icon from './Icon';
+import { paperTheme } from '../../styles/theme';
+import Icon from '../layout/Icon';
 
 const paperSettings = { icon: ({ name, size, color }) => <Icon {...{ name, size, color }} /> };
 

@@ -1,9 +1,9 @@
 import { Modal, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radius, shadows, space, type } from '../styles/theme';
+import { colors, radius, shadows, space, type } from '../../styles/theme';
+import PillButton from '../controls/PillButton';
+import KeyboardSafeView from '../layout/KeyboardSafeView';
 import ErrorText from './ErrorText';
-import KeyboardSafeView from './KeyboardSafeView';
-import PillButton from './PillButton';
 
 /**
  * The base of every dialog. It holds focus, closes on Back or Escape, stays above the keyboard

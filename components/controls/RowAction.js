@@ -1,6 +1,6 @@
 import { StyleSheet, Text } from 'react-native';
-import { colors, space, TOUCH, type } from '../styles/theme';
-import Icon from './Icon';
+import { colors, space, TOUCH, type } from '../../styles/theme';
+import Icon from '../layout/Icon';
 import Touchable from './Touchable';
 
 /** A small icon over its label, for the actions of a list row. `subject` completes its spoken name. */

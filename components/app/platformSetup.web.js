@@ -1,5 +1,5 @@
 import { InteractionManager } from 'react-native';
-import '../styles/browser.css';
+import '../../styles/browser.css';
 
 const BATCH_LIMIT_MS = 16;
 

@@ -1,5 +1,5 @@
-import { recipeOf } from '../testing/fixtures';
-import { formatCountdown } from './cook/useCountdowns';
+import { recipeOf } from '../../testing/fixtures';
+import { formatCountdown } from '../cook/useCountdowns';
 import { formatMinutes, labelsOf } from './recipeText';
 
 test('times read as a cook would say them', () => {

@@ -1,9 +1,9 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { colors, radius, shadows, space, type } from '../styles/theme';
+import { colors, radius, shadows, space, type } from '../../styles/theme';
+import Touchable from '../controls/Touchable';
 import HeartButton from './HeartButton';
 import RecipeImage from './RecipeImage';
 import { byline, labelsOf, NO_LONGER_AVAILABLE } from './recipeText';
-import Touchable from './Touchable';
 
 const EDGES = { quick: colors.green, cookbook: colors.orange, restaurant: colors.heart };
 

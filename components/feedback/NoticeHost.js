@@ -1,11 +1,11 @@
 import { StyleSheet, Text, View } from 'react-native';
 import FlashMessage from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, shadows, space, TOUCH, type } from '../styles/theme';
-import Icon from './Icon';
-import IconButton from './IconButton';
+import { colors, shadows, space, TOUCH, type } from '../../styles/theme';
+import IconButton from '../controls/IconButton';
+import PillButton from '../controls/PillButton';
+import Icon from '../layout/Icon';
 import { dismissNotice } from './notices';
-import PillButton from './PillButton';
 
 const BESIDE_BACK = { top: 0, left: TOUCH + space.sm, right: 0 };
 

@@ -1,8 +1,8 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { selectIsFavourite, toggleFavourite } from '../store/favourites';
-import { colors } from '../styles/theme';
-import IconButton from './IconButton';
-import { notifyError } from './notices';
+import { selectIsFavourite, toggleFavourite } from '../../store/favourites';
+import { colors } from '../../styles/theme';
+import IconButton from '../controls/IconButton';
+import { notifyError } from '../feedback/notices';
 
 export default function HeartButton({ recipe, size = 26, style }) {
   const dispatch = useDispatch();

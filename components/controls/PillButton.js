@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, Text } from 'react-native';
-import { colors, radius, space, TOUCH, type } from '../styles/theme';
-import Icon from './Icon';
+import { colors, radius, space, TOUCH, type } from '../../styles/theme';
+import Icon from '../layout/Icon';
 import Touchable from './Touchable';
 
 const VARIANTS = {

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, Text } from 'react-native';
-import { colors, space, type } from '../styles/theme';
-import Icon from './Icon';
-import PillButton from './PillButton';
+import { colors, space, type } from '../../styles/theme';
+import PillButton from '../controls/PillButton';
+import Icon from '../layout/Icon';
 
 function describe(error) {
   if (error.code === 'offline') return { icon: 'cloud-off-outline', title: error.message };

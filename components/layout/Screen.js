@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, space } from '../styles/theme';
+import { colors, space } from '../../styles/theme';
 import KeyboardSafeView from './KeyboardSafeView';
 
 // In a browser, a page of plain text can be scrolled by keyboard only if it takes focus.

@@ -1,4 +1,4 @@
-import { matchesChip, totalMinutes } from '../core/recipes.js';
+import { matchesChip, totalMinutes } from '../../core/recipes.js';
 
 export const NO_LONGER_AVAILABLE = 'No longer available';
 

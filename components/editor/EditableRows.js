@@ -1,18 +1,18 @@
 import { useFieldArray } from 'react-hook-form';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, radius, shadows, space, type } from '../../styles/theme';
-import { announce } from '../announce';
-import IconButton from '../IconButton';
-import { notify } from '../notices';
-import PillButton from '../PillButton';
-import { capitalise } from '../recipeText';
-import SectionBar from '../SectionBar';
+import IconButton from '../controls/IconButton';
+import PillButton from '../controls/PillButton';
+import { announce } from '../feedback/announce';
+import { notify } from '../feedback/notices';
+import SectionBar from '../layout/SectionBar';
+import { capitalise } from '../recipe/recipeText';
 
 /**
  * The form's list `name` as numbered cards that can be added, moved and removed. `Fields` draws
  * one row, given the form's `control`, the row's `path` and its `title`, such as "Step 2".
  */
-export default function RowList({ form, name, noun, max, newRow, Fields }) {
+export default function EditableRows({ form, name, noun, max, newRow, Fields }) {
   const { control, getValues } = form;
   const { fields: rows, append, insert, remove, swap } = useFieldArray({ control, name });
 

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { colors, radius, space, type } from '../styles/theme';
+import { colors, radius, space, type } from '../../styles/theme';
+import PillButton from '../controls/PillButton';
+import Icon from '../layout/Icon';
 import { announce } from './announce';
-import Icon from './Icon';
-import PillButton from './PillButton';
 
 /** A standing note within a screen, with an optional `action` (`{label, onPress}`). */
 export default function Banner({ icon, message, tone = 'info', action, style }) {

@@ -1,6 +1,6 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { memo } from 'react';
-import { colors } from '../styles/theme';
+import { colors } from '../../styles/theme';
 
 /** A Material icon. It is decoration: the control that holds it carries the name. */
 function Icon({ name, size = 24, color = colors.softInk, style }) {

@@ -1,5 +1,5 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { colors, radius, space, type } from '../styles/theme';
+import { colors, radius, space, type } from '../../styles/theme';
 
 /** The green bar over a section. `detail`, such as a subtotal, sits on the right. */
 export default function SectionBar({ title, detail, style }) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, radius, space } from '../styles/theme';
-import Icon from './Icon';
+import { colors, radius, space } from '../../styles/theme';
+import Icon from '../layout/Icon';
 import IconButton from './IconButton';
 
 /** `label` is both the placeholder and the accessible name. */

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { radius, TOUCH } from '../styles/theme';
-import Icon from './Icon';
+import { radius, TOUCH } from '../../styles/theme';
+import Icon from '../layout/Icon';
 import Touchable from './Touchable';
 
 /** `label` is what a screen reader says. */

@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet, Text, View } from 'react-native';
-import { colors, space, type } from '../styles/theme';
+import { colors, space, type } from '../../styles/theme';
 
 export default function Loading({ label = 'Loading' }) {
   return (

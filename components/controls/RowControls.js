@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '../styles/theme';
+import { space } from '../../styles/theme';
 
 /** The foot of a list row: one main control, then its RowActions. It wraps in large text. */
 export default function RowControls({ main, children }) {

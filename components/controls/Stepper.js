@@ -1,6 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { colors, radius, type } from '../styles/theme';
-import { announce } from './announce';
+import { colors, radius, type } from '../../styles/theme';
+import { announce } from '../feedback/announce';
 import IconButton from './IconButton';
 
 /** With `label="servings"` its buttons are "Decrease servings" and "Increase servings". */

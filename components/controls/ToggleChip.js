@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Chip } from 'react-native-paper';
-import { colors, radius, TOUCH } from '../styles/theme';
+import { colors, radius, TOUCH } from '../../styles/theme';
 import Touchable from './Touchable';
 
 /** Paper's Chip inside a 44-point button that tells assistive technology whether it is on. */

@@ -1,10 +1,10 @@
 import { Image } from 'expo-image';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { pictureUri } from '../api/pictures';
-import { colors } from '../styles/theme';
-import { useOnline } from './hooks/useOnline';
-import Icon from './Icon';
+import { pictureUri } from '../../api/pictures';
+import { colors } from '../../styles/theme';
+import { useOnline } from '../hooks/useOnline';
+import Icon from '../layout/Icon';
 
 /** A picture by its key, sized by `style`. Pass `size="thumb"` in lists. */
 function RecipeImage({ imageKey, size, icon = 'silverware-fork-knife', style }) {

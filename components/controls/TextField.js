@@ -2,8 +2,8 @@ import { useId, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, Text, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
-import { colors, radius, space, type } from '../styles/theme';
-import ErrorText from './ErrorText';
+import { colors, radius, space, type } from '../../styles/theme';
+import ErrorText from '../feedback/ErrorText';
 import IconButton from './IconButton';
 
 /** A react-hook-form field with its label above, and its error or `hint` below. */

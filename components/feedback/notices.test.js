@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { SIGNED_OUT } from '../api/errors';
+import { SIGNED_OUT } from '../../api/errors';
 import NoticeHost from './NoticeHost';
 import { notify, notifyError } from './notices';
 
