@@ -27,13 +27,13 @@ export function wholePacks(fraction) {
  */
 export function measurePacks(needs, product) {
   let [sure, doubtful, limit, converts] = [0, 0, Infinity, true];
-  for (const { term, amounts, outstanding = 1 } of needs) {
+  for (const { term, amounts } of needs) {
     for (const { quantity, unit } of amounts) {
       const holds = rememberedHolds(term, unit, product);
       if (!holds) converts = false;
-      else if (holds.believedUpTo === Infinity) sure += (quantity / holds.held) * outstanding;
+      else if (holds.believedUpTo === Infinity) sure += quantity / holds.held;
       else {
-        doubtful += (quantity / holds.held) * outstanding;
+        doubtful += quantity / holds.held;
         limit = Math.min(limit, holds.believedUpTo);
       }
     }

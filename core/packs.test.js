@@ -59,6 +59,8 @@ const CASES = {
     ['beef stock made with 1 stock cube', '500 ml', '8 x 10g', 1, 'Beef Stock Cubes'], ['bok choys', '4 piece', '250g', 2, 'Pak Choi'],
     ['vegetable or chicken stock', '600 ml', '150g', 1, 'Vegetable Bouillon Powder'],
     ['fish or chicken stock', '250 ml', '4 x 28g', 1, 'Stock Pot Fish'],
+    ['bone-in chicken thighs', '12 piece', '1kg', 2, 'Skin on Thighs'], ['home-made chicken stock', '900 ml', '8 x 10g', 1, 'Stock Cubes'],
+    ['ready-made shortbread biscuits', '6 piece', '210g', 1, 'Shortbread Fingers'], ['turns black peppermill', '6 piece', '25g', 1, 'Black Pepper'],
     ['stock or water', '600 ml', '4 x 28g', 1, 'Chicken Stock Pots'], ['pumkpin', '1 piece', '2kg', 1, 'Pumpkin'],
   ],
   'counts produce with no printed size singly, where its name or price says so': [

@@ -3,17 +3,22 @@ import { termKey } from '../terms.js';
 
 // The tables go by a name's ending, so these functions put the thing itself last.
 
-const REMARK = / (?:in|with|without|from|made|including|on the (?:bone|vine)|skin on|bone in)\b.*/;
+const OPENS_NO_REMARK = /\b(?:bone in|free from|in shell|skin on|shell on)\b ?/g;
+const REMARK = / (?:in|(?:made (?:up )?)?(?:with|from)|without|including|on the (?:bone|vine))\b.*/;
 const DESCRIBES_AFTERWARDS =
-  /(?: (?:\w+less|and|each|loose|single|pack|class \d|minimum|min|large|medium|small|fresh|ripe|only|\d+))+$/;
+  /(?: (?:\w+less|and|each|loose|single|pack|mix|medley|selection|class \d|minimum|min|large|medium|small|fresh|ripe|only|\d+))+$/;
 const PIECE_FIRST =
-  /^(clove|stick|stalk|sprig|rasher|slice|fillet|sheet|ball|bulb|head|bunch|handful|part|knob|leg|shoulder|breast|rack|tin|can) (.+)/;
+  /^(clove|stick|stalk|sprig|rasher|slice|fillet|sheet|ball|bulb|head|bunch|handful|part|turn|knob|leg|shoulder|breast|rack|tin|can) (.+)/;
 const HOW_MUCH_OF_IT = /\b(lamb|pork) (?:whole|half|boneless|butterflied) (leg|shoulder)/;
 const ONE_OF = /(\S+) of (?:an? |the )?(.+)/;
 
 /** "Leg of lamb on the bone" as "lamb leg", and "sprig fresh thyme" as "fresh thyme sprig". */
 export function thingLast(key) {
-  const named = key.replace(REMARK, '').replace(DESCRIBES_AFTERWARDS, '');
+  const named = key
+    .replace(OPENS_NO_REMARK, '')
+    .trim()
+    .replace(REMARK, '')
+    .replace(DESCRIBES_AFTERWARDS, '');
   return named
     .replace(ONE_OF.test(named) ? ONE_OF : PIECE_FIRST, '$2 $1')
     .replace(/\bchili\b/, 'chilli');
