@@ -1,4 +1,5 @@
 import { aisleFacts } from '../matching/factsOf.js';
+import { readTerm } from '../matching/readTerm.js';
 import { respell } from '../matching/respell.js';
 import { rightProducts } from '../matching/rightProducts.js';
 import { classOf, isBreak, tokenise } from '../matching/words.js';
@@ -33,6 +34,10 @@ function productsWith(readings, index) {
   return [...fewest].filter((product) => others.every((set) => set.has(product)));
 }
 
+/** False where the matcher would pass over the last word: a "hot water bottle" is no water. */
+const isReadWhole = (term) =>
+  readTerm(term).wants.some(({ name, said }) => name.includes(said.at(-1)));
+
 const byPrice = (a, b) =>
   a.unitPricePence - b.unitPricePence || (a.productId < b.productId ? -1 : 1);
 
@@ -42,14 +47,20 @@ export function productSearch(index, candidates) {
 
   /** The first way of reading the words that finds anything. */
   function find(typed) {
-    // "Organic limes" in a shop with none still finds limes.
-    const essential = typed.filter((word) => !DISPENSABLE.has(classOf(word)));
+    // "Organic limes" in a shop with none still finds limes, but the last word is the thing itself.
+    const isLast = (at) => at === typed.length - 1;
+    const essential = typed.filter((word, at) => isLast(at) || !DISPENSABLE.has(classOf(word)));
     for (const [words, read] of [
       [typed, completions],
       [typed, corrections],
       [essential, corrections],
     ]) {
-      const readings = words.map((word) => read(word).slice(0, word.length * READINGS_PER_LETTER));
+      // A known word with another after it is finished: "cat food" is no Cathedral City.
+      const readings = words.map((word, at) =>
+        at < words.length - 1 && classOf(word) === 'thing'
+          ? [word]
+          : read(word).slice(0, word.length * READINGS_PER_LETTER),
+      );
       const mentions = new Set(productsWith(readings, index));
       // "Baked beens" is nearer to beer, but only beans come baked.
       const isUsed = (word) => index.withWord(word).some((product) => mentions.has(product));
@@ -70,7 +81,9 @@ export function productSearch(index, candidates) {
     const { readings, mentions } = find(typed);
     const meant = readings.map((choices) => choices[0]).join(' ');
     const terms = meant === typed.join(' ') ? [query] : [query, meant];
-    const right = terms.flatMap((term) => rightProducts(term, candidates(term)).sort(byPrice));
+    const right = terms
+      .filter(isReadWhole)
+      .flatMap((term) => rightProducts(term, candidates(term)).sort(byPrice));
     const ranked = mentions
       .map((product) => ({ product, distance: distanceOf(product, readings) }))
       .sort((a, b) => a.distance - b.distance || byPrice(a.product, b.product))

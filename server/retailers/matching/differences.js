@@ -8,7 +8,7 @@ const RUN_TOGETHER =
   `self-raising, semi-skimmed, sun-dried, gluten-free, lactose-free, alcohol-free,
   free-range, corn-fed, grass-fed, extra virgin, cold-pressed, long-life, all-butter, bone-in, skin-on,
   in shell, ready to eat, ready-rolled, easy-cook, dry-cured, fast-action, butter bean, kidney bean,
-  sea bass, sea bream, five-spice, ice cream`.split(/,\s+/);
+  sea bass, sea bream, five-spice, ice cream, bin bag, kitchen roll`.split(/,\s+/);
 
 const WORDINGS = new Map([
   ...RUN_TOGETHER.map((phrase) => [phrase.replace(/\W/g, ''), phrase]),

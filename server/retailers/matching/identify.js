@@ -17,6 +17,8 @@ const NAMES_ENDING = groupBy(
 /** True of a word that only says which piece of a food is meant, or what is done to it. */
 export const isHandling = (word) => PIECE.has(word) || PREPARING.has(word);
 
+const describes = (word) => isHandling(word) || ['plain', 'changed'].includes(classOf(word));
+
 /** The words after a food's name, and whether each is still `ofIt`: "feta cheese", "mint leaf". */
 function wordsAfter({ food, name }, words) {
   const lastThing = name.findLast((word) => classOf(word) === 'thing') ?? name.at(-1);
@@ -64,8 +66,9 @@ export function identify(words) {
     .map((named) => ({ ...named, ...wordsAfter(named, words) }))
     .filter(isTheThing)
     .sort((a, b) => weightOf(b, words) - weightOf(a, words));
-  const describes = (word) => isHandling(word) || ['plain', 'changed'].includes(classOf(word));
-  const name = listed?.name ?? [words.findLast((word) => !describes(word)) ?? words.at(-1)];
+  // "Kumquat slices" are kumquats, but "light bulbs" are bulbs and "sandwich bags" bags.
+  const last = words.findLast((word) => !isHandling(word) && classOf(word) !== 'changed');
+  const name = listed?.name ?? [last && classOf(last) !== 'variant' ? last : words.at(-1)];
   const isSaid = (word) => name.includes(word) || (listed?.ofIt.includes(word) && !describes(word));
   return { words, food: listed?.food, name, others: words.filter((word) => !isSaid(word)) };
 }

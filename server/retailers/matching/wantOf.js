@@ -32,6 +32,7 @@ const UNLISTED_THING = unlisted({
   '<nonfood>': 'allow',
   '<prepared>': 'allow',
   '<drinks>': 'allow',
+  bag: 'near',
 });
 
 /**

@@ -154,8 +154,8 @@ export const SPELLINGS = {
 
   // Everyday names for the rest of the shop
   'toilet roll': 'loo roll, loo paper, bog roll, toilet paper, toilet tissue, bathroom tissue',
-  'kitchen roll': 'kitchen towel, kitchen paper, paper towel',
-  'bin bag': 'bin liner, refuse sack, rubbish bag',
+  kitchenroll: 'kitchen roll, kitchen towel, kitchen paper, paper towel',
+  binbag: 'bin bag, bin liner, refuse sack, rubbish bag',
   'cling film': 'clingfilm',
   'tea bag': 'teabag',
   foil: 'tin foil, tinfoil, aluminium foil',

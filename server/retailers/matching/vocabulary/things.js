@@ -64,7 +64,7 @@ export const NOT_FOOD = `shampoo conditioner shower bath soap wash lotion moistu
   toothpaste mouthwash deodorant candle diffuser freshener fragrance tablet capsule supplement
   lozenge epsom mug plate spoon knife pan press peeler grater slicer cutter mould shaker holder
   timer case liner paper foil toy plush book card gift hamper bouquet compost feed paint sock toilet
-  tissue nappy bin battery cling washing nutrition toothbrush floss
+  tissue nappy binbag kitchenroll cat battery cling washing nutrition toothbrush floss
   perfume toilette aftershave lipstick lipgloss mascara concealer foundation eyeshadow nail varnish
   polish dye colourant ointment emollient cleanser toner sanitiser handwash bodywash multivitamin softgel
   caplet remedy disinfectant descaler softener rimblock tealight incense potpourri reed towel cushion
