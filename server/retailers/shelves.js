@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
-import { parsePackSize } from '../../core/packSize.js';
 import { termKey } from '../../core/terms.js';
+import { unitPriceOf } from '../../core/unitPrice.js';
 import { verdictsOn } from './matching/verdicts.js';
 
 const SHELF_SIZE = 12;
@@ -45,9 +45,9 @@ export async function shelvesFor(partner, terms) {
 
 /** A term's right products, cheapest first, then its near ones, each with its `difference`. */
 export function shelfOf(term, candidates) {
-  const judged = verdictsOn(term, candidates).sort(
-    (a, b) => a.product.unitPricePence - b.product.unitPricePence,
-  );
+  const judged = verdictsOn(term, candidates)
+    .filter(({ verdict }) => verdict !== 'wrong')
+    .sort((a, b) => a.product.unitPricePence - b.product.unitPricePence);
   const right = judged.filter(({ verdict }) => verdict === 'right');
   const near = judged.filter(({ verdict }) => verdict === 'near');
   // The build takes the cheapest near product when none is right, so it gets only the nearest.
@@ -91,8 +91,9 @@ export function asProduct(product) {
 function trim(byPrice) {
   const kinds = new Set();
   const cheapestOfKind = new Set(
-    byPrice.filter(({ product: { packSize, range, animal } }) => {
-      const kind = `${packSize.toLowerCase()}|${range}|${animal}`;
+    byPrice.filter(({ product: { productName, packSize, range, animal } }) => {
+      // With no printed size, a single and a bag differ only by name.
+      const kind = `${packSize?.toLowerCase() || productName}|${range}|${animal}`;
       return !kinds.has(kind) && kinds.add(kind);
     }),
   );
@@ -100,10 +101,7 @@ function trim(byPrice) {
   return byPrice.filter((judged) => cheapestOfKind.has(judged) || room-- > 0);
 }
 
-function priceForSize({ product }) {
-  const { grams, millilitres } = parsePackSize(product.packSize) ?? {};
-  return product.unitPricePence / (grams ?? millilitres ?? 1);
-}
+const priceForSize = ({ product }) => unitPriceOf(product)?.pence ?? Number.MAX_SAFE_INTEGER;
 
 /** The near products most likely to save: the cheapest packs, and the cheapest for their size. */
 function bestValue(byPrice) {

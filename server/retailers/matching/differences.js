@@ -42,7 +42,8 @@ export function alsoSays(word, want) {
   if (!KEEPS_LONGER.has(word) || want.ruleFor('<cupboard>') !== 'near') {
     return { text: inPlainWords([word]), distance: word === 'frozen' ? 2.5 : 3 };
   }
-  const isDried = word === 'dried' || (word !== 'tinned' && want.rules.get('dried') === 'near');
+  const isDried =
+    word === 'dried' || (word !== 'tinned' && want.known.rules.get('dried') === 'near');
   const form = isDried ? 'dried' : word;
   const text = form === '<cupboard>' ? 'not fresh' : `${inPlainWords([form])}, not fresh`;
   return { text, distance: 4, sameAs: 'not fresh' };

@@ -1,6 +1,8 @@
 import { LRUCache } from 'lru-cache';
 import { parsePackSize } from '../../../core/packSize.js';
+import { rememberingLast } from '../../../core/remember.js';
 import { termKey } from '../../../core/terms.js';
+import { readingOf } from './readName.js';
 import { AISLES } from './vocabulary/aisles.js';
 
 // Fresh herbs come in 20 g and up; anything lighter is dried.
@@ -19,16 +21,31 @@ const aisles = new LRUCache({
 /** What a shop's category says about a product, such as '<drinks>'. */
 export const aisleFacts = (category) => (category ? aisles.memo(category) : []);
 
-/** What a product's name, aisle and pack imply, as words, with the pack's size and count. */
-export function factsOf(product, name) {
-  const facts = new Set([...name.facts, ...aisleFacts(product.category)]);
+/**
+ * All that a product shows: its name's `words`, `parts` and `classes`, the `facts` that its name,
+ * `aisles` and `pack` imply, and whether it `says` a word either way.
+ */
+export const shownBy = rememberingLast((product) => {
+  const { words, parts, classes, trade, facts: named } = readingOf(product);
+  const aisles = aisleFacts(product.category);
+  const implied = new Set([...named, ...aisles]);
   const pack = parsePackSize(product.packSize) ?? {};
-  if (pack.millilitres) facts.add('<liquid>');
-  if (pack.grams) facts.add('<solid>');
-  if (BOTTLE_OF_DRINK.test(product.packSize)) facts.add('<drinks>');
-  if (pack.drainedGrams) facts.add('tinned');
-  if (pack.grams <= MOST_GRAMS_OF_DRIED_HERB && !facts.has('<fresh>')) facts.add('<cupboard>');
-  if (name.words.includes('fresh')) facts.delete('<cupboard>');
-  const size = pack.grams ?? pack.millilitres;
-  return { facts: [...facts], pack: { size, count: pack.count ?? 1 } };
-}
+  if (pack.millilitres) implied.add('<liquid>');
+  if (pack.grams) implied.add('<solid>');
+  if (BOTTLE_OF_DRINK.test(product.packSize)) implied.add('<drinks>');
+  if (pack.drainedGrams) implied.add('tinned');
+  if (pack.grams <= MOST_GRAMS_OF_DRIED_HERB && !implied.has('<fresh>')) implied.add('<cupboard>');
+  if (words.includes('fresh')) implied.delete('<cupboard>');
+  const facts = [...implied];
+  return {
+    product,
+    words,
+    parts,
+    classes,
+    trade,
+    facts,
+    aisles,
+    pack: { size: pack.grams ?? pack.millilitres, count: pack.count ?? 1 },
+    says: (word) => words.includes(word) || facts.includes(word),
+  };
+});

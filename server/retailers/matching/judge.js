@@ -1,5 +1,5 @@
 import * as differs from './differences.js';
-import { aisleFacts, factsOf } from './factsOf.js';
+import { shownBy } from './factsOf.js';
 import { mayBeAFlavour, printedAs, whyALookAlike } from './lookAlikes.js';
 import { readingOf } from './readName.js';
 import { BORNE_OUT_BY, PACKING } from './vocabulary/descriptions.js';
@@ -25,12 +25,14 @@ const PROOFS = wordTable(BORNE_OUT_BY);
 const NAMES_THE_PRODUCT = new Set(['main', 'note', 'maker']);
 
 const wrong = (reason) => ({ verdict: 'wrong', reason, distance: Infinity });
+const lacksTheWords = (want) => wrong(`it doesn't say "${want.title}"`);
 const ruleFor = (word, wordClass, want) => want.ruleFor(word) ?? USUAL_RULES[wordClass];
 // The grapes and places that end the names of some wines are learned as things, but are only names.
 const classAt = (at, want, { words, classes }) =>
-  want.openNames ? classOf(words[at]) : classes[at];
+  want.known.openNames ? classOf(words[at]) : classes[at];
 
-const isBare = (want, { words }) => words.join() === want.name.join();
+const isBare = ({ name }, { words }) =>
+  words.length === name.length && words.every((word, at) => word === name[at]);
 
 function positionOf(word, { words, parts, classes }) {
   let elsewhere = -1;
@@ -70,7 +72,7 @@ function ruleForLeftover(at, isAfterThing, want, shown) {
   if (part === 'maker' && !isAfterThing) return want.ruleFor(word) === 'refuse' ? rule : 'allow';
   if (part === 'with' && want.name.includes(word) && shown.classes[at] === 'thing') return 'refuse';
   if (rule !== 'doubt') return rule;
-  if (want.openNames) return isAfterThing && shown.classes[at] === 'thing' ? rule : 'allow';
+  if (want.known.openNames) return isAfterThing && shown.classes[at] === 'thing' ? rule : 'allow';
   if (part === 'aside') return 'allow';
   if (part === 'with') return 'refuse';
   if (!isAfterThing || part === 'note') return rule;
@@ -118,8 +120,8 @@ function otherDifferences(want, shown) {
     want.standsFor && differs.standsIn(want),
     lacking.length > 0 && differs.lacks(lacking, want),
     isPackedOtherwise && differs.otherPacking(want.packedIn),
-    pack.size < want.least && !isBare(want, shown) && differs.SMALL_PACK,
-    pack.size / pack.count > want.most && !says('tinned') && differs.LARGE_PACK,
+    pack.size < want.sizes.least && !isBare(want, shown) && differs.SMALL_PACK,
+    pack.size / pack.count > want.sizes.most && !says('tinned') && differs.LARGE_PACK,
     mayBeAFlavour(want, shown) && differs.MAY_BE_A_FLAVOUR,
   ].filter(Boolean);
 }
@@ -139,12 +141,12 @@ function verdictOf(found, phrase) {
   return { verdict: 'near', difference, reason: texts.join('; '), distance };
 }
 
-/** The verdict on a product as one phrase of a want, or undefined if it lacks the phrase's words. */
-function judgeAs(named, want, shown) {
-  const phrase = [...want.needed.filter((word) => !named.includes(word)), ...named];
+/** The verdict on a product as one phrase of a want. */
+function judgeAs(phrase, want, shown) {
   const positions = phrase.map((word) => positionOf(word, shown));
-  if (phrase.some((word, at) => positions[at] < 0 && !isBorneOut(word, shown))) return undefined;
-  if (!want.anyOrder && !hasSameHead(phrase, positions, shown)) {
+  if (phrase.some((word, at) => positions[at] < 0 && !isBorneOut(word, shown)))
+    return lacksTheWords(want);
+  if (!want.known.anyOrder && !hasSameHead(phrase, positions, shown)) {
     return wrong('its words name another thing in this order');
   }
   const { refused, differences } = weighLeftovers(phrase, Math.max(...positions), want, shown);
@@ -155,29 +157,39 @@ function judgeAs(named, want, shown) {
   return verdictOf([...differences, ...otherDifferences(want, shown)], phrase);
 }
 
+/** A word that shows at once that the product is something else, as most candidates are. */
+function anotherThingIn(reading, want) {
+  for (let at = reading.words.length - 1; at >= 0; at -= 1) {
+    const word = reading.words[at];
+    if (reading.parts[at] !== 'main' || reading.classes[at] === 'plain') continue;
+    if (!want.allWords.has(word) && ruleFor(word, classAt(at, want, reading), want) === 'refuse')
+      return word;
+  }
+  return undefined;
+}
+
 /**
  * The `verdict` on a product for a want, 'right', 'near' or 'wrong', with its `reason` and its
  * `distance` from the very thing. A near one has a `difference`, in words for the shopper.
  */
 export function judge(want, product) {
   const reading = readingOf(product);
-  const { words, parts } = reading;
-  // Most candidates are out at once, before their aisle and pack are read.
-  const other = words.find(
-    (word, at) =>
-      parts[at] === 'main' &&
-      !want.words.has(word) &&
-      ruleFor(word, classAt(at, want, reading), want) === 'refuse',
-  );
+  const other = anotherThingIn(reading, want);
   if (other) return wrong(`"${other}" makes it something else`);
-
-  const { facts, pack } = factsOf(product, reading);
-  const says = (word) => words.includes(word) || facts.includes(word);
-  const shown = { ...reading, product, facts, pack, says, aisles: aisleFacts(product.category) };
-  const verdicts = want.phrases.flatMap((p) => judgeAs(p, want, shown) ?? []);
-  return nearest(verdicts) ?? wrong(`it doesn't say "${[...want.needed, ...want.name].join(' ')}"`);
+  const mayBeSaid = (word) =>
+    reading.words.includes(word) || reading.facts.includes(word) || PROOFS.has(word);
+  const phrases = want.phrases.filter((phrase) => phrase.every(mayBeSaid));
+  const verdict = nearest(phrases, (phrase) => judgeAs(phrase, want, shownBy(product)));
+  return verdict ?? lacksTheWords(want);
 }
 
-/** The first of the verdicts that are least far from the very thing. */
-export const nearest = (verdicts) =>
-  verdicts.reduce((best, next) => (next.distance < best.distance ? next : best), verdicts[0]);
+/** The first of the verdicts on some choices that are least far from the very thing. */
+export function nearest(choices, verdictOn) {
+  let best;
+  for (const choice of choices) {
+    const next = verdictOn(choice);
+    if (!best || next.distance < best.distance) best = next;
+    if (best.distance === 0) break;
+  }
+  return best;
+}

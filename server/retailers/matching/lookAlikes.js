@@ -20,7 +20,7 @@ export const printedAs = (word, { productName }) =>
 /** True of a brand that isn't a grocer's and the bare term, with nothing to say that it is the food. */
 function isBrandAndTerm(want, shown) {
   const { product, words, parts, classes, says } = shown;
-  if (!want.flavour || !says('<otherbrand>') || says('<ownlabel>') || says('<grocer>'))
+  if (!want.known.flavour || !says('<otherbrand>') || says('<ownlabel>') || says('<grocer>'))
     return false;
   if (product.range === 'value') return false;
   if (SOLD_AS_PRODUCE.test(`${product.productName} ${product.packSize}`)) return false;
@@ -47,11 +47,11 @@ export function mayBeAFlavour(want, shown) {
 
 /** True when the product says "Raspberry" of something sold as raspberries. */
 function isInTheSingular(want, { product, words, pack, says }) {
-  if (!want.plural) return false;
+  if (!want.known.plural) return false;
   const thing = want.name.at(-1);
   // "Walnut Halves" and "Apple Bag" are in the singular only because a word follows.
   const isBrandAndThing = says('<otherbrand>') && !says('<grocer>') && words.at(-1) === thing;
-  if (want.plural === 'byWeight' && !(pack.size && isBrandAndThing)) return false;
+  if (want.known.plural === 'byWeight' && !(pack.size && isBrandAndThing)) return false;
   return printedAs(thing, product) === thing;
 }
 
@@ -62,7 +62,7 @@ const strangeWords = (want, { words, classes, parts }, isCounted) =>
 
 /** True of a long, strange name with no weight: "Zorba Quorble Zing Set, Warm Walnut". */
 function isAColour(want, shown) {
-  if (shown.pack.size || !want.flavour) return false;
+  if (shown.pack.size || !want.known.flavour) return false;
   const thing = want.name.at(-1);
   const isStrange = strangeWords(want, shown, () => true).length > LONGEST_STRANGE_NAME;
   return isStrange && printedAs(thing, shown.product) === thing;
@@ -70,7 +70,7 @@ function isAColour(want, shown) {
 
 function whyAFlavour(want, shown) {
   const { trade, pack, says } = shown;
-  if (trade && !want.words.has(trade) && want.ruleFor(trade) !== 'allow') {
+  if (trade && !want.allWords.has(trade) && want.ruleFor(trade) !== 'allow') {
     return `its maker mostly sells ${trade}`;
   }
   if (says('<cupboard>') && want.ruleFor('jar') === 'refuse' && !says('tinned')) {
@@ -84,12 +84,12 @@ function whyAFlavour(want, shown) {
 
 /** Why a product whose words fit is something else all the same, if it is. */
 export function whyALookAlike(want, shown) {
-  const [misleading, ...proofs] = want.onlyIf ?? [];
+  const [misleading, ...proofs] = want.known.onlyIf ?? [];
   if (misleading && shown.says(misleading) && !proofs.some(shown.says)) {
     return `nothing bears out "${misleading}"`;
   }
   if (shown.says('<ownlabel>')) return undefined;
-  if (shown.pack.size <= want.tooSmall) return 'the pack is too small to be the food';
+  if (shown.pack.size <= want.sizes.tooSmall) return 'the pack is too small to be the food';
   if (isInTheSingular(want, shown)) return 'in the singular it is a flavour';
   if (isAColour(want, shown)) return 'it looks like a colour or a scent';
   return isBrandAndTerm(want, shown) ? whyAFlavour(want, shown) : undefined;

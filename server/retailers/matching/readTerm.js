@@ -29,19 +29,19 @@ function thingFirst(words) {
 /** The want for a meaning, then those for the foods that do as well, or nearly. */
 function withOtherFoods(meaning, remark) {
   const want = wantOf(meaning, remark);
-  if (!want.names) return [want];
-  const asAnother = (name) => {
-    const food = foodNamed(name);
-    // A phrase with no row of its own is judged by the wanted food's.
-    const isAnother = food && food !== meaning.food;
-    const row = isAnother ? food : { ...meaning.food, only: [name], sold: [] };
-    return wantOf(
-      { ...meaning, name, food: row, others: meaning.others.filter((w) => !name.includes(w)) },
-      remark,
-    );
+  if (want.known !== meaning.food) return [want];
+  const wantAs = (name, standsFor) => {
+    // A phrase with no other row is judged by the wanted food's.
+    const isAnother = ![undefined, meaning.food].includes(foodNamed(name));
+    const food = isAnother ? foodNamed(name) : { ...meaning.food, only: [name], sold: [] };
+    const others = meaning.others.filter((word) => !name.includes(word));
+    return wantOf({ ...meaning, name, food, others }, remark, standsFor);
   };
-  const standIn = (name) => ({ ...asAnother(name), standsFor: meaning.name });
-  return [want, ...want.or.map(asAnother), ...want.instead.map(standIn)];
+  return [
+    want,
+    ...meaning.food.or.map((name) => wantAs(name)),
+    ...meaning.food.instead.map((name) => wantAs(name, meaning.name)),
+  ];
 }
 
 function wantsOfChoice(words) {

@@ -9,8 +9,10 @@ export function verdictsOn(term, candidates) {
   const isSlip = slip && !candidates.some((product) => readingOf(product).words.includes(slip));
   const meant = isSlip ? correctedWants : wants;
   if (meant.length === 0) return [];
-  return candidates.map((product) => ({
-    product,
-    ...nearest(meant.map((want) => judge(want, product))),
-  }));
+  return candidates.map((product) => {
+    const { verdict, reason, distance, difference } = nearest(meant, (want) =>
+      judge(want, product),
+    );
+    return { product, verdict, reason, distance, difference };
+  });
 }

@@ -24,6 +24,7 @@ const [CUISINE, DIET, HOME_MADE, PREFERRED, DRINK, HOUSEHOLD] = [
 const BRINGS = wordTable(COMES_WITH);
 const OPPOSED = wordTable(OPPOSITES);
 
+const changesIt = (word) => classOf(word) === 'changed';
 const unlisted = (rules) => ({ usually: [], rules: new Map(Object.entries(rules)) });
 // Nothing is known of an unlisted food's aisle or packaging, and still less of any other thing's.
 const UNLISTED_FOOD = unlisted({ tinned: 'allow', dried: 'near', '<snacks>': 'allow' });
@@ -88,49 +89,50 @@ function rulesOf(words, known, isChanged) {
   return rules;
 }
 
+/** The phrases of which a product must have one. */
+function phrasesOf({ food, name }, known, needed, wished) {
+  const withNeeded = (phrase) => [...needed.filter((word) => !phrase.includes(word)), ...phrase];
+  if (known !== food) {
+    // "Kasseri cheese" may be labelled without the word cheese.
+    const mayGoUnsaid = needed.length > 0 && known.usually.includes(name.join(' '));
+    return [mayGoUnsaid ? needed : withNeeded(name)];
+  }
+  // "Dried coconut" may be sold under its own words, whatever plain coconut is sold under.
+  const isLiteral = needed.length > 0 || wished.some((word) => classOf(word) === 'unknown');
+  return [...(isLiteral ? [name] : []), ...(food.only ?? food.names), ...food.sold].map(withNeeded);
+}
+
 /**
  * One meaning of a term, ready to judge products by. A product must have the words of one of the
- * `phrases` and all that are `needed`. It is near if it lacks any that are `wished`.
- * `ruleFor` says what any other word does to it, if not the usual.
+ * `phrases`, and is near if it lacks any that are `wished`. `ruleFor` says what any other word does
+ * to it, if not the usual, and `known` is its row of the food table. With `standsFor`, the name of
+ * another food, it is near at best.
  */
-export function wantOf(meaning, remark) {
-  const { food, name, others } = meaning;
+export function wantOf(meaning, remark, standsFor) {
+  const { name, others } = meaning;
   const withFate = (fate) => others.filter((word) => fateOf(word, meaning) === fate);
-  const needed = withFate('needed');
-  const known = knowledgeOf(meaning, needed);
-  const isItself = known === food;
-
   const additions = remark[0] === 'with' ? remark.filter(isThing) : [];
-  const packing = ['in', 'from'].includes(remark[0]) ? remark.filter((w) => w !== 'from') : [];
+  const [needed, wished] = [withFate('needed'), [...withFate('wished'), ...additions]];
+  const known = knowledgeOf(meaning, needed);
+  const phrases = phrasesOf(meaning, known, needed, wished);
+
+  const packing = { in: ['jar', ...remark], from: remark }[remark[0]] ?? [];
   const described = [...others, ...name, ...additions, ...packing];
-  const words = [...described, ...brandFacts(described), ...(remark[0] === 'in' ? ['jar'] : [])];
-
-  const listed = isItself ? [...(food.only ?? food.names), ...food.sold] : [];
-  const wished = [...withFate('wished'), ...additions];
-  // "Dried coconut" and "almond flour" may be sold under their own words, whatever `only` says.
-  const isLiteral = !isItself || needed.length > 0 || wished.some((w) => classOf(w) === 'unknown');
-  // "Kasseri cheese" may be labelled without the word cheese.
-  const mayGoUnsaid = !isItself && needed.length > 0 && known.usually.includes(name.join(' '));
-  const phrases = isLiteral ? [mayGoUnsaid ? [] : name, ...listed] : listed;
-  const isChanged = needed.some((word) => classOf(word) === 'changed');
-  const rules = rulesOf(words, known, isChanged);
-
+  const words = [...described, ...brandFacts(described)];
+  const rules = rulesOf(words, known, needed.some(changesIt));
   return {
-    ...known,
-    // "Cooked rice" and "dried mango" come in packs that say nothing of rice or mangoes.
-    ...(described.some((word) => !name.includes(word) && classOf(word) === 'changed') && {
-      least: 0,
-      most: Infinity,
-      tooSmall: 0,
-    }),
     name,
-    phrases,
+    title: [...needed, ...name].join(' '),
     said: [...meaning.words, ...additions],
-    needed,
+    phrases,
     wished,
+    allWords: new Set([...phrases.flat(), ...wished]),
+    known,
+    standsFor,
+    // "Cooked rice" and "dried mango" come in packs that say nothing of rice or mangoes.
+    sizes: others.some(changesIt) ? {} : known,
     packedIn: remark[0] === 'in' ? remark.findLast(isThing) : undefined,
-    words: new Set([...phrases, needed, wished].flat()),
-    ruleFor: (word) => rules.get(word) ?? known.rules.get(word),
     isVegan: words.includes('vegan'),
+    ruleFor: (word) => rules.get(word) ?? known.rules.get(word),
   };
 }
