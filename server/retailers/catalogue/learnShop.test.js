@@ -39,3 +39,38 @@ test('one or two products say nothing of a maker', () => {
     'Zorba Honey 340g',
   ]);
 });
+
+/** The verdict on the first of a shelf's products, alone and then with the others to learn from. */
+function beforeAndAfter(term, names) {
+  return [names.slice(0, 1), names].map((some) => {
+    const shelf = some.map((productName) => ({ productName, packSize: sizeInName(productName) }));
+    learnShop(shelf);
+    return verdictsOn(term, shelf)[0].verdict;
+  });
+}
+
+test('a word that goes with unrelated foods is a filler', () => {
+  const shelf = range(
+    'Morrisons',
+    'Zappy Leeks, Large Zappy Eggs, Ripe Zappy Figs, Fine Zappy Kale',
+  );
+  assert.deepEqual(beforeAndAfter('leek', shelf), ['near', 'right']);
+});
+
+test('a word that names sauces is a flavour, however many foods it goes with', () => {
+  const shelf = range(
+    'Morrisons Large Zappy',
+    'Chicken Wings 500g, Prawns 150g, Olives 200g, Potatoes 400g, Sauce 150ml',
+  );
+  assert.deepEqual(beforeAndAfter('chicken wings', shelf), ['near', 'near']);
+});
+
+test('words that open many names are a label, whatever they seem to say', () => {
+  const shelf = range('Morrisons Golden Furrow', 'Leeks 500g, Ketchup 500g, Flour 1kg');
+  assert.deepEqual(beforeAndAfter('leek', shelf), ['near', 'right']);
+});
+
+test('a word that ends names is a thing', () => {
+  const shelf = range('Morrisons', 'Olive Oil Zorbo 200g, Cheese Zorbo 200g, Large Zorbo 300g');
+  assert.deepEqual(beforeAndAfter('olive oil', shelf), ['near', 'wrong']);
+});

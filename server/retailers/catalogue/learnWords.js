@@ -62,6 +62,7 @@ function openingTo(at, tokens) {
 
 const shareOf = (uses, test) => uses.filter(test).length / uses.length;
 const distinct = (uses, valueOf) => new Set(uses.map(valueOf).filter(Boolean)).size;
+const isAFlavour = (uses) => shareOf(uses, (use) => use.isFlavour) > MOST_SHARE_AS_A_FLAVOUR;
 
 /** The opening that a word nearly always stands in, before several things: "Blue Zorba". */
 function labelOf(uses) {
@@ -70,7 +71,9 @@ function labelOf(uses) {
     ({ opening }) => opening,
   );
   return [...openings].find(
-    ([, there]) =>
+    ([opening, there]) =>
+      // After a shop's own name, a flavour stands where a label would.
+      !(opening.includes(' ') && isAFlavour(uses)) &&
       there.length >= uses.length * LEAST_SHARE_AS_LABEL &&
       distinct(there, ({ thing }) => thing) >= FEWEST_THINGS_UNDER_A_LABEL,
   )?.[0];

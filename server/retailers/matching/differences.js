@@ -57,6 +57,7 @@ export const lacks = (words, want) => ({
 
 /** The product is another food that may do: "grana padano, not parmesan". */
 export function standsIn({ name, standsFor }) {
+  if (name.join() === standsFor.join()) return { text: 'kind not stated', distance: 2 };
   const wanted = `not ${inPlainWords(standsFor)}`;
   const isPlainer = name.every((word) => standsFor.includes(word));
   return { text: isPlainer ? wanted : `${inPlainWords(name)}, ${wanted}`, distance: 3.25 };

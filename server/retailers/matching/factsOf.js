@@ -1,6 +1,5 @@
 import { LRUCache } from 'lru-cache';
 import { parsePackSize } from '../../../core/packSize.js';
-import { rememberingLast } from '../../../core/remember.js';
 import { termKey } from '../../../core/terms.js';
 import { readingOf } from './readName.js';
 import { AISLES } from './vocabulary/aisles.js';
@@ -21,11 +20,7 @@ const aisles = new LRUCache({
 /** What a shop's category says about a product, such as '<drinks>'. */
 export const aisleFacts = (category) => (category ? aisles.memo(category) : []);
 
-/**
- * All that a product shows: its name's `words`, `parts` and `classes`, the `facts` that its name,
- * `aisles` and `pack` imply, and whether it `says` a word either way.
- */
-export const shownBy = rememberingLast((product) => {
+function read(product) {
   const { words, parts, classes, trade, facts: named } = readingOf(product);
   const aisles = aisleFacts(product.category);
   const implied = new Set([...named, ...aisles]);
@@ -48,4 +43,15 @@ export const shownBy = rememberingLast((product) => {
     pack: { size: pack.grams ?? pack.millilitres, count: pack.count ?? 1 },
     says: (word) => words.includes(word) || facts.includes(word),
   };
-});
+}
+
+const shown = new WeakMap();
+
+/**
+ * All that a product shows: its name's `words`, `parts` and `classes`, the `facts` that its name,
+ * `aisles` and `pack` imply, and whether it `says` a word either way.
+ */
+export function shownBy(product) {
+  if (!shown.has(product)) shown.set(product, read(product));
+  return shown.get(product);
+}

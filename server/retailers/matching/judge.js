@@ -117,7 +117,6 @@ function otherDifferences(want, shown) {
   const lacking = want.wished.filter((word) => !says(word) && !isBorneOut(word, shown));
   const isPackedOtherwise = want.packedIn && parts.includes('packing') && !says(want.packedIn);
   return [
-    want.standsFor && differs.standsIn(want),
     lacking.length > 0 && differs.lacks(lacking, want),
     isPackedOtherwise && differs.otherPacking(want.packedIn),
     pack.size < want.sizes.least && !isBare(want, shown) && differs.SMALL_PACK,
@@ -154,7 +153,11 @@ function judgeAs(phrase, want, shown) {
   if (want.isVegan && shown.product.animal) return wrong('it is not vegan');
   const lookAlike = !isBare(want, shown) && whyALookAlike(want, shown);
   if (lookAlike) return wrong(lookAlike);
-  return verdictOf([...differences, ...otherDifferences(want, shown)], phrase);
+  const found = [...differences, ...otherDifferences(want, shown)];
+  // Mere "rice" stands in for the usual kinds, but what else the name says is difference enough.
+  const isOwnName = want.standsFor?.join() === want.name.join();
+  const isTold = isOwnName && (found.length > 0 || isBare(want, shown));
+  return verdictOf(want.standsFor && !isTold ? [...found, differs.standsIn(want)] : found, phrase);
 }
 
 /** A word that shows at once that the product is something else, as most candidates are. */

@@ -45,8 +45,8 @@ function guessedMakerLength(tokens, isUnknown) {
 }
 
 /** How many words open the name as its maker's, and whether that is only a guess. */
-function openingOf(tokens, lessons, isUnknown) {
-  const learned = lessons.labelLength(tokens);
+function openingOf({ tokens, inCapitals }, lessons, isUnknown) {
+  const learned = Math.max(lessons.labelLength(tokens), inCapitals);
   if (brandAt(tokens, 0)) return { length: learned, isGuess: false };
   const named = namedMakerLength(tokens);
   const likely = Math.max(learned, named) || guessedMakerLength(tokens, isUnknown);
@@ -77,10 +77,11 @@ function isPraise(tokens, at, isUnknown) {
  * the shop's catalogue taught, if there is one.
  */
 export function readName(name, lessons = NO_LESSONS) {
-  const { tokens, respelled, isCutShort } = spellName(name);
+  const spelled = spellName(name);
+  const { tokens, respelled, isCutShort } = spelled;
   const classHere = (word) => lessons.classes.get(word) ?? classOf(word);
   const isUnknown = (word) => Boolean(word) && !OPENERS.has(word) && classHere(word) === 'unknown';
-  const opening = openingOf(tokens, lessons, isUnknown);
+  const opening = openingOf(spelled, lessons, isUnknown);
   const words = [];
   const parts = [];
   const facts = new Set(opening.isGuess ? ['<otherbrand>'] : []);
@@ -103,6 +104,8 @@ export function readName(name, lessons = NO_LESSONS) {
       const isMaker = at < opening.length && classOf(word) !== 'changed';
       add(word, isMaker ? 'maker' : isPraise(tokens, at, isUnknown) ? 'brand' : part);
       hasThing ||= !isMaker && (isThing(word) || classHere(word) === 'thing');
+    } else if (at < opening.length) {
+      continue;
     } else if (part === 'aside' || word === '(') {
       part = word !== ')' ? 'aside' : hasThing ? 'note' : 'main';
     } else if (hasThing || (word !== ',' && at > 0 && classOf(tokens[at - 1]) !== 'plain')) {

@@ -48,7 +48,8 @@ export const PLAIN = `the a an and of de di du la le el by from on at per our my
   sumptuous satisfying comforting warming perfumed fragrantly juiciest tastiest creamiest crunchiest
   dreamy trusty humble proper honest decent robust intensely richly sweetly
   subtly exceptionally especially locally local prime native lakeland cumbrian
-  gloucestershire herefordshire sussex essex cotswold wiltshire ayrshire pembrokeshire`;
+  gloucestershire herefordshire sussex essex cotswold wiltshire ayrshire pembrokeshire
+  clear runny`;
 
 /** On a label these may mean a flavour. In a term they only say where a food is from. */
 export const CUISINES = `indian chinese thai japanese korean mexican moroccan american asian oriental caribbean jamaican mediterranean lebanese vietnamese`;

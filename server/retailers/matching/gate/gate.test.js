@@ -1,0 +1,141 @@
+/** Chefs' lines against a model-written shop whose labels and filler words no list has. */
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import { fileURLToPath } from 'node:url';
+import { scaleIngredient } from '../../../../core/amounts.js';
+import { chooseProduct, optionsFor } from '../../../../core/basket/choose.js';
+import { shoppingParts } from '../../../../core/needTerm.js';
+import { loadCatalogue } from '../../catalogue/loadCatalogue.js';
+import { shelfOf } from '../../shelves.js';
+
+const shop = await loadCatalogue(fileURLToPath(new URL('shop.csv', import.meta.url)));
+const shortName = ({ productName }) => productName.replace('Wexcombe ', '');
+
+/** What "500 g beef mince" buys, as "1 × Beef Mince 500g (frozen)". */
+function bought(line, diet) {
+  const [, quantity, unit, name] = /^([\d.]+) (\w+) (.*)/.exec(line);
+  const buy = (part) => {
+    const need = { term: part.term, amounts: [scaleIngredient(part, 1, 1)], diet };
+    const product = chooseProduct(need, shelfOf(part.term, shop.candidates(part.term)));
+    if (!product) return 'not found';
+    const difference = product.difference ? ` (${product.difference})` : '';
+    return `${optionsFor([need], [product])[0].qty} × ${shortName(product)}${difference}`;
+  };
+  return shoppingParts({ name, quantity: Number(quantity), unit })
+    .map(buy)
+    .join(' + ');
+}
+
+// prettier-ignore
+const LINES = {
+  'a harmless word hides nothing': {
+    '500 g beef mince': '1 × British or Irish 20% Fat Beef Mince 500g',
+    '500 g chicken breast': '1 × 640g British Fresh Skinless & Boneless Chicken Breast Fillets',
+    '600 g chicken thighs': '1 × 1kg British Fresh Chicken Skin on Thighs',
+    '400 g carrots': '1 × Zappy Carrots 1kg',
+    '2 tbsp soy sauce': '1 × Blue Quorble Light Soy Sauce 150ml',
+  },
+  'a choice is made whole': {
+    '500 ml prawn or seafood stock': '1 × Fish Stock Pots 4 x 28g (fish stock, not prawn stock)',
+    '200 g orange or passion fruit curd': '1 × Passion Fruit Curd 320g',
+    '500 ml vegetable or chicken stock': '1 × Chicken Stock Cubes 10 x 10g',
+    '500 ml vegetable stock or water': '1 × Vegetable Stock Cubes 10 x 10g',
+    '25 g butter or olive oil': '1 × Salted Butter 250g',
+    '200 g lamb loin or fillet': '1 × Lamb Neck Fillet 300g',
+    '500 g fresh or frozen spinach': '1 × Leaf Spinach 900g',
+  },
+  'a product named after the thing is not the thing': {
+    '6 kg goose': 'not found',
+    '100 g goose fat': '1 × Goose Fat 320g',
+    '1 tsp black pepper': '1 × Ground Black Pepper 25g',
+    '1 kg Seville oranges': 'not found',
+    '2 piece oranges': '1 × Zappy Oranges x5',
+    '1 piece mango': '1 × Zappy Mango Each',
+    '4 piece tinned anchovies': '1 × Anchovy Fillets in Olive Oil 50g',
+    '3 piece tomatoes': '1 × Salad Tomatoes x6',
+  },
+  'one more word loses nothing': {
+    '50 g Japanese panko breadcrumbs': '1 × Panko Breadcrumbs 150g',
+    '1 tbsp white miso paste': '1 × Miso Paste 100g (not white miso paste)',
+    '100 g strong cheddar': '1 × Mature Cheddar 400g',
+    '1 piece long red chilli': '1 × Red Chillies 65g',
+    "1 piece red bird's-eye chilli": '1 × Bird Eye Chillies 25g',
+    '4 piece rashers of streaky bacon': '1 × Unsmoked Streaky Bacon Rashers x14 300g',
+    '1 pinch salt and pepper': '1 × Table Salt 750g + 1 × Ground Black Pepper 25g',
+    '200 g self-raising white flour': '1 × Self Raising Flour 1.5kg',
+    '500 ml hot good-quality chicken stock': '1 × Chicken Stock Cubes 10 x 10g',
+    '700 g boneless shoulder of lamb': '1 × Lamb Boneless Shoulder Joint 800g',
+    '1 tbsp Thai fish sauce nam pla': '1 × Blue Quorble Fish Sauce 150ml',
+  },
+  'a word that changes the food is kept': {
+    '200 g gluten-free flour': '1 × Gluten Free Plain Flour 1kg',
+    '100 g gluten-free noodles': 'not found',
+    '100 g peanut butter': 'not found',
+    '100 g Kasseri cheese': 'not found',
+    '400 g lean minced beef': '1 × British or Irish 5% Fat Beef Mince 500g',
+    '150 g raw king prawns': '1 × Raw King Prawns 165g',
+    '2 piece free-range eggs': '1 × Free Range Eggs x6',
+    '200 g dried butter beans': '1 × Dried Butter Beans 500g',
+    '20 g dried mushrooms': '1 × Dried Porcini Mushrooms 30g',
+  },
+  'one slip in spelling is forgiven': {
+    '200 g spinnach': '1 × Baby Spinach 200g',
+    '100 g chedder': '1 × Mild Cheddar 400g',
+    '50 g Japenese panko breadcrumbs': '1 × Panko Breadcrumbs 150g',
+  },
+  'a plain name keeps to the plain thing': {
+    '200 g natural yoghurt': '1 × Natural Yogurt 500g',
+    '200 g Greek yoghurt': '1 × Greek Style Natural Yogurt 500g',
+    '150 g spinach': '1 × Baby Spinach 200g',
+    '200 g rice': '1 × Long Grain Rice 1kg',
+  },
+  'a near product says how it differs': {
+    '1 tbsp fresh tarragon': '1 × Dried Tarragon 7g (dried, not fresh)',
+    '50 g parmesan': '1 × Grana Padano 175g (grana padano, not parmesan)',
+    '200 g pollock fillets': '1 × Skinless Cod Fillets 250g (white fish, not pollock)',
+    '100 g damson jam': '1 × Strawberry Jam 454g (not damson jam)',
+  },
+};
+
+for (const [kind, lines] of Object.entries(LINES)) {
+  describe(kind, () => {
+    for (const [line, expected] of Object.entries(lines)) {
+      it(line, () => assert.equal(bought(line), expected));
+    }
+  });
+}
+
+describe('a diet', () => {
+  // prettier-ignore
+  const DIETS = [
+    ['500 ml stock', 'Chicken Stock Cubes 10 x 10g', 'vegetarian', 'Vegetable Stock Cubes 10 x 10g'],
+    ['100 g suet', 'Beef Suet 200g', 'vegetarian', 'Vegetable Suet 200g'],
+    ['200 g noodles', 'Medium Egg Noodles 250g', 'vegan', 'Rice Noodles 250g (rice)'],
+    ['100 g chocolate', 'Milk Chocolate 100g', 'vegan', 'Dark Chocolate 100g'],
+    ['50 g butter or vegan butter', 'Salted Butter 250g', 'vegan', 'Plant Based Butter 250g'],
+  ];
+  for (const [line, usual, diet, suitable] of DIETS) {
+    it(`that is ${diet} turns ${line} from ${usual} to ${suitable}`, () => {
+      assert.deepEqual([bought(line), bought(line, diet)], [`1 × ${usual}`, `1 × ${suitable}`]);
+    });
+  }
+});
+
+describe('Product Search', () => {
+  const found = (query) => shop.search(query, 3).map(shortName);
+
+  it('finds nothing rather than something with one of the words', () => {
+    assert.deepEqual(found('bin'), ['Penwold Bin 28 Shiraz 75cl']);
+    assert.deepEqual(found('bin bags'), []);
+    assert.deepEqual(found('rolls'), ['White Rolls x4']);
+    assert.deepEqual(found('kitchen roll'), []);
+    assert.deepEqual(found('water'), ['Still Water 2L']);
+    assert.deepEqual(found('hot water bottle'), []);
+  });
+
+  it('puts first the thing that the query ends on', () => {
+    assert.equal(found('onion rings')[0], 'Onion Rings 125g');
+    assert.equal(found('cheddar slices')[0], 'Cheddar Slices 10 Pack 200g');
+    assert.equal(found('organic leeks')[0], 'Zappy Leeks 500g');
+  });
+});
