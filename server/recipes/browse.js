@@ -1,76 +1,57 @@
 import { matchesChip } from '../../core/recipes.js';
-import { foldText } from '../../core/terms.js';
 import { pageOf } from '../http/cursors.js';
-import { selectSummary, toSummary } from './rows.js';
-import { rankerFor, searchTextOf } from './search.js';
+import { priceRecipes } from './pricing.js';
+import { indexedRecipes } from './recipeIndex.js';
+import { rankerFor } from './search.js';
 
-function toEntry(row) {
-  const summary = toSummary(row);
-  return {
-    summary,
-    revision: row.revision,
-    sortKey: `${foldText(summary.title).slice(0, 200)} \t${summary.id}`,
-    searchText: searchTextOf(summary, JSON.parse(row.ingredients)),
-  };
+// A hit is `{entry, rank}`, with its `price` once that is known. Lower ranks come first.
+
+const FROM_THE_START = [-Infinity, ''];
+const PART_PRICED_RANK = 1e12;
+
+const costRankOf = ({ addsPence, unpricedCount }) =>
+  (addsPence ?? PART_PRICED_RANK) + (unpricedCount === 0 ? 0 : PART_PRICED_RANK);
+
+function hitsFor(entries, { tag, ids, q }) {
+  const wanted = ids && new Set(ids);
+  const rankOf = rankerFor(q, entries);
+  return entries
+    .filter(({ recipe }) => !wanted || wanted.has(recipe.id))
+    .filter(({ recipe }) => tag.every((chip) => matchesChip(recipe, chip)))
+    .map((entry) => ({ entry, rank: rankOf(entry.searchText) }))
+    .filter(({ rank }) => rank !== null);
 }
 
-/**
- * Every recipe's summary, in title order, kept in memory. Each read first asks the database for
- * rows edited since the last one, so another server's edits show at once. Recipes are never deleted.
- */
-function createSummaries(db) {
-  const byId = new Map();
-  let inOrder = [];
-  let revision = 0;
+/** The sort is stable, so equal ranks stay in title order. */
+const rankedAfter = ([afterRank, afterKey], hits) =>
+  hits
+    .filter(
+      ({ rank, entry }) => rank > afterRank || (rank === afterRank && entry.sortKey > afterKey),
+    )
+    .sort((a, b) => a.rank - b.rank);
 
-  return async function current() {
-    const rows = await selectSummary(db.selectFrom('recipes'))
-      .select(['recipes.revision', 'recipes.ingredients'])
-      .where('recipes.revision', '>', revision)
-      .execute();
+/** One page of recipe summaries for a query that has passed `browseQuery`. */
+export async function browse(app, user, query) {
+  const { status, limit, cursor = FROM_THE_START, pricedFor, sort } = query;
+  const entries = await indexedRecipes(app.db, status);
 
-    // A slower read may bring rows that a later one has already replaced.
-    const news = rows.filter((row) => row.revision > (byId.get(row.id)?.revision ?? 0));
-    if (news.length === 0) return inOrder;
-    for (const row of news) {
-      byId.set(row.id, toEntry(row));
-      revision = Math.max(revision, row.revision);
-    }
-    inOrder = [...byId.values()].sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1));
-    return inOrder;
-  };
-}
+  async function priced(hits) {
+    if (!pricedFor) return hits;
+    const recipes = hits.map(({ entry }) => entry.recipe);
+    const servings = query.servings ?? user.defaultServings;
+    const prices = await priceRecipes(app, user, pricedFor, recipes, servings);
+    return hits.map((hit, at) => ({ ...hit, price: prices[at] }));
+  }
+  const byCost = (hit) => ({ ...hit, rank: costRankOf(hit.price) });
 
-/** Returns `browse({status, chips, query, limit, after})`, which gives one page of summaries. */
-export function createBrowser(db) {
-  const currentSummaries = createSummaries(db);
-
-  return async function browse({ status, chips, query, limit, after = [0, ''] }) {
-    const [afterRank, afterKey] = after;
-    const rankOf = rankerFor(query);
-    const hits = [];
-    let unbeatable = 0;
-    let catalogueEmpty = true;
-
-    for (const { summary, sortKey, searchText } of await currentSummaries()) {
-      if (status !== 'all' && summary.status !== status) continue;
-      catalogueEmpty = false;
-      if (!chips.every((chip) => matchesChip(summary, chip))) continue;
-      const rank = rankOf(searchText);
-      if (rank > afterRank || (rank === afterRank && sortKey > afterKey)) {
-        hits.push({ rank, sortKey, summary });
-        // Nothing later can come before a hit of the best rank left, so a page of those is enough.
-        if (rank === afterRank && (unbeatable += 1) > limit) break;
-      }
-    }
-
-    // The sort is stable, so equal ranks stay in title order.
-    hits.sort((a, b) => a.rank - b.rank);
-    const page = pageOf(hits, {
-      limit,
-      toItem: (hit) => hit.summary,
-      positionOf: (hit) => [hit.rank, hit.sortKey],
-    });
-    return { ...page, catalogueEmpty };
-  };
+  const found = hitsFor(entries, query);
+  const hits = sort
+    ? rankedAfter(cursor, (await priced(found)).map(byCost))
+    : await priced(rankedAfter(cursor, found).slice(0, limit + 1));
+  const page = pageOf(hits, {
+    limit,
+    toItem: ({ entry, price }) => ({ ...entry.summary, ...price }),
+    positionOf: ({ entry, rank }) => [rank, entry.sortKey],
+  });
+  return { ...page, catalogueEmpty: entries.length === 0 };
 }

@@ -66,8 +66,13 @@ for (const [tag, expected] of Object.entries({
     assert.deepEqual(await titles({ tag }), expected));
 }
 
-test('search covers title, chef and ingredients, in any case, accent or number', async () => {
-  const expected = {
+async function assertFinds(expected) {
+  for (const [q, found] of Object.entries(expected))
+    assert.deepEqual(await titles({ q }), found, q);
+}
+
+test('search covers title, chef and ingredients, in any case, accent or number', () =>
+  assertFinds({
     'CREME brul': [CREME],
     jalapeno: [STEW],
     stéw: [STEW],
@@ -79,10 +84,41 @@ test('search covers title, chef and ingredients, in any case, accent or number',
     "mum's": [CAKE],
     cake: [CAKE],
     'egg stew': [],
-  };
-  for (const [q, found] of Object.entries(expected))
-    assert.deepEqual(await titles({ q }), found, q);
-});
+  }));
+
+test('search covers tags and whatever a chip would find', () =>
+  assertFinds({
+    vegan: [STEW],
+    vegetarian: [STEW, CREME],
+    'vegan stew': [STEW],
+    'vegan curry': [],
+    'quick eggs': [CREME],
+    cookbook: [CURRY],
+  }));
+
+test('punctuation and joining words never hide a recipe', () =>
+  assertFinds({
+    'eggs & tomatoes': [CURRY],
+    'egg,tomato': [CURRY],
+    'egg/tomato': [CURRY],
+    'egg-curry': [CURRY],
+    'a curry with eggs': [CURRY],
+    'egg curry recipe': [CURRY],
+    'curry.': [CURRY],
+    'Curry?!': [CURRY],
+    '...': [],
+  }));
+
+test('a slip in spelling finds what was meant, but a real word is taken as typed', () =>
+  assertFinds({
+    cury: [CURRY],
+    crury: [CURRY],
+    'vegen stew': [STEW],
+    cheescake: [CAKE],
+    tomatos: [STEW, CURRY],
+    beef: [],
+    pear: [],
+  }));
 
 test('a match in the title comes before one among the ingredients', async () => {
   assert.deepEqual(await titles({ q: 'egg' }), [CURRY, CREME]);

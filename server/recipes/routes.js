@@ -1,11 +1,8 @@
-import { z } from 'zod';
-import { RECIPE_STATUSES } from '../../core/recipes.js';
-import { textUpTo, wholeNumber } from '../../core/validation/fields.js';
 import { recipeSchema } from '../../core/validation/recipe.js';
 import { assertEditor } from '../accounts/guard.js';
-import { cursorSchema } from '../http/cursors.js';
 import { forEditors, idParams, idempotencyHeaders } from '../http/schemas.js';
-import { createBrowser } from './browse.js';
+import { browse } from './browse.js';
+import { browseQuery } from './browseQuery.js';
 import chefRoutes from './chefRoutes.js';
 import { createOnce } from './createOnce.js';
 import favouriteRoutes from './favouriteRoutes.js';
@@ -18,49 +15,18 @@ import {
   withdrawRecipe,
 } from './recipes.js';
 
-const DEFAULT_PAGE_SIZE = 50;
-const MAX_PAGE_SIZE = 200;
-const STATUS_FILTERS = [...RECIPE_STATUSES, 'all'];
-
-const browseQuery = z.object({
-  status: z
-    .preprocess(
-      (status) => status || 'published',
-      z.enum(STATUS_FILTERS, `The status must be one of: ${STATUS_FILTERS.join(', ')}`),
-    )
-    .default('published'),
-  tag: z
-    .preprocess((tags) => [tags].flat().join(','), textUpTo('The filter', 200).toLowerCase())
-    .default('')
-    .describe('Comma-separated chips or tags, all of which must hold.'),
-  q: textUpTo('A search', 200).default(''),
-  limit: z
-    .preprocess(
-      (limit) => Math.min(Number(limit || DEFAULT_PAGE_SIZE), MAX_PAGE_SIZE),
-      wholeNumber('The page size', 1, MAX_PAGE_SIZE),
-    )
-    .default(DEFAULT_PAGE_SIZE),
-  cursor: cursorSchema(z.int().min(0), z.string()),
-});
-
 export default async function recipeRoutes(app) {
   const { db } = app;
-  const browse = createBrowser(db);
 
   app.register(chefRoutes);
   app.register(favouriteRoutes);
 
   app.get(
     '/recipes',
-    { schema: { summary: 'List, filter and search recipes', querystring: browseQuery } },
-    (request) => {
-      const { status, tag, q, limit, cursor } = request.query;
-      if (status !== 'published') assertEditor(request.user);
-      const chips = tag
-        .split(',')
-        .map((chip) => chip.trim())
-        .filter(Boolean);
-      return browse({ status, chips, query: q, limit, after: cursor });
+    { schema: { summary: 'List, filter, search and price recipes', querystring: browseQuery } },
+    ({ user, query }) => {
+      if (query.status !== 'published') assertEditor(user);
+      return browse(app, user, query);
     },
   );
 

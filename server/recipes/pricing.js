@@ -1,0 +1,48 @@
+import { isAvailable } from '../../core/basket/needs.js';
+import { mealPricer } from '../../core/spend/mealPrice.js';
+import { asksOf } from '../../core/spend/mealPricePieces.js';
+import { basketJson } from '../baskets/present.js';
+import { pricesFrom } from '../baskets/prices.js';
+import { readWeek } from '../baskets/readWeek.js';
+import { linkedPartner } from '../retailers/links.js';
+import { mapInTurns } from './inTurns.js';
+import { indexedRecipes } from './recipeIndex.js';
+
+const NO_PRICE = Object.freeze({ addsPence: null, unpricedCount: null });
+
+const isPublished = (recipe) => isAvailable({ recipe });
+
+/** The published recipes, whole and in title order. They are shared, so don't change them. */
+export const publishedRecipes = async (db) =>
+  (await indexedRecipes(db, 'published')).map(({ recipe }) => recipe);
+
+/** A partner's `prices`, with the shelves for every ingredient of some recipes. */
+export async function pricesForRecipes(partner, recipes) {
+  const terms = new Set();
+  await mapInTurns(recipes, (recipe) => {
+    for (const ask of asksOf(recipe)) ask.terms.forEach((term) => terms.add(term));
+  });
+  return pricesFrom(partner, [...terms]);
+}
+
+/** A user's week as `estimateWeek` and `mealPricer` take it, with shelves for `recipes` too. */
+export async function weekPricedWith(app, user, weekStart, recipes) {
+  const { partner } = await linkedPartner(app, user);
+  const { records, meals, household } = await readWeek(app, user, weekStart);
+  const planned = meals.map(({ recipe }) => recipe);
+  return {
+    meals,
+    household,
+    baskets: records.map((record) => basketJson(record, meals)),
+    prices: await pricesForRecipes(partner, [...planned, ...recipes].filter(isPublished)),
+  };
+}
+
+/** `{addsPence, unpricedCount}` for each recipe. Both are null for one that can't be planned. */
+export async function priceRecipes(app, user, weekStart, recipes, servings) {
+  const priceOf = mealPricer(await weekPricedWith(app, user, weekStart, recipes));
+  return mapInTurns(
+    recipes,
+    (recipe) => (isPublished(recipe) && priceOf(recipe, servings)) || NO_PRICE,
+  );
+}
