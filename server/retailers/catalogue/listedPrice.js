@@ -6,11 +6,13 @@ const MAX_PRICE_PENCE = 10_000_000;
 const PENCE = /^(?:\d+(?:\.0)?|\d(?:\.\d+)?e\+?\d+)$/;
 const POUNDS = /^(?:\d*\.\d{1,2}|\d+|\d(?:\.\d+)?e[+-]?\d+)$/;
 const PENCE_IN_GROUPS = /^[1-9]\d{0,2}(?:[, ]\d{3})+$/;
+// A space, or a point ahead of a decimal comma: "1 250.50", "1.250,50".
+const THOUSANDS_MARK = /(?<=\d)(?: (?=\d{3}\b)|\.(?=\d{3},))/g;
 
 function amountOf(figures, inPence) {
   if (inPence && PENCE_IN_GROUPS.test(figures)) return Number(figures.replace(/\D/g, ''));
   if (inPence) return PENCE.test(figures) ? Number(figures) : NaN;
-  const pounds = withDecimalPoint(figures.replace(/(?<=\d) (?=\d{3}\b)/g, ''));
+  const pounds = withDecimalPoint(figures.replace(THOUSANDS_MARK, ''));
   return POUNDS.test(pounds) ? Number((pounds * 100).toFixed(4)) : NaN;
 }
 

@@ -83,13 +83,14 @@ describe('catalogue files', () => {
 
   test('need only a name and a price', async () => {
     const { products } = await load(
-      'My shop\nItem;Price\nOnions, Brown 1kg;1,15\nHamper;£1,019.99',
+      'My shop\nItem;Price\nOnions, Brown 1kg;1,15\nHamper;£1,019.99\nCaviar;1.250,50',
     );
     assert.deepEqual(
       products.map((p) => [p.productName, p.unitPricePence, p.packSize, p.category]),
       [
         ['Onions, Brown 1kg', 115, '1kg', ''],
         ['Hamper', 101999, '', ''],
+        ['Caviar', 125050, '', ''],
       ],
     );
   });
