@@ -7,7 +7,7 @@ import { readSetting, setOnce } from './settings.js';
 /** A setting that is there while no account has been deleted since the file was last rewritten. */
 const REWRITTEN = 'fileRewritten';
 /** Every request waits during a rewrite, so a larger file has its own at the next start. */
-const QUICK_REWRITE_BYTES = 5_000_000;
+const QUICK_REWRITE_BYTES = 3_000_000;
 const RETRY_MS = 1000;
 
 const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
