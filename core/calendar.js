@@ -11,12 +11,31 @@ export const isCalendarDate = (text) => typeof text === 'string' && day(text).is
 
 export const addDays = (date, count) => day(date).add(count, 'days').format(FORMAT);
 
-export const weekStartOf = (date) => day(date).startOf('isoWeek').format(FORMAT);
+/** A user's `weekStartsOn` counts from 1 along these. */
+export const WEEKDAYS = [
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+  'Sunday',
+];
+const MONDAY = 1;
+
+export const weekdayOf = (date) => day(date).isoWeekday();
+
+export const weekStartOf = (date, weekStartsOn = MONDAY) =>
+  addDays(date, -((weekdayOf(date) - weekStartsOn + 7) % 7));
+
+export const daysBetween = (earlier, later) => day(later).diff(day(earlier), 'days');
+
+export const daysOfWeek = (weekStart) => ({ from: weekStart, to: addDays(weekStart, 6) });
 
 export const weekDays = (weekStart) => [0, 1, 2, 3, 4, 5, 6].map((n) => addDays(weekStart, n));
 
-/** The week to open on: on a Sunday people plan the coming one. */
-export const openingWeek = (date) => weekStartOf(addDays(date, 1));
+/** The week to open on: on a week's last day people plan the coming one. */
+export const openingWeek = (date, weekStartsOn) => weekStartOf(addDays(date, 1), weekStartsOn);
 
 /** "Mon 4 Jan" */
 export const formatDay = (date) => day(date).format('ddd D MMM');

@@ -24,6 +24,18 @@ for (const zone of ['Europe/London', 'America/Los_Angeles', 'Pacific/Auckland'])
   });
 }
 
+test('a week can start on any day, and opens on the coming one on its last', () => {
+  const FRIDAY = 5;
+  assert.deepEqual(
+    ['2027-01-07', '2027-01-08', '2027-01-10'].map((date) => weekStartOf(date, FRIDAY)),
+    ['2027-01-01', '2027-01-08', '2027-01-08'],
+  );
+  assert.deepEqual(
+    ['2027-01-06', '2027-01-07'].map((date) => openingWeek(date, FRIDAY)),
+    ['2027-01-01', '2027-01-08'],
+  );
+});
+
 test('on a Sunday the plan opens on the coming week', () => {
   assert.equal(openingWeek('2027-01-02'), '2026-12-28');
   assert.equal(openingWeek('2027-01-03'), '2027-01-04');

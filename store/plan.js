@@ -2,7 +2,7 @@ import { createSelector, createSlice, nanoid, original, weakMapMemoize } from '@
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import isEqual from 'fast-deep-equal';
 import { client, fetchAll } from '../api/client';
-import { addDays, today, weekStartOf } from '../core/calendar.js';
+import { addDays, daysOfWeek, today, weekStartOf } from '../core/calendar.js';
 import { summaryOf } from './recipes';
 import { unansweredEdits } from './unansweredEdits';
 
@@ -11,7 +11,6 @@ const DAYS_KEPT_BEHIND = 28;
 /** The days whose meals the device keeps for offline use: four weeks back, and all to come. */
 export const keptDays = () => ({ from: addDays(weekStartOf(today()), -DAYS_KEPT_BEHIND) });
 
-const daysOfWeek = (weekStart) => ({ from: weekStart, to: addDays(weekStart, 6) });
 export const isWithin = ({ from, to }, { date }) => date >= from && (!to || date <= to);
 
 // An entry's `key` is its id until the server gives it one, and never changes afterwards.
@@ -122,7 +121,7 @@ export function addPlanEntry({ recipe, date, servings, key = nanoid() }) {
   return planEdits.make({ kind: 'add', id: key, key, fields });
 }
 
-/** `fields` is any of `{date, servings}`. */
+/** `fields` is any of `{date, servings, leftOut}`. */
 export const changePlanEntry = (id, fields) => planEdits.make({ kind: 'change', id, fields });
 
 export const removePlanEntry = (id) =>

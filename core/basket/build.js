@@ -1,3 +1,4 @@
+import { withoutLapsedSuggestions, withSuggestions } from '../cupboard/suggest.js';
 import { withProducts } from './choose.js';
 import { decisionsFor } from './decisions.js';
 import { mealsToShopFor, needsOf } from './needs.js';
@@ -5,10 +6,10 @@ import { mealsById, plannedMealOf, withdrawnTitles } from './plannedMeals.js';
 import { subtractSupplies } from './supplies.js';
 
 /**
- * What a household brings to a week from its orders: its `supplies`, the `decisions` that a new
- * draft starts with, and its `choices` of product by need id.
+ * What a household brings to a week from its orders: its `supplies`, the ids of the needs that it lately
+ * `had`, the `decisions` that a new draft starts with, and its `choices` of product by need id.
  */
-export const NEW_HOUSEHOLD = Object.freeze({ supplies: [], decisions: {}, choices: {} });
+export const NEW_HOUSEHOLD = Object.freeze({ supplies: [], had: [], decisions: {}, choices: {} });
 
 /** A pantry need remembers its first amounts, so that its line can say when it has grown. */
 function withFirstAmounts(needs, earlierNeeds) {
@@ -20,6 +21,26 @@ function withFirstAmounts(needs, earlierNeeds) {
   );
 }
 
+/** Needs less what is ordered for the week, and marked where the cupboard probably has the rest. */
+function lackingFrom(wanted, planned, { supplies, had }, shelves) {
+  const context = { mealsById: mealsById(planned), shelves };
+  const lacking = subtractSupplies(wanted, supplies, context);
+  return withSuggestions(lacking.needs, lacking.supplies, had, context);
+}
+
+/** A draft's contents with the cupboard as it is now, which other weeks may have drawn on since. */
+export function withCupboard(contents, household, shelves) {
+  const whole = contents.needs.map(({ shortfall, ...need }) => ({
+    ...need,
+    uses: need.uses.map(({ entryId, amounts }) => ({ entryId, amounts })),
+  }));
+  const now = lackingFrom(whole, contents.meals, household, shelves);
+  const needs = contents.needs.map(({ probablyHave, ...need }, index) =>
+    now[index].probablyHave ? { ...need, probablyHave: true } : need,
+  );
+  return { ...contents, needs, decisions: withoutLapsedSuggestions(contents.decisions, needs) };
+}
+
 /**
  * Works out a week's basket, keeping the decisions and extras of its `draft` if it has one. The
  * server builds with this and the phone estimates with it, which is why they agree to the penny.
@@ -28,17 +49,14 @@ export function buildContents({ meals, draft, household, prices: { shelves, deli
   const previous = draft ?? { needs: [], extras: [], decisions: household.decisions };
   const shopFor = mealsToShopFor(meals);
   const planned = shopFor.map(plannedMealOf);
-  const lacking = subtractSupplies(needsOf(shopFor), household.supplies, {
-    mealsById: mealsById(planned),
-    shelves,
-  });
-  const needs = withProducts(lacking.needs, shelves, household.choices);
+  const lacking = lackingFrom(needsOf(shopFor), planned, household, shelves);
+  const needs = withProducts(lacking, shelves, household.choices);
 
   return {
     meals: planned,
     leftOut: withdrawnTitles(meals),
     needs: withFirstAmounts(needs, previous.needs),
-    decisions: decisionsFor(needs, previous),
+    decisions: withoutLapsedSuggestions(decisionsFor(needs, previous), needs),
     extras: previous.extras,
     deliveryTerms,
   };

@@ -7,7 +7,9 @@ import { isOutgrown } from './handQuantity.js';
  *
  * - `product`, one that they swapped to or found by hand;
  * - `byHand`, a quantity that they set, with `countedProduct`, the product that they counted;
- * - `haveAlready`. Without it, the recipes' pantry flags decide;
+ * - `haveAlready`, and `fromCupboard` if that accepted our suggestion. Without it, the recipes'
+ *   pantry flags decide;
+ * - `useExtra`, the `{id, productId}` of an extra that the need is taken from;
  * - `removed`;
  * - `asideFor`, the need's `{amounts, recipeIds}` when it was removed or marked as had.
  *
@@ -34,7 +36,9 @@ export const asideFor = (need, mealsById) => ({
 
 /** Whether the week wants more of something put aside than it did then, or wants it for another recipe. */
 export function hasOutgrownAside(need, decisions, mealsById) {
-  const then = decisionOn(need, decisions).asideFor;
+  const { asideFor: then, fromCupboard } = decisionOn(need, decisions);
+  // The cupboard is checked against the need as it is now.
+  if (fromCupboard) return false;
   if (!then) return hasGrown(need.amounts, need.firstAmounts ?? need.amounts);
   return (
     hasGrown(need.amounts, then.amounts) ||
@@ -60,7 +64,7 @@ export const withoutProducts = (decisions) =>
 
 /** What a top-up keeps of a sent basket's decisions. */
 export const putAsideIn = (decisions) =>
-  mapDecisions(decisions, ({ product, countedProduct, byHand, ...decision }) => decision);
+  mapDecisions(decisions, ({ product, countedProduct, byHand, useExtra, ...decision }) => decision);
 
 /** What a need that is new to the basket takes over from the others, if anything. */
 function inherited(need, { renamed, sharing }, decisions) {
@@ -72,8 +76,8 @@ function inherited(need, { renamed, sharing }, decisions) {
     decisionOn(one, decisions),
   );
   if (others.length === 0 || !others.every(isPutAside)) return undefined;
-  const { haveAlready, removed } = others[0];
-  return { haveAlready, removed, asideFor: { amounts: [], recipeIds: [] } };
+  const { haveAlready, fromCupboard, removed } = others[0];
+  return { haveAlready, fromCupboard, removed, asideFor: { amounts: [], recipeIds: [] } };
 }
 
 /** The decisions that hold for newly built `needs`, given the `previous` needs and decisions. */

@@ -17,11 +17,18 @@ function handQuantityFields(need, needs, decisions, { product, qty }) {
   return { byHand: handQuantityOf(qty, sharing, countedProduct), countedProduct };
 }
 
-function decide(needs, { decisions, meals }, edit) {
-  const { product, haveAlready, removed } = edit;
+function extraToUse(extras, id) {
+  const { product } = extras.find((extra) => extra.id === id) ?? {};
+  if (product) return { id, productId: product.productId };
+  throw new EditRefused('not_found', 'That extra is no longer in the basket');
+}
+
+function decide(needs, { decisions, meals, extras }, edit) {
+  const { product, haveAlready, removed, useExtra } = edit;
   const said = {
     ...(product !== undefined && { product }),
-    ...(haveAlready !== undefined && { haveAlready }),
+    ...(haveAlready !== undefined && { haveAlready, useExtra: null }),
+    ...(useExtra !== undefined && { useExtra: useExtra && extraToUse(extras, useExtra) }),
     ...(removed !== undefined && { removed: removed || null }),
   };
   const changed = needs.map((need) => {
@@ -30,6 +37,8 @@ function decide(needs, { decisions, meals }, edit) {
       ...said,
       ...handQuantityFields(need, needs, decisions, edit),
     };
+    if (haveAlready !== undefined)
+      decision.fromCupboard = (haveAlready && need.probablyHave) || null;
     if (haveAlready || removed) decision.asideFor = asideFor(need, mealsById(meals));
     if (!isPutAside(decision)) decision.asideFor = null;
     return [need.id, decision];
@@ -52,6 +61,7 @@ function changeItems(contents, edit) {
 
 function applyEdit(contents, edit) {
   if (edit.notesRead) return { ...contents, priceChanges: [], orderNotice: null };
+  if ('usualsAnswered' in edit) return { ...contents, usualsAnswered: edit.usualsAnswered };
   // How a product differs is said before it is chosen. The server, given only its id, can't know.
   const { difference, ...product } = edit.product ?? {};
   const plain = edit.product ? { ...edit, product } : edit;
@@ -65,7 +75,8 @@ function applyEdit(contents, edit) {
  *
  * - `{extraId, product, qty}`, which adds an extra, or more of one;
  * - `{itemIds}` with any of `product`, `qty`, `haveAlready` and `removed`, where null takes a
- *   decision back. An extra also takes `fewer`;
+ *   decision back. A need also takes `useExtra`, an extra's id, and an extra takes `fewer`;
+ * - `{usualsAnswered}`, once the user has added or declined their usuals;
  * - `{notesRead: true}`, which clears the notes on prices and on an earlier order.
  */
 export const applyEdits = (contents, edits) => edits.reduce(applyEdit, contents);

@@ -37,6 +37,7 @@ export function changeExtra(extra, { product, qty, fewer, haveAlready, removed }
   const next = { ...extra };
   if (product !== undefined) {
     next.product = product;
+    delete next.rightFor;
     if (product) next.name = product.productName;
     if (product && extra.product) next.qty = qtyInOtherPacks(extra.qty, extra.product, product);
     if (product) delete next.original;

@@ -1,5 +1,6 @@
 import { sumAmounts } from '../amounts.js';
 import { compareText, groupBy, unique } from '../lists.js';
+import { extrasForNeeds } from './coveringExtras.js';
 import { decisionOn, hasOutgrownAside, productFor } from './decisions.js';
 import { strictestDiet, suitsDiet } from './diet.js';
 import { quantityOf } from './handQuantity.js';
@@ -23,7 +24,14 @@ const productFields = (product) => ({
 /** Needs with the same key share a line, unless the user has put some of them aside. */
 export const sharingKey = (need, decisions) => productFor(need, decisions)?.productId ?? need.id;
 
-function needLine(needs, { decisions, meals }, { haveAlready = false, removed = false } = {}) {
+const namedExtra = (extra) =>
+  extra ? { id: extra.id, productName: extra.product.productName } : null;
+
+function needLine(
+  needs,
+  { decisions, meals, extras },
+  { haveAlready = false, removed = false } = {},
+) {
   const covered = isCovered(needs[0]);
   const product = covered ? null : productFor(needs[0], decisions);
   const [meal, ...laterMeals] = needs
@@ -46,9 +54,14 @@ function needLine(needs, { decisions, meals }, { haveAlready = false, removed = 
     chosen: needs.some((need) => Boolean(decisionOn(need, decisions).product ?? need.chosen)),
     haveAlready,
     removed,
-    probablyHave: false,
+    probablyHave: needs.every(
+      (need) => need.probablyHave && decisionOn(need, decisions).haveAlready !== false,
+    ),
+    usedExtra: namedExtra(needs.map(extras.usedBy).find(Boolean)),
+    coveringExtra: haveAlready || removed || covered ? null : namedExtra(extras.offeredTo(needs)),
     needGrew:
-      (haveAlready || removed) && needs.some((one) => hasOutgrownAside(one, decisions, meals)),
+      (haveAlready || removed) &&
+      needs.some((one) => !extras.usedBy(one) && hasOutgrownAside(one, decisions, meals)),
     partlyOrdered: needs.some((need) => Boolean(need.shortfall)),
     unsuitableFor: product && !suitsDiet(product, diet) ? diet : null,
   };
@@ -71,6 +84,8 @@ const extraLine = ({ id, name, product, qty, haveAlready, removed }) => ({
   haveAlready,
   removed,
   probablyHave: false,
+  usedExtra: null,
+  coveringExtra: null,
   needGrew: false,
   partlyOrdered: false,
   unsuitableFor: null,
@@ -78,7 +93,8 @@ const extraLine = ({ id, name, product, qty, haveAlready, removed }) => ({
 
 /** A product's needs make one line, or two when the user has some of them and lacks others. */
 function wantedLines(needs, context) {
-  const saidOf = (need) => decisionOn(need, context.decisions).haveAlready;
+  const saidOf = (need) =>
+    Boolean(context.extras.usedBy(need)) || decisionOn(need, context.decisions).haveAlready;
   const had = needs.filter((need) => saidOf(need));
   const lacked = needs.filter((need) => !saidOf(need));
   if (lacked.every((need) => need.pantry && saidOf(need) === undefined)) {
@@ -90,7 +106,11 @@ function wantedLines(needs, context) {
 
 /** A basket's `lines`, those that the user removed, and those that earlier orders cover. */
 export function linesOf({ needs, decisions, extras, meals }) {
-  const context = { decisions, meals: mealsById(meals) };
+  const context = {
+    decisions,
+    meals: mealsById(meals),
+    extras: extrasForNeeds({ needs, decisions, extras }),
+  };
   const places = groupBy(needs, (need) => {
     if (decisionOn(need, decisions).removed) return 'removed';
     return isCovered(need) ? 'covered' : 'wanted';

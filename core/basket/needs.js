@@ -4,13 +4,16 @@ import { shoppingParts } from '../needTerm.js';
 import { termKey } from '../terms.js';
 import { strictestDiet } from './diet.js';
 
-// A meal is a plan entry joined with its recipe: `{id, date, servings, recipe}`.
+// A meal is a plan entry joined with its recipe: `{id, date, servings, recipe}`. The user may have
+// `leftOut` its shopping.
 
 export const isAvailable = (meal) => meal.recipe.status === 'published';
 
 /** Calendar order, settled the same way whichever order the meals were loaded in. */
 export const mealsToShopFor = (meals) =>
-  meals.filter(isAvailable).sort((a, b) => compareText(a.date, b.date) || compareText(a.id, b.id));
+  meals
+    .filter((meal) => isAvailable(meal) && !meal.leftOut)
+    .sort((a, b) => compareText(a.date, b.date) || compareText(a.id, b.id));
 
 /** As long as a recipe's search term may be. Folding can lengthen one, which is then cut to this. */
 export const MAX_TERM_LENGTH = 120;

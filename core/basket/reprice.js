@@ -56,6 +56,6 @@ export function mergeChanges(earlier, later) {
     byName.set(change.productName, change.kind === 'price' ? { ...change, fromPence } : change);
   }
   return [...byName.values()].filter(
-    (one) => one.kind === 'stock' || one.fromPence !== one.toPence,
+    (one) => one.kind !== 'price' || one.fromPence !== one.toPence,
   );
 }

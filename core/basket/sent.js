@@ -1,5 +1,6 @@
 import { billOf, boughtLines } from '../spend/bill.js';
 import { mealsWithShares, usesToBuyFor } from '../spend/shares.js';
+import { extrasForNeeds } from './coveringExtras.js';
 import { decisionOn, productFor, putAsideIn } from './decisions.js';
 import { linesOf, needFinder } from './lines.js';
 import { mealsById } from './plannedMeals.js';
@@ -8,6 +9,7 @@ function purchasesOf(contents, lines) {
   const { decisions, extras } = contents;
   const needsOf = needFinder(contents.needs);
   const meals = mealsById(contents.meals);
+  const { usedBy } = extrasForNeeds(contents);
   return boughtLines(lines).map((line) => {
     const needs = needsOf(line);
     const extra = extras.find(({ id }) => id === line.id);
@@ -19,7 +21,9 @@ function purchasesOf(contents, lines) {
       chosenFor: needs
         .filter((need) => decisionOn(need, decisions).product ?? need.chosen)
         .map((need) => need.term),
-      uses: usesToBuyFor(needs).map(({ entryId, ...use }) => ({
+      uses: usesToBuyFor(
+        extra ? contents.needs.filter((need) => usedBy(need) === extra) : needs,
+      ).map(({ entryId, ...use }) => ({
         recipeId: meals.get(entryId).recipeId,
         ...use,
       })),

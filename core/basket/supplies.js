@@ -1,4 +1,5 @@
 import { subtractAmounts, sumAmounts } from '../amounts.js';
+import { addDays } from '../calendar.js';
 import { unique } from '../lists.js';
 import { NOISE } from '../packs.js';
 import { packsUsed } from './count.js';
@@ -6,18 +7,23 @@ import { suitsDiet } from './diet.js';
 import { shortfallOf } from './needs.js';
 
 // A supply is something that the household already has: `packs` of a `product`, which is right for
-// some `terms`, with the uses that it was `orderedFor`, each `{recipeId, term, amounts}`.
+// some `terms`, with the uses that it was `orderedFor`, each `{recipeId, term, amounts}`. It is for the
+// meals from `firstDay` to `lastDay`. After that it is in the cupboard, if it has a `keepsUntil`.
 
-/** An order's purchase as a supply. Packs that couldn't be counted have nothing to spare. */
-export const supplyFrom = ({ product, qty, uses }) => ({
+/** An order's purchase as a supply. An extra has nothing to spare, nor have packs that couldn't be counted. */
+export const supplyFrom = ({ kind, product, qty, uses }, { retailerId, firstDay }) => ({
+  retailerId,
   product,
-  packs: packsUsed(uses, product).countable ? qty : 0,
+  packs: kind === 'need' && packsUsed(uses, product).countable ? qty : 0,
   terms: unique(uses.map((use) => use.term)),
   orderedFor: uses,
+  firstDay,
+  lastDay: addDays(firstDay, 6),
 });
 
 /** A recipe has what was ordered for it, even where the user chose fewer packs than were counted. */
 function takeAsOrdered(want, supply) {
+  if (want.meal.date > supply.lastDay) return;
   for (const use of supply.orderedFor) {
     if (use.recipeId !== want.meal.recipeId || use.term !== want.term) continue;
     const missing = subtractAmounts(want.amounts, use.amounts);
@@ -49,10 +55,10 @@ function withShortfalls(need, wants) {
 }
 
 /**
- * The one step that takes what the household has off what it needs. Earlier meals are served first.
- * Answers with the `needs`, each with any `shortfall`, and the `supplies` that are left.
+ * The one step that takes what the household has off what it needs. That is the week's orders,
+ * and with `fromCupboard` what is left of earlier ones. Answers with the `needs`, each with any `shortfall`, and the `supplies` that are left.
  */
-export function subtractSupplies(needs, supplies, { mealsById, shelves }) {
+export function subtractSupplies(needs, supplies, { mealsById, shelves, fromCupboard = false }) {
   if (supplies.length === 0) return { needs, supplies };
   const left = supplies.map((one) => ({
     ...one,
@@ -71,6 +77,9 @@ export function subtractSupplies(needs, supplies, { mealsById, shelves }) {
       .filter((product) => !product.difference)
       .flatMap((product) => byProduct.get(product.productId) ?? []);
 
+  const isThereOn = (date, { firstDay, lastDay, keepsUntil }) =>
+    date >= firstDay && (date <= lastDay || (fromCupboard && date <= keepsUntil));
+
   const wants = new Map();
   for (const { term, uses } of needs) {
     for (const use of uses) {
@@ -83,7 +92,9 @@ export function subtractSupplies(needs, supplies, { mealsById, shelves }) {
     [takeSpare, rightFor],
   ]) {
     for (const want of wants.values()) {
-      if (want.amounts.length > 0) suppliesFor(want.term).forEach((supply) => take(want, supply));
+      for (const supply of suppliesFor(want.term)) {
+        if (want.amounts.length > 0 && isThereOn(want.meal.date, supply)) take(want, supply);
+      }
     }
   }
   return { needs: needs.map((need) => withShortfalls(need, wants)), supplies: left };

@@ -5,9 +5,12 @@ import { extraHolding } from './extras.js';
 import { MAX_HAND_QTY, quantityOf } from './handQuantity.js';
 
 /** Of a need's decision or an extra, the fields that an edit sets, as they were before it. */
-const earlierFields = (before, { product, haveAlready, removed }) => ({
+const earlierFields = (before, { product, haveAlready, removed, useExtra }) => ({
   ...(product !== undefined && { product: before.product ?? null }),
   ...(haveAlready !== undefined && { haveAlready: before.haveAlready ?? null }),
+  ...((useExtra !== undefined || (haveAlready !== undefined && before.useExtra)) && {
+    useExtra: before.useExtra?.id ?? null,
+  }),
   ...(removed !== undefined && { removed: Boolean(before.removed) }),
 });
 
@@ -22,7 +25,8 @@ function earlierQuantities(needs, decisions) {
   });
 }
 
-function undoOne({ needs, decisions, extras }, edit) {
+function undoOne({ needs, decisions, extras, usualsAnswered = false }, edit) {
+  if ('usualsAnswered' in edit) return [{ usualsAnswered }];
   if (edit.extraId) {
     return [{ itemIds: [extraHolding(extras, edit.product)?.id ?? edit.extraId], fewer: edit.qty }];
   }

@@ -10,7 +10,8 @@ export function linesAfter(figures, edits) {
   const named = new Set(edits.flatMap((edit) => edit.itemIds ?? []));
   const keys = new Set(
     figures.needs
-      .filter((need) => named.has(need.id))
+      // A need that is taken from an extra is bought again if that extra no longer covers it.
+      .filter((need) => named.has(need.id) || after.decisions[need.id]?.useExtra)
       .flatMap((need) => [sharingKey(need, figures.decisions), sharingKey(need, after.decisions)]),
   );
   const needs = figures.needs.filter((need) => keys.has(sharingKey(need, after.decisions)));

@@ -1,4 +1,4 @@
-import { buildContents } from '../basket/build.js';
+import { buildContents, NEW_HOUSEHOLD } from '../basket/build.js';
 import { applyEdits } from '../basket/edits.js';
 import { weekTerms } from '../basket/needs.js';
 import { freeze } from '../basket/sent.js';
@@ -8,6 +8,8 @@ import { NO_DELIVERY_TERMS } from '../spend/bill.js';
 import { summarise } from '../spend/summary.js';
 
 // Small builders for tests of the basket rules.
+
+const MONDAY = '2027-01-04';
 
 export const product = (name, packSize, unitPricePence, more) => ({
   productId: `${name} ${packSize}`,
@@ -28,7 +30,7 @@ export const uses = (name, quantity, unit = 'g', pantry = false) => ({
 });
 
 export const meal = (title, ingredients, more = {}) => {
-  const { date = '2027-01-04', servings = 4, ...recipe } = more;
+  const { date = MONDAY, servings = 4, ...recipe } = more;
   return {
     id: `${title} ${date}`,
     date,
@@ -57,9 +59,11 @@ export function weekOf(meals, stock, baskets = [], deliveryTerms = NO_DELIVERY_T
   const shelves = Object.fromEntries(weekTerms(meals).map((term) => [term, stock[term] ?? []]));
   const orders = baskets.filter(isOrdered);
   const household = {
-    supplies: orders.flatMap((order) => order.purchases).map(supplyFrom),
+    ...NEW_HOUSEHOLD,
+    supplies: orders
+      .flatMap((order) => order.purchases)
+      .map((one) => supplyFrom(one, { firstDay: MONDAY })),
     decisions: orders.at(-1)?.putAside ?? {},
-    choices: {},
   };
   return { meals, baskets, household, prices: { retailerId: 'shop', shelves, deliveryTerms } };
 }

@@ -2,7 +2,7 @@ import { toNormalised } from 'postcode';
 import { z } from 'zod';
 import { MAX_LIMIT_PENCE, formatPence } from '../money.js';
 import { DIETS } from '../recipes.js';
-import { requiredText } from './fields.js';
+import { requiredText, wholeNumber } from './fields.js';
 import { servingsSchema } from './plan.js';
 
 export const MIN_PASSWORD_LENGTH = 8;
@@ -86,4 +86,5 @@ export const profileChangesSchema = z.object({
   defaultServings: servingsSchema.nullish(),
   spendLimitPence: spendLimitPenceSchema.optional(),
   dietDefaults: dietDefaultsSchema.nullish(),
+  weekStartsOn: wholeNumber('The first day of the week', 1, 7).nullish(),
 });

@@ -1,18 +1,13 @@
 import { z } from 'zod';
 import { MAX_HAND_QTY } from '../basket/handQuantity.js';
 import { MAX_TERM_LENGTH } from '../basket/needs.js';
-import { isCalendarDate, weekStartOf } from '../calendar.js';
 import { wholeNumber } from './fields.js';
+import { dateSchema } from './plan.js';
 
 const MAX_EDITS = 500;
 export const MAX_PRICE_LOOKUPS = 200;
 
-const WEEK_MESSAGE = 'A week starts on a Monday, written as YYYY-MM-DD';
-export const weekSchema = z.object({
-  weekStart: z
-    .string(WEEK_MESSAGE)
-    .refine((date) => isCalendarDate(date) && weekStartOf(date) === date, WEEK_MESSAGE),
-});
+export const weekSchema = z.object({ weekStart: dateSchema });
 
 /** A line's id holds its term, which in drafts from 0.1.0 can be 18 times a recipe's 120 characters. */
 export const MAX_ID_LENGTH = 2200;
@@ -34,6 +29,7 @@ const itemChanges = z
     fewer: qty,
     haveAlready: z.boolean().nullable(),
     removed: z.boolean(),
+    useExtra: key.nullable(),
   })
   .partial()
   .extend({ itemIds: z.array(key).min(1).max(50) });
@@ -48,6 +44,7 @@ export const editsSchema = z.object({
         itemChanges,
         newLineSchema.extend({ extraId }),
         z.object({ notesRead: z.literal(true) }),
+        z.object({ usualsAnswered: z.boolean() }),
       ]),
     )
     .max(MAX_EDITS, `Send at most ${MAX_EDITS} changes at once`),

@@ -20,4 +20,7 @@ export const planEntrySchema = z.object({
   servings: servingsSchema,
 });
 
-export const planEntryChangesSchema = planEntrySchema.omit({ recipeId: true }).partial();
+export const planEntryChangesSchema = planEntrySchema
+  .omit({ recipeId: true })
+  .extend({ leftOut: z.boolean('leftOut must be true or false') })
+  .partial();

@@ -6,7 +6,13 @@ import { startTestServer } from '../testing/server.js';
 const server = await startTestServer();
 after(server.close);
 
-const DEFAULTS = { postcode: null, defaultServings: 2, spendLimitPence: null, dietDefaults: [] };
+const DEFAULTS = {
+  postcode: null,
+  defaultServings: 2,
+  spendLimitPence: null,
+  dietDefaults: [],
+  weekStartsOn: 1,
+};
 const CHOSEN = {
   postcode: 'M1 1AE',
   defaultServings: 4,

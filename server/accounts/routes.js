@@ -1,5 +1,5 @@
 import { newPasswordSchema, profileChangesSchema } from '../../core/validation/account.js';
-import { dropSlots } from '../baskets/follow.js';
+import { dropSlots, followWeekStart } from '../baskets/follow.js';
 import { ApiError } from '../errors.js';
 import { revokeToken } from '../retailers/linking.js';
 import { currentLink } from '../retailers/links.js';
@@ -21,7 +21,10 @@ export default async function accountRoutes(app) {
     '/me',
     { schema: { summary: 'Change settings', body: profileChangesSchema } },
     async (request) => {
-      const user = await updateProfile(db, request.user, request.body);
+      const save = (trx) => updateProfile(trx, request.user, request.body);
+      const user = await ('weekStartsOn' in request.body
+        ? followWeekStart(app, request.user, save)
+        : save(db));
       if (!user) throw signedOut();
       if (user.postcode !== request.user.postcode) {
         await dropSlots(app, user, 'Your postcode changed, so choose a new delivery slot.');

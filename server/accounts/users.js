@@ -11,6 +11,7 @@ export const toUser = (row) => ({
   defaultServings: row.defaultServings,
   spendLimitPence: row.spendLimitPence,
   dietDefaults: JSON.parse(row.dietDefaults),
+  weekStartsOn: row.weekStartsOn,
   hasPassword: row.passwordHash !== null,
   createdAt: row.createdAt,
 });
@@ -43,6 +44,7 @@ export const updateUserRow = (db, userId, values) =>
 export async function updateProfile(db, user, changes) {
   const values = { ...changes };
   if ('defaultServings' in changes) values.defaultServings ??= DEFAULT_SERVINGS;
+  if ('weekStartsOn' in changes) values.weekStartsOn ??= 1;
   if ('dietDefaults' in changes) values.dietDefaults = JSON.stringify(changes.dietDefaults ?? []);
   if (Object.keys(values).length === 0) return user;
   const row = await updateUserRow(db, user.id, values);

@@ -3,11 +3,14 @@ import { withoutProducts } from '../../core/basket/decisions.js';
 import { weekTerms } from '../../core/basket/needs.js';
 import { isOrdered, openBasketOf } from '../../core/basket/week.js';
 import { slotKeptBy } from '../../core/spend/summary.js';
+import { lockUser } from '../database/transactions.js';
+import { loadHousehold } from '../household/household.js';
 import { loadWeekMeals } from '../plans/weekMeals.js';
+import { assertWeekStart } from '../plans/weeks.js';
 import { releaseHold } from '../slots/holds.js';
-import { loadHousehold } from './household.js';
 import { moveExtras } from './moveExtras.js';
-import { pricesFrom, repricedWithNote } from './prices.js';
+import { pricesFrom, repriced, withNote } from './prices.js';
+import { withRightFor } from './rightExtras.js';
 import {
   findWeekBaskets,
   newBasket,
@@ -24,7 +27,7 @@ const NO_NOTES = { priceChanges: [], orderNotice: null };
 async function broughtTo(app, partner, draft) {
   const here =
     draft.retailerId === partner.id
-      ? await repricedWithNote(partner, draft)
+      ? withNote(await repriced(partner, draft))
       : withContents(withoutSlot(draft, SHOP_CHANGED), {
           decisions: withoutProducts(draft.contents.decisions),
           priceChanges: [],
@@ -35,7 +38,7 @@ async function broughtTo(app, partner, draft) {
 /** The week's draft, rebuilt at a partner from `records`, the week's baskets. Nothing is saved. */
 export async function draftFrom(app, partner, draft, records, meals) {
   const base = draft.contents ? await broughtTo(app, partner, draft) : draft;
-  const household = await loadHousehold(app.db, records, meals, partner);
+  const household = await loadHousehold(app, { ...draft, records, meals }, partner);
   const prices = await pricesFrom(partner, weekTerms(meals));
   const built = buildContents({ meals, draft: base.contents, household, prices });
   return {
@@ -43,8 +46,23 @@ export async function draftFrom(app, partner, draft, records, meals) {
     retailerId: partner.id,
     status: 'draft',
     slot: slotKeptBy(built, base.slot, records.some(isOrdered)),
-    contents: { ...NO_NOTES, ...base.contents, ...built },
+    contents: {
+      ...NO_NOTES,
+      ...base.contents,
+      ...built,
+      extras: await withRightFor(partner, built),
+    },
   };
+}
+
+/** A new draft has no version to show that the user's weeks were regrouped while it was being built. */
+function saveDraft(db, draft) {
+  if (draft.version > 0) return saveBasket(db, draft);
+  return db.transaction().execute(async (trx) => {
+    const user = await lockUser(trx, draft.userId);
+    if (user) assertWeekStart(user, draft.weekStart);
+    return saveBasket(trx, draft);
+  });
 }
 
 /** Builds or rebuilds a week's one draft. The partner is asked first, so its failure changes nothing. */
@@ -53,7 +71,7 @@ export function buildBasket(app, user, partner, weekStart) {
     const records = await findWeekBaskets(app.db, user.id, weekStart);
     const meals = await loadWeekMeals(app.db, user.id, weekStart);
     const before = openBasketOf(records) ?? newBasket(user.id, weekStart);
-    const record = await saveBasket(app.db, await draftFrom(app, partner, before, records, meals));
+    const record = await saveDraft(app.db, await draftFrom(app, partner, before, records, meals));
     if (!record.slot) await releaseHold(app, before);
     return { record, meals };
   });

@@ -5,19 +5,15 @@ import { ApiError, notFound } from '../errors.js';
 import { linkedPartner } from '../retailers/links.js';
 import { productsFor } from '../retailers/shelves.js';
 import { assertPricedBy } from '../slots/reserve.js';
+import { withRightFor } from './rightExtras.js';
 import { assertEditable, findBasket, retrying, saveBasket } from './store.js';
 
 const KEYS_REMEMBERED = 50;
 
 // Callers name products; the prices always come from the partner.
-async function withProducts(app, user, record, edits) {
-  const ids = edits.map((edit) => edit.productId).filter(Boolean);
-  let products;
-  if (ids.length > 0) {
-    const { partner } = await linkedPartner(app, user);
-    assertPricedBy(partner, record);
-    products = await productsFor(partner, ids);
-  }
+async function withProducts(partner, edits) {
+  const products =
+    partner && (await productsFor(partner, edits.map((edit) => edit.productId).filter(Boolean)));
   return edits.map(({ productId, ...edit }) => {
     if (productId === undefined) return edit;
     const product = productId && products.get(productId);
@@ -26,13 +22,22 @@ async function withProducts(app, user, record, edits) {
   });
 }
 
-function edited(contents, edits) {
+function applied(contents, edits) {
   try {
     return applyEdits(contents, edits);
   } catch (error) {
     if (!(error instanceof EditRefused)) throw error;
     throw new ApiError(error.code === 'not_found' ? 404 : 422, error.code, error.message);
   }
+}
+
+async function edited(app, user, record, edits) {
+  if (!edits.some((edit) => edit.productId))
+    return applied(record.contents, await withProducts(null, edits));
+  const { partner } = await linkedPartner(app, user);
+  assertPricedBy(partner, record);
+  const contents = applied(record.contents, await withProducts(partner, edits));
+  return { ...contents, extras: await withRightFor(partner, contents) };
 }
 
 /**
@@ -45,9 +50,8 @@ export function editBasket(app, user, basketId, editsFor, key) {
     const { editKeys = [] } = record.contents;
     if (editKeys.includes(key)) return record;
     assertEditable(record);
-    const edits = await withProducts(app, user, record, editsFor(record));
     const contents = {
-      ...edited(record.contents, edits),
+      ...(await edited(app, user, record, editsFor(record))),
       editKeys: key ? [...editKeys, key].slice(-KEYS_REMEMBERED) : editKeys,
     };
     return saveBasket(app.db, { ...record, status: 'draft', contents });

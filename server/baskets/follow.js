@@ -1,18 +1,43 @@
-import { addDays, today, weekStartOf } from '../../core/calendar.js';
+import { addDays, today } from '../../core/calendar.js';
+import { lockUser } from '../database/transactions.js';
 import { ignoreOutage } from '../retailers/gateway.js';
-import { linkedPartner } from '../retailers/links.js';
+import { currentLink } from '../retailers/links.js';
 import { releaseHold } from '../slots/holds.js';
 import { buildBasket } from './build.js';
+import { regroupWeeks } from './regroup.js';
 import { findBasket, findOpenBaskets, retrying, saveBasket, withoutSlot } from './store.js';
 
-/** Rematches current drafts at a newly linked partner. Any that is missed is rematched when built. */
-export async function followRetailerChange(app, user) {
-  const { partner } = await linkedPartner(app, user);
-  const oldestWeek = weekStartOf(addDays(today(), -1));
-  for (const { retailerId, weekStart } of await findOpenBaskets(app.db, user.id)) {
-    if (retailerId === partner.id || weekStart < oldestWeek) continue;
-    await buildBasket(app, user, partner, weekStart).catch(ignoreOutage);
+/** Rebuilds the current drafts that `needsIt(draft, partner)`. Any that is missed shows as out of date. */
+async function rebuildDrafts(app, user, needsIt) {
+  const link = await currentLink(app, user);
+  if (!link) return;
+  const partner = app.partners.get(link.retailerId).within(2);
+  for (const draft of await findOpenBaskets(app.db, user.id)) {
+    if (draft.weekStart < addDays(today(), -7) || !needsIt(draft, partner)) continue;
+    await buildBasket(app, user, partner, draft.weekStart).catch(ignoreOutage);
   }
+}
+
+export const followRetailerChange = (app, user) =>
+  rebuildDrafts(app, user, (draft, partner) => draft.retailerId !== partner.id);
+
+/** Runs `save(trx)`, which may change the user's first day of the week, and moves their baskets with it. */
+export async function followWeekStart(app, { id }, save) {
+  const { user, givenUp } = await retrying(() =>
+    app.db.transaction().execute(async (trx) => {
+      const before = await lockUser(trx, id);
+      const saved = await save(trx);
+      const isChanged = saved && saved.weekStartsOn !== before.weekStartsOn;
+      return {
+        user: saved,
+        givenUp: isChanged && (await regroupWeeks(trx, id, saved.weekStartsOn)),
+      };
+    }),
+  );
+  if (!givenUp) return user;
+  await Promise.all(givenUp.map((draft) => releaseHold(app, draft)));
+  await rebuildDrafts(app, user, () => true);
+  return user;
 }
 
 /** Gives up the slots of all the user's drafts, telling them why. */

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { originalOf } from '../../core/basket/extras.js';
 import { packRatio, qtyInOtherPacks } from '../../core/basket/handQuantity.js';
 import { currentProducts } from '../retailers/currentProducts.js';
@@ -20,20 +21,22 @@ async function counterpartOf(product, shopName, partner) {
   return { ...best, difference: [best.difference, size].filter(Boolean).join(', ') };
 }
 
+/** `{product, qty}` at a partner for what the user first chose, there or at another shop. Null if it has none. */
+export async function productAt(app, partner, { retailerId, product: chosen, qty }) {
+  const product =
+    retailerId === partner.id
+      ? (await currentProducts(partner, [chosen])).get(chosen.productId)
+      : await counterpartOf(chosen, app.partners.get(retailerId)?.name ?? retailerId, partner);
+  // Finding a counterpart is work, and a list can have 200 of them.
+  await nextTurn();
+  return product ? { product, qty: qtyInOtherPacks(qty, chosen, product) } : null;
+}
+
 async function moved(app, { original: _, ...extra }, original, partner) {
-  const { retailerId, product: chosen, qty } = original;
-  const isHome = retailerId === partner.id;
-  const product = isHome
-    ? (await currentProducts(partner, [chosen])).get(chosen.productId)
-    : await counterpartOf(chosen, app.partners.get(retailerId)?.name ?? retailerId, partner);
-  if (!product) return { ...extra, name: chosen.productName, product: null, original };
-  return {
-    ...extra,
-    name: product.productName,
-    product,
-    qty: qtyInOtherPacks(qty, chosen, product),
-    ...(!isHome && { original }),
-  };
+  const found = await productAt(app, partner, original);
+  if (!found) return { ...extra, name: original.product.productName, product: null, original };
+  const isHome = original.retailerId === partner.id;
+  return { ...extra, ...found, name: found.product.productName, ...(!isHome && { original }) };
 }
 
 /**

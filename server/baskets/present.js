@@ -16,7 +16,7 @@ function draftFields({ contents: { editKeys, ...contents }, slot }) {
 }
 
 function fieldsOf(record) {
-  const { contents, slot, sent, purchases, ...columns } = record;
+  const { contents, slot, sent, purchases, firstDay, ...columns } = record;
   const { putAside, slotNotice = null, ...shown } = record.open ? draftFields(record) : sent;
   return {
     ...columns,

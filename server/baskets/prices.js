@@ -32,11 +32,8 @@ export async function repriced(partner, record) {
   return { record: withContents(record, { ...contents, deliveryTerms }), changes };
 }
 
-/** The same, with the changes kept on the draft as a note. */
-export async function repricedWithNote(partner, draft) {
-  const { record, changes } = await repriced(partner, draft);
-  if (changes.length === 0) return record;
-  return withContents(record, {
-    priceChanges: mergeChanges(record.contents.priceChanges, changes),
-  });
-}
+/** A changed draft, with its changes kept on it as a note. */
+export const withNote = ({ record, changes }) =>
+  changes.length === 0
+    ? record
+    : withContents(record, { priceChanges: mergeChanges(record.contents.priceChanges, changes) });

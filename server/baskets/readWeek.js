@@ -1,31 +1,39 @@
+import { openBasketOf } from '../../core/basket/week.js';
+import { loadHousehold } from '../household/household.js';
 import { loadWeekMeals } from '../plans/weekMeals.js';
 import { ignoreOutage } from '../retailers/gateway.js';
 import { currentLink } from '../retailers/links.js';
-import { loadHousehold } from './household.js';
-import { repricedWithNote } from './prices.js';
+import { withCurrentCupboard } from './cupboard.js';
+import { repriced, withNote } from './prices.js';
 import { findWeekBaskets, retrying, saveBasket } from './store.js';
 
-async function atCurrentPrices(db, partner, record) {
-  if (!record.open || record.retailerId !== partner?.id) return record;
-  const current = (await repricedWithNote(partner, record).catch(ignoreOutage)) ?? record;
-  return current === record ? record : saveBasket(db, current);
+async function upToDate(app, week, partner) {
+  const household = await loadHousehold(app, week, partner);
+  const draft = openBasketOf(week.records);
+  if (!partner || draft?.retailerId !== partner.id) return { ...week, household };
+
+  const priced = withNote(await repriced(partner, draft));
+  const current = withNote(await withCurrentCupboard(partner, priced, household));
+  const saved = current === draft ? draft : await saveBasket(app.db, current);
+  return { ...week, household, records: week.records.map((one) => (one === draft ? saved : one)) };
 }
 
 /**
- * A week's baskets, meals and household. Its draft takes the shop's current prices, so that every
- * screen has one total. A partner that doesn't answer leaves the prices as they were.
+ * A week's `records`, `meals` and `household`. Its draft takes the shop's current prices, so that every
+ * screen has one total, and the cupboard as it now is. A partner that doesn't answer leaves it as it was.
  */
 export async function readWeek(app, user, weekStart) {
-  const { db } = app;
   const link = await currentLink(app, user);
-  const partner = link && app.partners.get(link.retailerId).within(1);
-  const records = await retrying(async () => {
-    const stored = await findWeekBaskets(db, user.id, weekStart);
-    return Promise.all(stored.map((record) => atCurrentPrices(db, partner, record)));
+  const partner = link && app.partners.get(link.retailerId).within(2);
+  return retrying(async () => {
+    const week = await loadWeek(app.db, user.id, weekStart);
+    return (await upToDate(app, week, partner).catch(ignoreOutage)) ?? upToDate(app, week, null);
   });
-  const meals = await loadWeekMeals(db, user.id, weekStart);
-  const household =
-    (await loadHousehold(db, records, meals, partner).catch(ignoreOutage)) ??
-    (await loadHousehold(db, records, meals, null));
-  return { records, meals, household };
 }
+
+export const loadWeek = async (db, userId, weekStart) => ({
+  userId,
+  weekStart,
+  records: await findWeekBaskets(db, userId, weekStart),
+  meals: await loadWeekMeals(db, userId, weekStart),
+});

@@ -45,6 +45,7 @@ export async function reopenFailed(app, user, record, ending, alsoInTransaction)
     ...withContents(record, { orderNotice: isDraftAgain ? null : ending.reason }),
     status: isDraftAgain ? 'draft' : 'failed',
     open: !merged,
+    firstDay: record.weekStart,
   };
   await app.db.transaction().execute(async (trx) => {
     await saveBasket(trx, reopened);

@@ -7,8 +7,10 @@ import {
   priceLookupSchema,
   weekSchema,
 } from '../../core/validation/basket.js';
+import { usualsOf } from '../household/usuals.js';
 import { idempotencyHeaders as headers, idParams, wholeList } from '../http/schemas.js';
 import { settleOrders } from '../orders/settle.js';
+import { assertWeekStart } from '../plans/weeks.js';
 import { linkedPartner } from '../retailers/links.js';
 import { productsFor } from '../retailers/shelves.js';
 import { buildBasket } from './build.js';
@@ -34,6 +36,7 @@ export default async function basketRoutes(app) {
     '/baskets/build',
     { schema: { summary: "Build or rebuild a week's draft", body: weekSchema } },
     async ({ user, body: { weekStart } }) => {
+      assertWeekStart(user, weekStart);
       await settleOrders(app, user, weekStart);
       const { partner } = await linkedPartner(app, user);
       const { record, meals } = await buildBasket(app, user, partner, weekStart);
@@ -45,6 +48,7 @@ export default async function basketRoutes(app) {
     '/baskets',
     { schema: { summary: "A week's orders and draft, oldest first", querystring: weekSchema } },
     async ({ user, query: { weekStart } }) => {
+      assertWeekStart(user, weekStart);
       await settleOrders(app, user, weekStart);
       const { records, meals, household } = await readWeek(app, user, weekStart);
       return { ...wholeList(records.map((record) => basketJson(record, meals))), household };
@@ -70,6 +74,10 @@ export default async function basketRoutes(app) {
       );
       return { ...prices, products };
     },
+  );
+
+  app.get('/usuals', { schema: { summary: 'The extras of recent orders' } }, async ({ user }) =>
+    wholeList(await usualsOf(app, user, (await linkedPartner(app, user)).partner)),
   );
 
   basketRoute('GET', '/baskets/:id', { summary: 'A basket' }, async ({ user, params }) => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { isOrdered } from '../../core/basket/week.js';
+import { cupboardNotesOf } from '../../core/cupboard/stock.js';
 import { owned } from '../database/owned.js';
 import { ApiError, notFound } from '../errors.js';
 import { now } from '../time.js';
@@ -36,14 +37,14 @@ export const withContents = (record, changes) => ({
 export const withoutSlot = (record, slotNotice) =>
   record.slot ? { ...withContents(record, { slotNotice }), slot: null } : record;
 
-function fromRow(row) {
+// `purchases` and `cupboardNotes` are for server/household/, which reads them for itself.
+function fromRow({ purchases, cupboardNotes, ...row }) {
   const record = {
     ...row,
     open: row.open === 1,
     slot: JSON.parse(row.slot),
     contents: JSON.parse(row.contents),
     sent: JSON.parse(row.sent),
-    purchases: JSON.parse(row.purchases),
   };
   const expired = record.open && record.slot?.holdExpiresAt <= now();
   return expired ? withoutSlot(record, HOLD_EXPIRED) : record;
@@ -56,7 +57,7 @@ const selectListed = (db, userId) =>
   owned(db, 'baskets', userId)
     .select()
     .select(['id', 'userId', 'retailerId', 'weekStart', 'status', 'open', 'slot', 'orderId'])
-    .select(['sent', 'purchases', 'version', 'createdAt', 'updatedAt'])
+    .select(['firstDay', 'sent', 'version', 'createdAt', 'updatedAt'])
     .select((eb) => eb.case().when('open', '=', 1).then(eb.ref('contents')).end().as('contents'));
 
 export async function findBasket(db, userId, id) {
@@ -83,6 +84,7 @@ export const newBasket = (userId, weekStart) => ({
   id: randomUUID(),
   userId,
   weekStart,
+  firstDay: weekStart,
   open: true,
   slot: null,
   contents: null,
@@ -100,7 +102,9 @@ export async function saveBasket(db, record) {
     slot: saved.slot && JSON.stringify(saved.slot),
     contents: JSON.stringify(saved.contents),
     sent: saved.open ? null : JSON.stringify(saved.sent),
+    // Left as stored when a sent basket only changes status.
     purchases: saved.open ? null : JSON.stringify(saved.purchases),
+    cupboardNotes: JSON.stringify(cupboardNotesOf(saved.contents)),
   };
   const { id, userId, ...changes } = row;
   const baskets = owned(db, 'baskets', userId);

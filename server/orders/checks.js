@@ -1,8 +1,11 @@
 import { boughtLines, unpricedLines } from '../../core/spend/bill.js';
-import { presentBasket } from '../baskets/present.js';
+import { withCurrentCupboard } from '../baskets/cupboard.js';
+import { basketJson } from '../baskets/present.js';
 import { repriced } from '../baskets/prices.js';
+import { loadWeek } from '../baskets/readWeek.js';
 import { saveBasket, withoutSlot } from '../baskets/store.js';
 import { ApiError } from '../errors.js';
+import { loadHousehold } from '../household/household.js';
 import { asShopper, assertNotExpired } from '../retailers/links.js';
 import { assertPricedBy } from '../slots/reserve.js';
 
@@ -15,12 +18,19 @@ const SLOT_GONE = 'Your delivery slot is no longer held. Choose another.';
 export async function checkForHandoff(app, { partner, link }, record, agreed) {
   assertNotExpired(link);
   assertPricedBy(partner, record);
-  assertReady(await presentBasket(app.db, record), agreed.keepStale);
+  const week = await loadWeek(app.db, record.userId, record.weekStart);
+  assertReady(basketJson(record, week.meals), agreed.keepStale);
+  const cupboard = await withCurrentCupboard(
+    partner,
+    record,
+    await loadHousehold(app, week, partner),
+  );
 
   const [slot, { record: current, changes }] = await Promise.all([
     asShopper(app, link, (token) => partner.checkHold({ token, holdRef: record.slot.holdRef })),
-    repriced(partner, record),
+    repriced(partner, cupboard.record),
   ]);
+  changes.push(...cupboard.changes);
   if (slot?.pricePence !== record.slot.pricePence) {
     const toPence = slot?.pricePence ?? null;
     changes.push({ kind: 'slot', fromPence: record.slot.pricePence, toPence });
@@ -29,7 +39,7 @@ export async function checkForHandoff(app, { partner, link }, record, agreed) {
   // Saved even when nothing listed has changed, as the shop's terms may have.
   const isChanged = changes.length > 0 || current !== record;
   const saved = isChanged ? await saveBasket(app.db, checked) : record;
-  const basket = await presentBasket(app.db, saved);
+  const basket = basketJson(saved, week.meals);
 
   if (slot && agreed.expectedSlotId && agreed.expectedSlotId !== slot.id) {
     changes.push({ kind: 'slotMoved', slot: basket.slot });

@@ -1,14 +1,16 @@
 import { z } from 'zod';
-import { idParams } from '../http/schemas.js';
+import { idParams, wholeList } from '../http/schemas.js';
 import { originOf } from '../retailers/origin.js';
 import { presentHandoff, presentOrder } from './present.js';
 import { refreshOrder, takeBackOrder } from './settle.js';
-import { findOrder } from './store.js';
+import { findOrder, ordersInSlot } from './store.js';
 import { submitBasket } from './submit.js';
 
+const slotId = z.string('Name a slot').max(2000);
+const slotQuery = z.object({ slotId });
 const submitBody = z.object({
   expectedTotalPence: z.int().min(0),
-  expectedSlotId: z.string().max(2000).nullish(),
+  expectedSlotId: slotId.nullish(),
   keepStale: z.boolean().optional(),
 });
 
@@ -23,6 +25,12 @@ export default async function orderRoutes(app) {
       reply.code(order.status === 'unknown' ? 202 : 200);
       return presentHandoff(order, origin);
     },
+  );
+
+  app.get(
+    '/orders',
+    { schema: { summary: 'The live orders in a slot', querystring: slotQuery } },
+    async ({ user, query }) => wholeList(await ordersInSlot(app.db, user.id, query.slotId)),
   );
 
   /** A route that answers with the order that `act` makes of the stored one. */

@@ -2,10 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { boughtLines } from '../../core/spend/bill.js';
 import { owned } from '../database/owned.js';
 import { ApiError, notFound } from '../errors.js';
-import { now } from '../time.js';
+import { minutesFromNow, now } from '../time.js';
 
 // Reading a week reads all of its orders.
 const MAX_ORDERS_PER_WEEK = 14;
+// No shop offers slots further ahead than this.
+const BOOKING_DAYS = 28;
 const UNSETTLED = ['unknown', 'pending'];
 
 export const isUnsettled = (order) => UNSETTLED.includes(order.status);
@@ -20,6 +22,18 @@ export async function findOrder(db, userId, id) {
     .executeTakeFirst();
   if (!row) throw notFound('order');
   return fromRow(row);
+}
+
+export async function ordersInSlot(db, userId, slotId) {
+  const rows = await owned(db, 'orders', userId)
+    .select()
+    .select(['id', 'weekStart', 'status', 'totalPence', 'slot'])
+    .where('status', '<>', 'cancelled')
+    .where('createdAt', '>', minutesFromNow(-BOOKING_DAYS * 24 * 60))
+    .execute();
+  return rows
+    .filter(({ slot }) => JSON.parse(slot)?.id === slotId)
+    .map(({ slot, ...order }) => order);
 }
 
 export async function unsettledOrders(db, userId, weekStart) {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, weekStartOf } from '../../core/calendar.js';
+import { daysOfWeek, weekStartOf } from '../../core/calendar.js';
 import { MAX_ENTRIES_PER_WEEK } from '../../core/validation/plan.js';
 import { owned } from '../database/owned.js';
 import { inTransaction, lockUser } from '../database/transactions.js';
@@ -19,15 +19,22 @@ export const selectEveryEntry = (db, userId) =>
   entriesOf(db, userId)
     .select()
     .innerJoin('recipes', 'recipes.id', 'planEntries.recipeId')
-    .select(['planEntries.id as entryId', 'userId', 'date', 'servings', 'planEntries.createdAt'])
+    .select([
+      'planEntries.id as entryId',
+      'userId',
+      'date',
+      'servings',
+      'leftOut',
+      'planEntries.createdAt',
+    ])
     .orderBy('date')
     .orderBy('planEntries.createdAt')
     .orderBy('planEntries.id');
 
 export const selectEntries = (db, userId) => stillPlanned(selectEveryEntry(db, userId));
 
-export const inWeek = (query, weekStart) =>
-  query.where('date', '>=', weekStart).where('date', '<=', addDays(weekStart, 6));
+export const inDays = (query, { from, to }) =>
+  query.where('date', '>=', from).where('date', '<=', to);
 
 export const toEntry = (row, toRecipe = toSummary) => ({
   id: row.entryId,
@@ -35,6 +42,7 @@ export const toEntry = (row, toRecipe = toSummary) => ({
   recipeId: row.id,
   date: row.date,
   servings: row.servings,
+  leftOut: row.leftOut === 1,
   recipe: toRecipe(row),
 });
 
@@ -45,8 +53,9 @@ async function findEntry(db, userId, id) {
   return toEntry(row);
 }
 
-async function assertWeekNotOverfull(trx, userId, date) {
-  const { count } = await inWeek(stillPlanned(entriesOf(trx, userId).select()), weekStartOf(date))
+async function assertWeekNotOverfull(trx, { id, weekStartsOn }, date) {
+  const week = daysOfWeek(weekStartOf(date, weekStartsOn));
+  const { count } = await inDays(stillPlanned(entriesOf(trx, id).select()), week)
     .select((eb) => eb.fn.countAll().as('count'))
     .executeTakeFirst();
   if (count > MAX_ENTRIES_PER_WEEK) {
@@ -74,7 +83,7 @@ async function entryMadeWith(trx, userId, idempotencyKey, plannedAs) {
 /** Repeating an `idempotencyKey` returns the entry that it first made. */
 export const addEntry = (db, userId, { recipeId, date, servings }, idempotencyKey = null) =>
   inTransaction(db, async (trx) => {
-    await lockUser(trx, userId);
+    const user = await lockUser(trx, userId);
     const plannedAs = `${recipeId} ${date} ${servings}`;
     const earlier = idempotencyKey && (await entryMadeWith(trx, userId, idempotencyKey, plannedAs));
     if (earlier) return earlier;
@@ -82,26 +91,42 @@ export const addEntry = (db, userId, { recipeId, date, servings }, idempotencyKe
     await findPublishedRecipe(trx, recipeId);
     const id = randomUUID();
     await entriesOf(trx, userId)
-      .insert({ id, recipeId, date, servings, idempotencyKey, plannedAs, createdAt: now() })
+      .insert({
+        id,
+        recipeId,
+        date,
+        servings,
+        idempotencyKey,
+        plannedAs,
+        createdAt: now(),
+        changedAt: now(),
+      })
       .execute();
-    await assertWeekNotOverfull(trx, userId, date);
+    await assertWeekNotOverfull(trx, user, date);
     return findEntry(trx, userId, id);
   });
 
 export const changeEntry = (db, userId, id, changes) =>
   inTransaction(db, async (trx) => {
-    await lockUser(trx, userId);
-    if (Object.keys(changes).length > 0) {
-      await entriesOf(trx, userId).update(changes).where('id', '=', id).execute();
-    }
+    const user = await lockUser(trx, userId);
+    // A meal that was left out for its day is shopped for again on another.
+    const leftOut = changes.leftOut ?? ('date' in changes ? false : undefined);
+    await entriesOf(trx, userId)
+      .update({
+        ...changes,
+        leftOut: leftOut === undefined ? undefined : Number(leftOut),
+        changedAt: now(),
+      })
+      .where('id', '=', id)
+      .execute();
     const entry = await findEntry(trx, userId, id);
     if ('date' in changes || 'removedAt' in changes)
-      await assertWeekNotOverfull(trx, userId, entry.date);
+      await assertWeekNotOverfull(trx, user, entry.date);
     return entry;
   });
 
 export const removeEntry = (db, userId, id) =>
-  stillPlanned(entriesOf(db, userId).update({ removedAt: now() }))
+  stillPlanned(entriesOf(db, userId).update({ removedAt: now(), changedAt: now() }))
     .where('id', '=', id)
     .returning('id')
     .executeTakeFirstOrThrow(() => notFound('meal'));

@@ -1,22 +1,22 @@
+import { daysOfWeek } from '../../core/calendar.js';
 import { londonDate } from '../../core/london.js';
 import { MAX_ENTRIES_PER_WEEK } from '../../core/validation/plan.js';
 import { selectWhole, toRecipe } from '../recipes/rows.js';
-import { inWeek, selectEntries, selectEveryEntry, toEntry } from './entries.js';
+import { inDays, selectEntries, selectEveryEntry, toEntry } from './entries.js';
 
-/** The week's entries in order, each with its whole `recipe`, withdrawn ones included. */
-export async function loadWeekMeals(db, userId, weekStart) {
-  const rows = await inWeek(selectWhole(selectEntries(db, userId)), weekStart).execute();
+/** The entries of some days in order, each with its whole `recipe`, withdrawn ones included. */
+export async function loadMealsIn(db, userId, days) {
+  const rows = await inDays(selectWhole(selectEntries(db, userId)), days).execute();
   return rows.map((row) => toEntry(row, toRecipe));
 }
 
-/**
- * The week's meals that were removed after their day and after `since`, and so were probably eaten.
- * One that was only added after its day is `plannedLate`.
- */
-export async function loadMealsRemovedLate(db, userId, weekStart, since) {
-  const rows = await inWeek(selectWhole(selectEveryEntry(db, userId)), weekStart)
+export const loadWeekMeals = (db, userId, weekStart) =>
+  loadMealsIn(db, userId, daysOfWeek(weekStart));
+
+/** The meals of up to a week that were removed after their day. One added after it is `plannedLate`. */
+export async function loadMealsRemovedLate(db, userId, days) {
+  const rows = await inDays(selectWhole(selectEveryEntry(db, userId)), days)
     .select('removedAt')
-    .where('removedAt', '>', since)
     .whereRef('removedAt', '>', 'date')
     .limit(MAX_ENTRIES_PER_WEEK)
     .execute();

@@ -110,6 +110,8 @@ export function routeCases({ user, entry, basket, slot, orderId, checkoutUrl, si
     ],
     'POST /baskets/:id/submit': onBasket({ expectedTotalPence: basket.totalPence }),
     'DELETE /baskets/:id/slot': onBasket(),
+    'GET /orders': ['user', { query: { slotId: slot.id } }],
+    'GET /usuals': ['user'],
     'GET /orders/:id': ['owner', { params: { id: orderId } }],
     'POST /orders/:id/cancel': ['owner', { params: { id: orderId } }],
 
