@@ -105,6 +105,7 @@ const priceForSize = ({ product }) => unitPriceOf(product)?.pence ?? Number.MAX_
 
 /** The near products most likely to save: the cheapest packs, and the cheapest for their size. */
 function bestValue(byPrice) {
+  if (byPrice.length <= MOST_NEAR_PRODUCTS) return byPrice;
   const forSize = byPrice.toSorted((a, b) => priceForSize(a) - priceForSize(b));
   const inTurn = new Set(byPrice.flatMap((judged, at) => [judged, forSize[at]]));
   const best = [...inTurn].slice(0, MOST_NEAR_PRODUCTS);

@@ -1,9 +1,20 @@
 import { searchPhrases } from '../matching/searchPhrases.js';
+import { verdictsOn } from '../matching/verdicts.js';
 import { learnShop } from './learnShop.js';
 import { productSearch } from './productSearch.js';
 import { readCatalogueFile } from './readCatalogueFile.js';
 import { inOrderableSteps } from './weighedGoods.js';
 import { indexWords } from './wordIndex.js';
+
+const PRODUCTS_PER_TRIAL = 400;
+
+/** Code that has never run is twice as slow, so a large shop is tried before anyone waits on it. */
+function warmUp(products, candidates) {
+  for (let at = PRODUCTS_PER_TRIAL; at < products.length; at += PRODUCTS_PER_TRIAL) {
+    const term = products[at].reading.words.slice(-1).join();
+    verdictsOn(term, candidates(term));
+  }
+}
 
 /**
  * A shop's catalogue file, indexed. `candidates(term)` is what the shop's own search would hand
@@ -17,5 +28,6 @@ export async function loadCatalogue(file) {
   const candidates = (term) => [
     ...new Set(searchPhrases(term).flatMap((phrase) => index.withAll(phrase.split(' ')))),
   ];
+  warmUp(products, candidates);
   return { products, byId, candidates, search: productSearch(index, candidates) };
 }

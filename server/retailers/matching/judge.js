@@ -1,35 +1,23 @@
 import * as differs from './differences.js';
 import { shownBy } from './factsOf.js';
-import { mayBeAFlavour, printedAs, whyALookAlike } from './lookAlikes.js';
+import { anotherThingIn, weighLeftovers } from './leftovers.js';
+import { mayBeAFlavour, whyALookAlike } from './lookAlikes.js';
 import { readingOf } from './readName.js';
-import { BORNE_OUT_BY, PACKING } from './vocabulary/descriptions.js';
-import { wordsOf, wordTable } from './vocabulary/lists.js';
+import { BORNE_OUT_BY } from './vocabulary/descriptions.js';
+import { wordTable } from './vocabulary/lists.js';
 import { classOf } from './words.js';
 
 // Differences that add up to more than this make a wrong product.
 const FURTHEST = 8;
-const USUAL_TIN = 400;
+// Pulses in a pack of about this size are tinned, whether or not it says so.
+const USUAL_TIN = { size: 400, within: 25 };
 const MOST_DIFFERENCES_SHOWN = 2;
 
-const USUAL_RULES = {
-  plain: 'allow',
-  number: 'allow',
-  variant: 'near',
-  changed: 'refuse',
-  cut: 'refuse',
-  thing: 'refuse',
-  unknown: 'doubt',
-};
-const PACKED_IN = new Set(wordsOf(PACKING));
 const PROOFS = wordTable(BORNE_OUT_BY);
 const NAMES_THE_PRODUCT = new Set(['main', 'note', 'maker']);
 
 const wrong = (reason) => ({ verdict: 'wrong', reason, distance: Infinity });
 const lacksTheWords = (want) => wrong(`it doesn't say "${want.title}"`);
-const ruleFor = (word, wordClass, want) => want.ruleFor(word) ?? USUAL_RULES[wordClass];
-// The grapes and places that end the names of some wines are learned as things, but are only names.
-const classAt = (at, want, { words, classes }) =>
-  want.known.openNames ? classOf(words[at]) : classes[at];
 
 const isBare = ({ name }, { words }) =>
   words.length === name.length && words.every((word, at) => word === name[at]);
@@ -47,7 +35,8 @@ function positionOf(word, { words, parts, classes }) {
 
 /** True when the pack, aisle or another word shows what the label leaves unsaid. */
 function isBorneOut(word, { facts, says, pack }) {
-  const isATin = says('tinned') || Math.abs(pack.size / pack.count - USUAL_TIN) <= 25;
+  const isATin =
+    says('tinned') || Math.abs(pack.size / pack.count - USUAL_TIN.size) <= USUAL_TIN.within;
   if (word === 'dried' && (isATin || says('<liquid>'))) return false;
   return facts.includes(word) || (PROOFS.get(word)?.some(says) ?? false);
 }
@@ -62,53 +51,6 @@ function hasSameHead(phrase, positions, { words, parts }) {
   if (words[first - 1] === 'and' && things[0] === first) return false;
   const named = things.filter((at) => parts[at] !== 'note');
   return named.length === 0 || Math.max(...named) === things.at(-1);
-}
-
-/** What a word of the name that the phrase doesn't account for does to the product. */
-function ruleForLeftover(at, isAfterThing, want, shown) {
-  const [word, part] = [shown.words[at], shown.parts[at]];
-  const rule = ruleFor(word, classAt(at, want, shown), want);
-  if (part === 'brand' || (part === 'packing' && PACKED_IN.has(word))) return 'allow';
-  if (part === 'maker' && !isAfterThing) return want.ruleFor(word) === 'refuse' ? rule : 'allow';
-  if (part === 'with' && want.name.includes(word) && shown.classes[at] === 'thing') return 'refuse';
-  if (rule !== 'doubt') return rule;
-  if (want.known.openNames) return isAfterThing && shown.classes[at] === 'thing' ? rule : 'allow';
-  if (part === 'aside') return 'allow';
-  if (part === 'with') return 'refuse';
-  if (!isAfterThing || part === 'note') return rule;
-  // After a flavour, or in the plural, an unknown word is the thing itself: "Onion Zorbles".
-  const isANoun = want.name.length === 1 || printedAs(word, shown.product) !== word;
-  return isANoun ? 'refuse' : rule;
-}
-
-/** The `differences` that the name's other words and facts make, or the word `refused`. */
-function weighLeftovers(phrase, end, want, shown) {
-  const { words, parts, facts, aisles } = shown;
-  const differences = [];
-  const unknown = [];
-  for (let at = 0; at < words.length; at += 1) {
-    if (phrase.includes(words[at]) && parts[at] !== 'with') continue;
-    const rule = ruleForLeftover(at, at > end, want, shown);
-    if (rule === 'refuse') return { refused: words[at] };
-    if (rule === 'near') differences.push(differs.alsoSays(words[at], want));
-    if (rule === 'doubt') unknown.push(at);
-  }
-  if (unknown.length > 0) {
-    const isAfterThing = unknown.some((at) => at > end && parts[at] !== 'note');
-    const unknownWords = unknown.map((at) => printedAs(words[at], shown.product) ?? words[at]);
-    differences.push(differs.unknownWords(unknownWords, isAfterThing));
-  }
-
-  // A name that is the phrase and nothing else outweighs an odd choice of food aisle.
-  const isExact = words.every((word) => phrase.includes(word));
-  for (const fact of facts.filter((word) => !phrase.includes(word) && !words.includes(word))) {
-    const rule = ruleFor(fact, classOf(fact), want);
-    const isExcused = isExact && aisles.includes(fact) && fact !== '<nonfood>';
-    if (rule === 'refuse' && !isExcused) return { refused: fact };
-    if (fact === '<cutshort>') differences.push(differs.CUT_SHORT);
-    else if (rule !== 'allow') differences.push(differs.alsoSays(fact, want));
-  }
-  return { differences };
 }
 
 /** What the pack's size, its packing and its maker add, whichever phrase fits. */
@@ -158,17 +100,6 @@ function judgeAs(phrase, want, shown) {
   const isOwnName = want.standsFor?.join() === want.name.join();
   const isTold = isOwnName && (found.length > 0 || isBare(want, shown));
   return verdictOf(want.standsFor && !isTold ? [...found, differs.standsIn(want)] : found, phrase);
-}
-
-/** A word that shows at once that the product is something else, as most candidates are. */
-function anotherThingIn(reading, want) {
-  for (let at = reading.words.length - 1; at >= 0; at -= 1) {
-    const word = reading.words[at];
-    if (reading.parts[at] !== 'main' || reading.classes[at] === 'plain') continue;
-    if (!want.allWords.has(word) && ruleFor(word, classAt(at, want, reading), want) === 'refuse')
-      return word;
-  }
-  return undefined;
 }
 
 /**

@@ -48,7 +48,7 @@ function fateOf(word, { food, name, others }) {
   if (rule === 'refuse' && wordClass === 'variant') return 'needed';
   if (food?.names.some((other) => other.at(-1) === word)) return 'dropped';
   if (word === 'fresh' && food?.rules.get('<fresh>') === 'near') return 'wished';
-  if (PREFERRED.has(word)) return 'wished';
+  if (PREFERRED.has(word) || (word === 'dried' && rule === 'near')) return 'wished';
   if (OPPOSED.has(word) || wordClass === 'plain' || (food && CUISINE.has(word))) return 'dropped';
   if (word === 'mince' && !animalIn(name)) return 'dropped';
   if (wordClass === 'variant' || (food && HOME_MADE.has(word))) return 'wished';
@@ -71,6 +71,7 @@ function knowledgeOf({ food, name }, needed) {
 /** The rules that a term's own words add to its food's. */
 function rulesOf(words, known, isChanged) {
   const rules = new Map();
+  const isRefused = (word) => (known.rules.get(word) ?? (changesIt(word) && 'refuse')) === 'refuse';
   const set = (rule, list = []) => list.forEach((word) => rules.set(word, rule));
   // A label that says "vegan" is an imitation only of what comes from an animal.
   const animal = animalIn(words);
@@ -80,9 +81,10 @@ function rulesOf(words, known, isChanged) {
   if (isChanged) set('allow', ['<cupboard>', '<chilled>', 'jar']);
   if (words.some((word) => classOf(word) === 'cut')) set('allow', ['joint', 'fillet']);
   for (const word of words) {
-    const canDiffer = (other) => (known.rules.get(other) ?? classOf(other)) !== 'changed';
-    const opposed = OPPOSED.get(word)?.filter((other) => known.rules.get(other) !== 'refuse');
-    set('near', opposed?.filter(canDiffer));
+    set(
+      'near',
+      OPPOSED.get(word)?.filter((other) => !isRefused(other)),
+    );
   }
   if (words.includes('fresh') && known.rules.get('dried') === 'allow') set('near', ['<cupboard>']);
   for (const word of words) set('allow', [word, ...(BRINGS.get(word) ?? [])]);
@@ -112,7 +114,10 @@ export function wantOf(meaning, remark, standsFor) {
   const { name, others } = meaning;
   const withFate = (fate) => others.filter((word) => fateOf(word, meaning) === fate);
   const additions = remark[0] === 'with' ? remark.filter(isThing) : [];
-  const [needed, wished] = [withFate('needed'), [...withFate('wished'), ...additions]];
+  // A brand may say the diet: "Quorn mince" is never beef.
+  const diets = brandFacts(meaning.words).filter((fact) => DIET.has(fact));
+  const needed = [...new Set([...diets, ...withFate('needed')])];
+  const wished = [...withFate('wished'), ...additions];
   const known = knowledgeOf(meaning, needed);
   const phrases = phrasesOf(meaning, known, needed, wished);
 

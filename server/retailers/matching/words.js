@@ -1,4 +1,5 @@
 import { withoutSize } from '../../../core/packSize.js';
+import { remembering } from '../../../core/remember.js';
 import { foldText, singular } from '../../../core/terms.js';
 import { FOODS } from './foods.js';
 import { DAIRY_OR_EGG, MEAT_OR_FISH } from './vocabulary/animals.js';
@@ -18,6 +19,9 @@ const INITIALS = /\b(?:[a-z]\.){2,}/g;
 const WORD_OR_BREAK = /[\p{L}\p{N}]+|[,()]/gu;
 
 const MOST_FAT_IN_LEAN = 10;
+
+// All names share one copy of each word, which is far quicker to compare.
+const oneCopyOf = remembering(singular, 20_000);
 
 function fatWord(percent) {
   if (percent === 0) return ' lowfat ';
@@ -39,7 +43,7 @@ export function tokenise(text) {
     .replace(INITIALS, (initials) => initials.replaceAll('.', ''))
     .replace(/[&+]/g, ' and ')
     .replace(/\s[-–—|]\s|[:;]/g, ',');
-  return (folded.match(WORD_OR_BREAK) ?? []).map(singular);
+  return (folded.match(WORD_OR_BREAK) ?? []).map((word) => oneCopyOf(word));
 }
 
 export const isBreak = (word) => word === ',' || word === '(' || word === ')';

@@ -70,6 +70,7 @@ const LINES = {
   'a word that changes the food is kept': {
     '200 g gluten-free flour': '1 × Gluten Free Plain Flour 1kg',
     '100 g gluten-free noodles': 'not found',
+    '300 g Quorn mince': '1 × Meat Free Mince 350g (not quorn mince)',
     '100 g peanut butter': 'not found',
     '100 g Kasseri cheese': 'not found',
     '400 g lean minced beef': '1 × British or Irish 5% Fat Beef Mince 500g',

@@ -107,7 +107,8 @@ export const PREPARATION = `${PREPARED} cold warm lukewarm tepid boiling ice roo
   butterflied bottled homegrown normal ordinary approx additional thickish roasting
   leftover simmering warmed cooled style type quality 
   micro heavily thoroughly well
-  ladle part portion rough tall marbled fully`;
+  ladle part portion rough tall marbled fully
+  rubbed`;
 
 /** Made into something else, but by a step that the cook can take: the plain food is near. */
 export const DONE_AT_HOME = `cooked boiled steamed poached baked roast roasted grilled mashed
