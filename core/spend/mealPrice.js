@@ -24,14 +24,18 @@ import { estimateWeek } from './summary.js';
 
 const MAX_REMEMBERED = 200_000;
 
-// The day is yet to be chosen, so the meal comes after those that are planned.
-const NEW_MEAL = { id: 'new-meal', date: '9999-12-31' };
+const NEW_MEAL_ID = 'new-meal';
+const ANY_DAY = '2000-01-01';
+
+/** A day of the week that its supplies are for. Without supplies, the day makes no difference. */
+const dayIn = ({ meals, household }) =>
+  meals[0]?.date ?? household.supplies.at(-1)?.firstDay ?? ANY_DAY;
 
 function groceriesOf(week) {
   const contents = buildContents(week);
   const { lines } = linesOf(contents);
   const needsOf = needFinder(contents.needs);
-  const isForNewMeal = (need) => need.uses.some((use) => use.entryId === NEW_MEAL.id);
+  const isForNewMeal = (need) => need.uses.some((use) => use.entryId === NEW_MEAL_ID);
   return {
     pence: billOf(lines, null, NO_DELIVERY_TERMS).groceriesPence,
     unpricedCount: unpricedLines(lines).filter((line) => needsOf(line).some(isForNewMeal)).length,
@@ -68,13 +72,13 @@ const hasEveryShelf = ({ meals, prices }) =>
     );
 
 /**
- * Gives `(recipe, servings) => {addsPence, unpricedCount}`: the change in `estimateWeek(week)` from
+ * Gives `(recipe, servings, date?) => {addsPence, unpricedCount}`: the change in `estimateWeek(week)` from
  * one more meal, and how many of that meal's lines have no price. The answer is null where the
- * estimate would be. Recipes and shelves must not be changed in place.
+ * estimate would be. A caller that has the estimate may pass it as `before`. Recipes and shelves must
+ * not be changed in place.
  */
-export function mealPricer(week) {
-  const before = week.prices && hasEveryShelf(week) && estimateWeek(week);
-  if (!before) return () => null;
+export function mealPricer(week, before = estimateWeek(week)) {
+  if (!before || !week.prices || !hasEveryShelf(week)) return () => null;
 
   const draft = openBasketOf(week.baskets);
   const slot = draft?.slot ?? null;
@@ -92,7 +96,7 @@ export function mealPricer(week) {
     const clusters = [...new Set(placed.flatMap((one) => one.clusters))];
     const weekKey = `${sharedKey}/${clusters.map((cluster) => cluster.key)}`;
     const orderedAs = orderedIds.has(meal.recipe.id) ? meal.recipe.id : '';
-    const key = `${weekKey}/${placed.map((one) => one.key)}/${meal.servings}/${orderedAs}`;
+    const key = `${weekKey}/${placed.map((one) => one.key)}/${meal.servings}/${meal.date}/${orderedAs}`;
     return rememberedAs(key, () => {
       const touched = new Set(clusters.flatMap((cluster) => cluster.members));
       const narrowed = narrowedTo(
@@ -116,10 +120,10 @@ export function mealPricer(week) {
     return billOf(groceries, slot, week.prices.deliveryTerms).totalPence - before.totalPence;
   }
 
-  return (recipe, servings) => {
+  return (recipe, servings, date = dayIn(week)) => {
     const placed = asksOf(recipe).map((ask) => place(ask));
     if (placed.includes(null)) return null;
-    const meal = { ...NEW_MEAL, servings, recipe };
+    const meal = { id: NEW_MEAL_ID, date, servings, recipe };
     const costs = clustersOf(placed, (one) => one.links).map((some) => priceOfCluster(some, meal));
     return {
       addsPence: changeFor(meal, rebuiltPence + sumOf(costs, (cost) => cost.pence)),

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 import fc from 'fast-check';
+import { buildContents } from '../basket/build.js';
 import { needIdOf } from '../basket/needs.js';
 import {
   deliveryTerms,
@@ -30,7 +31,26 @@ const renamed = (meals, prefix) =>
     recipe: { ...one.recipe, id: prefix + one.id },
   }));
 
-// The week may have an order, then a draft, and a plan that has moved on from either.
+/** Says yes to every suggestion from the cupboard, and takes some needs from the first extra. */
+function usingWhatIsThere(basket, termsFromExtra) {
+  const [extra] = basket.extras;
+  return edit(
+    basket,
+    ...basket.needs.flatMap(({ id, term, probablyHave }) => {
+      if (probablyHave) return { itemIds: [id], haveAlready: true };
+      return extra && termsFromExtra.includes(term) ? { itemIds: [id], useExtra: extra.id } : [];
+    }),
+  );
+}
+
+const LAST_WEEK = { firstDay: '2026-12-28', lastDay: '2027-01-03', keepsUntil: '2027-01-08' };
+
+const someTerms = fc.subarray(TERMS);
+const termsWithProducts = fc.array(fc.tuple(fc.constantFrom(...TERMS), fc.nat(20)), {
+  maxLength: 2,
+});
+
+// The week may have a cupboard, an order, then a draft, and a plan that has moved on from either.
 const situations = fc
   .record({
     stock: fc.oneof(shops, overlappingShops),
@@ -38,28 +58,51 @@ const situations = fc
     planned: weeks,
     others: weeks,
     order: fc.option(fc.record({ count: fc.nat(5), taps }), { freq: 2 }),
-    draft: fc.option(fc.record({ count: fc.nat(5), taps, hasSlot: fc.boolean() })),
+    draft: fc.option(
+      fc.record({ count: fc.nat(5), taps, hasSlot: fc.boolean(), fromExtra: someTerms }),
+    ),
     count: fc.nat(5),
-    choice: fc.option(fc.tuple(fc.constantFrom(...TERMS), fc.nat(20)), { freq: 2 }),
+    choices: termsWithProducts,
+    cupboard: termsWithProducts,
+    had: fc.subarray(TERMS, { maxLength: 1 }),
   })
-  .map(({ stock, terms, planned, others, order, draft, count, choice }) => {
+  .map(({ stock, terms, planned, others, order, draft, count, choices, cupboard, had }) => {
+    const products = Object.values(stock).flat();
+    const inStock = (pairs) =>
+      pairs.filter(([, at]) => products[at]).map(([term, at]) => [term, products[at]]);
     const baskets = [];
+
+    function weekWith(mealCount) {
+      const week = withShelves(weekOf(planned.slice(0, mealCount), stock, baskets, terms), stock);
+      const leftOver = inStock(cupboard).map(([term, one]) => ({
+        ...{ product: one, packs: 2.5, terms: [term], orderedFor: [] },
+        ...LAST_WEEK,
+      }));
+      const household = {
+        ...week.household,
+        supplies: [...leftOver, ...week.household.supplies],
+        had: had.map(needIdOf),
+        choices: Object.fromEntries(inStock(choices).map(([term, one]) => [needIdOf(term), one])),
+      };
+      return { ...week, household };
+    }
     const basketFor = (step) =>
-      afterTaps(build(planned.slice(0, step.count), stock, baskets, terms), step.taps, stock);
+      afterTaps(edit(buildContents(weekWith(step.count))), step.taps, stock);
+
     if (order) baskets.push(ordered(inSlot(basketFor(order), 200)));
-    if (draft) baskets.push(draft.hasSlot ? inSlot(basketFor(draft), 200) : basketFor(draft));
-    const week = withShelves(weekOf(planned.slice(0, count), stock, baskets, terms), stock);
-    const chosen = choice && Object.values(stock).flat()[choice[1]];
-    if (chosen) week.household.choices = { [needIdOf(choice[0])]: chosen };
-    return { week, candidates: [...planned, ...renamed(others, 'Other ')] };
+    if (draft) {
+      const basket = usingWhatIsThere(basketFor(draft), draft.fromExtra);
+      baskets.push(draft.hasSlot ? inSlot(basket, 200) : basket);
+    }
+    return { week: weekWith(count), candidates: [...planned, ...renamed(others, 'Other ')] };
   });
 
 test("a recipe's price is the change that planning it makes to the estimate", () => {
   const property = fc.property(situations, ({ week, candidates }) => {
     const priceOf = mealPricer(week);
-    for (const { recipe, servings } of candidates) {
-      const added = { id: 'the last meal', date: '2027-01-10', servings, recipe };
-      assert.equal(priceOf(recipe, servings).addsPence, costOfAdding(week, added).changePence);
+    for (const { recipe, servings, date } of candidates) {
+      const { changePence } = costOfAdding(week, { id: 'new-meal', date, servings, recipe });
+      assert.equal(priceOf(recipe, servings, date).addsPence, changePence);
     }
   });
   fc.assert(property, { seed: SEED, numRuns: 500 });
@@ -88,6 +131,12 @@ test('an ingredient that an editor gave another term keeps its decision in the p
   const week = withShelves(weekOf([], stock, [had]), stock);
   const { recipe } = meal('Stew', [{ ...uses('onion', 250), searchTerm: 'shallot' }]);
   assert.equal(mealPricer(week)(recipe, 4).addsPence, 0);
+});
+
+test('with no day given, what an order has to spare still counts', () => {
+  const order = ordered(inSlot(build([soup], STOCK), 200));
+  const week = withShelves(weekOf([], STOCK, [order]), STOCK);
+  assert.equal(mealPricer(week)(meal('Tart', [uses('onion', 800)]).recipe, 4).addsPence, 0);
 });
 
 test('new prices are used at once', () => {

@@ -5,7 +5,7 @@ import { groupBy } from '../lists.js';
 import { remembering } from '../remember.js';
 
 // A week comes apart into pieces: its meals' ingredients, the draft's needs, decisions and extras,
-// and the household's supplies and choices. A piece's `links` are the need ids, product ids and
+// and the household's supplies, things had and choices. A piece's `links` are the need ids, product ids and
 // names through which it can change what another costs. Pieces with the same `key` are alike.
 
 const MAX_REMEMBERED = 50_000;
@@ -80,13 +80,14 @@ export function piecesOf({ meals, baskets, household, prices }) {
     ...piecesFrom('extra', extras, ({ product }) => idsOf(product)),
     ...piecesFrom('decision', Object.entries(decisions), ([id, decision]) => [
       id,
-      ...idsOf(decision.product, decision.countedProduct),
+      ...idsOf(decision.product, decision.countedProduct, decision.useExtra),
       ...(decision.byHand?.needIds ?? []),
     ]),
     ...piecesFrom('choice', Object.entries(household.choices), ([id, product]) => [
       id,
       ...idsOf(product),
     ]),
+    ...piecesFrom('had', household.had, (id) => [id]),
     ...piecesFrom('supply', household.supplies, ({ terms, product }) => [
       ...terms.map(needIdOf),
       ...idsOf(product),
@@ -95,7 +96,7 @@ export function piecesOf({ meals, baskets, household, prices }) {
 }
 
 /** Whatever else a household holds. It goes whole into every narrowed week. */
-export const sharedKeyOf = ({ supplies, decisions, choices, ...rest }) => JSON.stringify(rest);
+export const sharedKeyOf = ({ supplies, had, decisions, choices, ...rest }) => JSON.stringify(rest);
 
 export const withIngredients = (meal, ingredients) => ({
   ...meal,
@@ -119,6 +120,7 @@ export function narrowedTo(pieces, { baskets, household, prices }) {
     household: {
       ...household,
       supplies: all('supply'),
+      had: all('had'),
       decisions,
       choices: Object.fromEntries(all('choice')),
     },

@@ -30,28 +30,28 @@ const rankedAfter = ([afterRank, afterKey], hits) =>
     )
     .sort((a, b) => a.rank - b.rank);
 
+/** Hits with their prices, and the `weekPence` that those would be added to. */
+async function priced(app, user, hits, { pricedFor, servings = user.defaultServings }) {
+  if (!pricedFor) return { hits };
+  const recipes = hits.map(({ entry }) => entry.recipe);
+  const { prices, weekPence } = await priceRecipes(app, user, pricedFor, recipes, servings);
+  return { hits: hits.map((hit, at) => ({ ...hit, price: prices[at] })), weekPence };
+}
+
+const byCost = (hit) => ({ ...hit, rank: costRankOf(hit.price) });
+
 /** One page of recipe summaries for a query that has passed `browseQuery`. */
 export async function browse(app, user, query) {
-  const { status, limit, cursor = FROM_THE_START, pricedFor, sort } = query;
+  const { status, limit, cursor = FROM_THE_START, sort } = query;
   const entries = await indexedRecipes(app.db, status);
-
-  async function priced(hits) {
-    if (!pricedFor) return hits;
-    const recipes = hits.map(({ entry }) => entry.recipe);
-    const servings = query.servings ?? user.defaultServings;
-    const prices = await priceRecipes(app, user, pricedFor, recipes, servings);
-    return hits.map((hit, at) => ({ ...hit, price: prices[at] }));
-  }
-  const byCost = (hit) => ({ ...hit, rank: costRankOf(hit.price) });
-
   const found = hitsFor(entries, query);
-  const hits = sort
-    ? rankedAfter(cursor, (await priced(found)).map(byCost))
-    : await priced(rankedAfter(cursor, found).slice(0, limit + 1));
-  const page = pageOf(hits, {
+  // Only the order by cost needs more than a page to be priced.
+  const wanted = sort ? found : rankedAfter(cursor, found).slice(0, limit + 1);
+  const { hits, weekPence } = await priced(app, user, wanted, query);
+  const page = pageOf(sort ? rankedAfter(cursor, hits.map(byCost)) : hits, {
     limit,
     toItem: ({ entry, price }) => ({ ...entry.summary, ...price }),
     positionOf: ({ entry, rank }) => [rank, entry.sortKey],
   });
-  return { ...page, catalogueEmpty: entries.length === 0 };
+  return { ...page, catalogueEmpty: entries.length === 0, weekPence };
 }

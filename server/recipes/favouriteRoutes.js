@@ -10,7 +10,7 @@ const params = z.object({ recipeId: z.string() });
 export default async function favouriteRoutes(app) {
   const favouritesOf = (request) => owned(app.db, 'favourites', request.user.id);
 
-  // A withdrawn recipe drops out of the list, and returns if it is published again.
+  // A withdrawn recipe moves from `items` to `withdrawn`, and back if it is published again.
   app.get(
     '/favourites',
     { schema: { summary: 'Saved recipes, newest first' } },
@@ -20,17 +20,18 @@ export default async function favouriteRoutes(app) {
         .innerJoin('recipes', 'recipes.id', 'favourites.recipeId')
         .$call(selectSummary)
         .select('favourites.createdAt')
-        .where('recipes.status', '=', 'published')
         .orderBy('favourites.createdAt', 'desc')
         .execute();
-      return wholeList(
-        rows.map((row) => ({
-          userId: request.user.id,
-          recipeId: row.id,
-          createdAt: row.createdAt,
-          recipe: toSummary(row),
-        })),
-      );
+      const withStatus = (status) =>
+        rows
+          .filter((row) => row.status === status)
+          .map((row) => ({
+            userId: request.user.id,
+            recipeId: row.id,
+            createdAt: row.createdAt,
+            recipe: toSummary(row),
+          }));
+      return { ...wholeList(withStatus('published')), withdrawn: withStatus('withdrawn') };
     },
   );
 

@@ -21,12 +21,17 @@ test('saving and unsaving can both be repeated', async () => {
   assert.deepEqual(await savedTitles(cook), []);
 });
 
-test('a withdrawn favourite is hidden until it is published again', async () => {
+test('a withdrawn favourite is listed apart until it is published again', async () => {
   const [cook, editor] = [await server.signUp(), await server.signUpEditor()];
   const { id } = await server.publishRecipe({ title: 'Pie' });
   await cook.put(`/favourites/${id}`);
   await editor.post(`/recipes/${id}/withdraw`);
   assert.deepEqual(await savedTitles(cook), []);
+  const { withdrawn } = (await cook.get('/favourites')).body;
+  assert.deepEqual(
+    withdrawn.map(({ recipe }) => [recipe.title, recipe.status]),
+    [['Pie', 'withdrawn']],
+  );
   assertRefused(await cook.put(`/favourites/${id}`), 404, 'not_found');
   await editor.post(`/recipes/${id}/publish`);
   assert.deepEqual(await savedTitles(cook), ['Pie']);

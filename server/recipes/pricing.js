@@ -1,9 +1,12 @@
 import { isAvailable } from '../../core/basket/needs.js';
 import { mealPricer } from '../../core/spend/mealPrice.js';
 import { asksOf } from '../../core/spend/mealPricePieces.js';
+import { weekPenceOf } from '../../core/spend/standing.js';
+import { estimateWeek } from '../../core/spend/summary.js';
 import { basketJson } from '../baskets/present.js';
 import { pricesFrom } from '../baskets/prices.js';
 import { readWeek } from '../baskets/readWeek.js';
+import { assertWeekStart } from '../plans/weeks.js';
 import { linkedPartner } from '../retailers/links.js';
 import { mapInTurns } from './inTurns.js';
 import { indexedRecipes } from './recipeIndex.js';
@@ -27,6 +30,7 @@ export async function pricesForRecipes(partner, recipes) {
 
 /** A user's week as `estimateWeek` and `mealPricer` take it, with shelves for `recipes` too. */
 export async function weekPricedWith(app, user, weekStart, recipes) {
+  assertWeekStart(user, weekStart);
   const { partner } = await linkedPartner(app, user);
   const { records, meals, household } = await readWeek(app, user, weekStart);
   const planned = meals.map(({ recipe }) => recipe);
@@ -38,11 +42,17 @@ export async function weekPricedWith(app, user, weekStart, recipes) {
   };
 }
 
-/** `{addsPence, unpricedCount}` for each recipe. Both are null for one that can't be planned. */
+/**
+ * `prices` has `{addsPence, unpricedCount}` for each recipe, both null for one that can't be planned.
+ * `weekPence` is what they would be added to: the week's estimate and its orders.
+ */
 export async function priceRecipes(app, user, weekStart, recipes, servings) {
-  const priceOf = mealPricer(await weekPricedWith(app, user, weekStart, recipes));
-  return mapInTurns(
+  const week = await weekPricedWith(app, user, weekStart, recipes);
+  const estimate = estimateWeek(week);
+  const priceOf = mealPricer(week, estimate);
+  const prices = await mapInTurns(
     recipes,
-    (recipe) => (isPublished(recipe) && priceOf(recipe, servings)) || NO_PRICE,
+    (recipe) => (isPublished(recipe) && priceOf(recipe, servings, weekStart)) || NO_PRICE,
   );
+  return { prices, weekPence: estimate && weekPenceOf(estimate) };
 }

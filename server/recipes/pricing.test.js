@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { addDays } from '../../core/calendar.js';
 import { assertRefused } from '../testing/assertions.js';
 import { bodyOf } from '../testing/client.js';
 import { startTestServer } from '../testing/server.js';
@@ -34,6 +35,7 @@ test('each recipe has what it adds to the week, given the packs already bought',
     ['Soup', 120, 0],
   ]);
   await planMeal(user, pilaf);
+  assert.equal(bodyOf(await ask(user)).weekPence, 320);
   assert.deepEqual(await pricesOf(user), [
     ['Chilli', 450, 0],
     ['Paella', 0, 1],
@@ -88,6 +90,7 @@ test('prices need a link, a week and sensible servings', async () => {
   const user = await signUpShopper(server);
   for (const [query, message] of [
     [{ pricedFor: 'Monday' }, /real day/],
+    [{ pricedFor: addDays(NEXT_WEEK, 1) }, /start on a Monday/],
     [{ servings: 13 }, /Servings/],
     [{ servings: 'two' }, /Servings/],
     [{ sort: 'title' }, /cost/],
