@@ -16,7 +16,7 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{api,components,routes,screens,store}/**/*.test.js'],
   modulePathIgnorePatterns: ['<rootDir>/(dist|android|ios)/'],
-  setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
+  setupFilesAfterEnv: ['<rootDir>/testing/setup.js', '<rootDir>/testing/notifications.js'],
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
 });
 

@@ -1,11 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { Vibration } from 'react-native';
+import { Platform, Vibration } from 'react-native';
+import App from '../App';
 import { summaryOf } from '../store/recipes';
 import { launchApp, press, signInDevice } from '../testing/app';
 import { moveApp } from '../testing/device';
 import { installFakeApi, listOf } from '../testing/fakeApi';
 import { recipeOf } from '../testing/fixtures';
+import { notifications } from '../testing/notifications';
 
 const rice = recipeOf();
 
@@ -52,6 +54,51 @@ test('a countdown stays right across steps and in the background, then buzzes on
 
   await stayAway(3600);
   await press('Previous');
-  expect(screen.getByText("Time's up")).toBeVisible();
+  expect(screen.getByText("Time's up for step 1")).toBeVisible();
   expect(vibrate).toHaveBeenCalledTimes(1);
+});
+
+describe('with the screen locked', () => {
+  test('a timer rings through a notification, never early, until it is reset', async () => {
+    expect(notifications.questions).toBe(0);
+    await press('Start the timer for step 1');
+    const endsAt = Date.now() + 600000;
+
+    const [alarm, ...others] = notifications.pending();
+    expect(others).toEqual([]);
+    expect(alarm).toMatchObject({ title: "Time's up for step 1", body: 'Plain rice', sound: true });
+    expect(alarm.at - endsAt).toBeGreaterThanOrEqual(0);
+    expect(alarm.at - endsAt).toBeLessThan(1000);
+    expect(alarm.channel?.name).toBe(Platform.select({ android: 'Cooking timers' }));
+
+    await press('Reset the timer for step 1');
+    expect(notifications.pending()).toEqual([]);
+  });
+
+  test('a timer outlives the app, and leaving Cook Mode stops it', async () => {
+    await press('Start the timer for step 1');
+    await press('Next');
+    await stayAway(60);
+    screen.unmount();
+    expect(notifications.pending()).toHaveLength(1);
+
+    render(<App />);
+    await press(/^Plain rice, /);
+    await press('Cook');
+    expect(screen.getByText('Step 2 of 2')).toBeVisible();
+    expect(screen.getByText(/^(9:00|8:5\d)$/)).toBeVisible();
+    expect(notifications.pending()).toHaveLength(1);
+
+    await press('Finish');
+    await press('Leave');
+    expect(notifications.pending()).toEqual([]);
+  });
+
+  test('a cook who refuses notifications is told, and the timer still runs', async () => {
+    notifications.allow = false;
+    await press('Start the timer for step 1');
+    expect(await screen.findByText(/^Notifications are off/)).toBeVisible();
+    expect(screen.getByText('10:00')).toBeVisible();
+    expect(notifications.pending()).toEqual([]);
+  });
 });

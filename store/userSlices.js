@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { basketsSlice, selectKeptBaskets } from './basket/slice';
+import { cookingSlice } from './cooking';
 import { favouritesSlice } from './favourites';
 import { meSlice } from './me';
 import { selectKeptRecipes } from './offlineRecipes';
@@ -22,4 +23,5 @@ export const USER_SLICES = [
   { slice: favouritesSlice },
   { slice: planSlice, stored: selectKeptPlan },
   { slice: basketsSlice, stored: selectKeptBaskets },
+  { slice: cookingSlice },
 ];

@@ -1,34 +1,22 @@
-import { useEffect } from 'react';
-import { StyleSheet, Text, Vibration, View } from 'react-native';
+import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { colors, radius, space, type } from '../../styles/theme';
 import PillButton from '../controls/PillButton';
-import { announce } from '../feedback/announce';
 import Icon from '../layout/Icon';
 import { formatCountdown } from './useCountdowns';
 
-const BUZZES = [0, 500, 300, 500, 300, 500];
+// More timers than fit in this share of the screen scroll, so that the step stays in view.
+const MAX_HEIGHT_SHARE = 0.28;
 
 function Countdown({ step, seconds, left, prominent, onStart, onReset }) {
-  const up = left === 0;
   const started = left !== undefined;
-  const ink = up ? colors.white : colors.ink;
   const verb = started ? 'Reset' : 'Start';
 
-  useEffect(() => {
-    if (!up) return;
-    Vibration.vibrate(BUZZES);
-    announce(`Time's up for step ${step}`);
-  }, [up, step]);
-
   return (
-    <View style={[styles.row, up && styles.up]}>
-      <Icon name={up ? 'bell-ring' : 'timer-outline'} color={ink} />
-      {!prominent && <Text style={[type.strong, { color: ink }]}>Step {step}</Text>}
-      <Text
-        role={up ? 'alert' : 'timer'}
-        style={[styles.time, prominent && styles.prominent, { color: ink }]}
-      >
-        {up ? "Time's up" : formatCountdown(left ?? seconds)}
+    <View style={styles.row}>
+      <Icon name="timer-outline" color={colors.ink} />
+      {!prominent && <Text style={type.strong}>Step {step}</Text>}
+      <Text role="timer" style={[styles.time, prominent && styles.prominent]}>
+        {formatCountdown(left ?? seconds)}
       </Text>
       <PillButton
         compact
@@ -42,29 +30,55 @@ function Countdown({ step, seconds, left, prominent, onStart, onReset }) {
   );
 }
 
-/** The timer of step `current`, if it has one, and any that were started on other steps. */
-export default function Countdowns({ steps, current, countdowns }) {
-  const { secondsLeft, start, reset } = countdowns;
+function TimesUp({ steps, onClear }) {
   return (
-    <View style={styles.list}>
-      {steps
-        .filter(({ order, timerSec }) => timerSec && (order === current || order in secondsLeft))
-        .map(({ order, timerSec }) => (
-          <Countdown
-            key={order}
-            step={order}
-            seconds={timerSec}
-            left={secondsLeft[order]}
-            prominent={order === current}
-            onStart={() => start(order, timerSec)}
-            onReset={() => reset(order)}
-          />
-        ))}
+    <View style={[styles.row, styles.up]}>
+      <Icon name="bell-ring" color={colors.white} />
+      <Text role="alert" style={styles.upText}>
+        {`Time's up for ${steps.length === 1 ? 'step' : 'steps'} ${steps.join(', ')}`}
+      </Text>
+      <PillButton
+        compact
+        variant="outline"
+        label="Clear"
+        aria-label="Clear finished timers"
+        onPress={onClear}
+        style={styles.button}
+      />
     </View>
   );
 }
 
+/** One row for all finished timers, then the timer of step `current`, then others that run. */
+export default function Countdowns({ steps, current, countdowns }) {
+  const { secondsLeft, start, reset } = countdowns;
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_SHARE;
+  const finished = Object.keys(secondsLeft).filter((order) => secondsLeft[order] === 0);
+  const timers = [
+    ...steps.filter(({ order, timerSec }) => order === current && timerSec),
+    ...steps.filter(({ order }) => order !== current && order in secondsLeft),
+  ].filter(({ order }) => secondsLeft[order] !== 0);
+
+  return (
+    <ScrollView style={[styles.frame, { maxHeight }]} contentContainerStyle={styles.list}>
+      {finished.length > 0 && <TimesUp steps={finished} onClear={() => finished.forEach(reset)} />}
+      {timers.map(({ order, timerSec }) => (
+        <Countdown
+          key={order}
+          step={order}
+          seconds={timerSec}
+          left={secondsLeft[order]}
+          prominent={order === current}
+          onStart={() => start(order, timerSec)}
+          onReset={() => reset(order)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
+  frame: { flexGrow: 0 },
   list: { gap: space.sm, paddingTop: space.sm, paddingHorizontal: space.lg },
   row: {
     flexDirection: 'row',
@@ -76,6 +90,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.mist,
   },
   up: { backgroundColor: colors.danger },
+  upText: { ...type.strong, flex: 1, color: colors.white },
   time: { ...type.title, ...type.figures, flex: 1 },
   prominent: { fontSize: 32, lineHeight: 44 },
   button: { minWidth: 80 },

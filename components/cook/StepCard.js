@@ -1,10 +1,20 @@
-import { memo } from 'react';
+import { Fragment, memo } from 'react';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { colors, radius, shadows, space, type } from '../../styles/theme';
 import IngredientList from '../recipe/IngredientList';
 
+// A recipe gives one amount for an ingredient, however many steps use some of it.
+const isShared = ({ stepRefs }) => stepRefs.length > 1;
+
 function StepCard({ recipe, step, servings, width, inView }) {
-  const ingredients = recipe.ingredients.filter(({ stepRefs }) => stepRefs.includes(step.order));
+  const used = recipe.ingredients.filter(({ stepRefs }) => stepRefs.includes(step.order));
+  const lists = [
+    {
+      caption: `For ${servings} ${servings === 1 ? 'serving' : 'servings'}`,
+      ingredients: used.filter((ingredient) => !isShared(ingredient)),
+    },
+    { caption: 'Recipe total, shared with other steps', ingredients: used.filter(isShared) },
+  ].filter(({ ingredients }) => ingredients.length > 0);
 
   return (
     <View aria-hidden={!inView} style={{ width, height: '100%' }}>
@@ -17,19 +27,17 @@ function StepCard({ recipe, step, servings, width, inView }) {
             <Text style={styles.text}>{step.text}</Text>
           </View>
         </View>
-        {ingredients.length > 0 && (
-          <>
-            <Text style={styles.caption}>
-              For {servings} {servings === 1 ? 'serving' : 'servings'}
-            </Text>
+        {lists.map(({ caption, ingredients }) => (
+          <Fragment key={caption}>
+            <Text style={styles.caption}>{caption}</Text>
             <IngredientList
               large
               ingredients={ingredients}
               servings={servings}
               baseServings={recipe.baseServings}
             />
-          </>
-        )}
+          </Fragment>
+        ))}
       </ScrollView>
     </View>
   );

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Animated, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ExpandingDot } from 'react-native-animated-pagination-dots';
 import { colors, MAX_WIDTH, space } from '../../styles/theme';
@@ -12,11 +12,16 @@ export default function StepPager({ recipe, servings, index, onSwipe, children }
   const swipedTo = useRef(null);
   const [dotsX] = useState(() => new Animated.Value(0));
 
+  const showStep = useCallback(
+    () => pager.current.scrollTo({ x: index * width, animated: false }),
+    [index, width],
+  );
+
   useEffect(() => {
     // Jumping to the page that a finger is already dragging in would snatch it away.
-    if (swipedTo.current !== index) pager.current.scrollTo({ x: index * width, animated: false });
+    if (swipedTo.current !== index) showStep();
     swipedTo.current = null;
-  }, [index, width]);
+  }, [index, showStep]);
 
   function follow({ nativeEvent }) {
     const position = nativeEvent.contentOffset.x / width;
@@ -37,6 +42,8 @@ export default function StepPager({ recipe, servings, index, onSwipe, children }
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
         onScroll={follow}
+        // A phone can't scroll to a resumed step until the pages have been laid out.
+        onContentSizeChange={showStep}
         style={styles.pager}
       >
         {recipe.steps.map((step, position) => (

@@ -1,7 +1,9 @@
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { AppState, Vibration } from 'react-native';
+import { announce } from '../feedback/announce';
 
 const TICK_MS = 250;
+const BUZZES = [0, 500, 300, 500, 300, 500];
 
 /** "4:05", or "1:30:00" from an hour up. */
 export function formatCountdown(seconds) {
@@ -14,8 +16,8 @@ export function formatCountdown(seconds) {
  * Countdowns by step number. Each holds the instant at which it ends, not a count of ticks, so
  * it is right after the app has been in the background. `secondsLeft[step]` is 0 once it is up.
  */
-export function useCountdowns() {
-  const [endsAt, setEndsAt] = useState({});
+export function useCountdowns(initialEndsAt) {
+  const [endsAt, setEndsAt] = useState(initialEndsAt);
   const [now, setNow] = useState(Date.now);
   const running = Object.values(endsAt).some((end) => end > now);
 
@@ -30,7 +32,18 @@ export function useCountdowns() {
     };
   }, [running]);
 
+  const lastTick = useRef(now);
+  useEffect(() => {
+    for (const [step, end] of Object.entries(endsAt)) {
+      if (end <= lastTick.current || end > now) continue;
+      Vibration.vibrate(BUZZES);
+      announce(`Time's up for step ${step}`);
+    }
+    lastTick.current = now;
+  }, [endsAt, now]);
+
   return {
+    endsAt,
     running,
     secondsLeft: Object.fromEntries(
       Object.entries(endsAt).map(([step, end]) => [
