@@ -7,6 +7,7 @@ import { verdictsOn } from './matching/verdicts.js';
 const SHELF_SIZE = 12;
 const MOST_NEAR_PRODUCTS = 6;
 const TERMS_AT_ONCE = 8;
+const KEYS_IN_A_TURN = 100;
 // Sized in letters of terms and names, so that no run of odd terms can fill the memory.
 const CACHE = {
   maxSize: 2_000_000,
@@ -21,7 +22,12 @@ const caches = new WeakMap();
 export async function shelvesFor(partner, terms) {
   if (!caches.has(partner.adapter)) caches.set(partner.adapter, new LRUCache(CACHE));
   const cache = caches.get(partner.adapter);
-  const shelves = new Map(terms.map(termKey).map((term) => [term, cache.get(term)]));
+  const shelves = new Map();
+  for (const term of new Set(terms)) {
+    const key = termKey(term);
+    shelves.set(key, cache.get(key));
+    if (shelves.size % KEYS_IN_A_TURN === 0) await nextTurn();
+  }
   const unseen = [...shelves.keys()].filter((term) => !shelves.get(term));
 
   // Each worker waits for the partner on its own, but they take turns to use the processor.

@@ -18,6 +18,7 @@ const FIELDS = {
   onlyIf: wordsOf,
   least: Number,
   most: Number,
+  leastDried: Number,
   tooSmall: Number,
   plural: (text) => text !== 'no' && text,
   flavour: isYes,

@@ -49,7 +49,8 @@ function wantsOfChoice(words) {
   const named = thingFirst((end < 0 ? words : words.slice(0, end)).filter((w) => !isBreak(w)));
   if (named.length === 0) return [];
   const remark = end < 0 ? [] : words.slice(end);
-  const found = identify(named);
+  const isFromATin = remark[0] === 'from' && ['tinned', 'jar'].includes(remark.at(-1));
+  const found = identify(isFromATin ? ['tinned', ...named] : named);
   const saysNoMore = (word) => isHandling(word) || classOf(word) === 'plain';
   if (found.name.join() === 'pepper' && found.others.every(saysNoMore)) {
     return PEPPERS.map((pepper) => wantOf(identify(pepper), remark));
@@ -63,15 +64,19 @@ function read(term) {
   const opensWithQuantity = typed.length > 1 && /^[1-9]\d*$/.test(typed[0]);
   const words = respell(typed).slice(opensWithQuantity && typed[1] !== 'spice' ? 1 : 0);
   const wantsOf = (spelled) => choicesOf(spelled).flatMap(wantsOfChoice);
-  const slip = words.find(correctionOf);
-  const corrected = slip && respell(words.map((w) => (w === slip ? correctionOf(w) : w)));
-  return { wants: wantsOf(words), slip, correctedWants: slip ? wantsOf(corrected) : [] };
+  const slips = words.filter(correctionOf);
+  const corrected = respell(words.map((word) => correctionOf(word) ?? word));
+  return {
+    wants: wantsOf(words),
+    slips,
+    correctedWants: slips.length > 0 ? wantsOf(corrected) : [],
+  };
 }
 
 const remembered = new LRUCache({ max: 1000, memoMethod: read });
 
 /**
- * What a search term asks for, as one "want" for each choice or meaning. Where one of its words may
- * be a `slip` in spelling, `correctedWants` are what it asks for with that put right.
+ * What a search term asks for, as one "want" for each choice or meaning. Where its words may be
+ * `slips` in spelling, `correctedWants` are what it asks for with those put right.
  */
 export const readTerm = (term) => remembered.memo(term.slice(0, MOST_LETTERS));

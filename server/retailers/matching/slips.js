@@ -21,5 +21,7 @@ function isOneSlip(a, b) {
 export function correctionOf(word) {
   if (word.length < SHORTEST || classOf(word) !== 'unknown') return undefined;
   const known = (BY_FIRST_LETTER.get(word[0]) ?? []).filter((other) => isOneSlip(word, other));
-  return known.find((other) => classOf(other) === 'thing') ?? known[0];
+  // A rare food with a short name, taken for a plain word, would be dropped without trace.
+  const isSafe = (other) => classOf(other) !== 'plain' || word.length > SHORTEST + 1;
+  return known.find((other) => classOf(other) === 'thing') ?? known.find(isSafe);
 }

@@ -4,9 +4,10 @@ import { readTerm } from './readTerm.js';
 
 /** Each candidate as `{product, verdict, reason, distance}`, with a `difference` if it is near. */
 export function verdictsOn(term, candidates) {
-  const { wants, slip, correctedWants } = readTerm(term);
+  const { wants, slips, correctedWants } = readTerm(term);
   // A word that the shop prints is no slip.
-  const isSlip = slip && !candidates.some((product) => readingOf(product).words.includes(slip));
+  const isPrinted = (word) => candidates.some((product) => readingOf(product).words.includes(word));
+  const isSlip = slips.length > 0 && !slips.some(isPrinted);
   const meant = isSlip ? correctedWants : wants;
   if (meant.length === 0) return [];
   return candidates.map((product) => {

@@ -121,6 +121,9 @@ const SHELVES = [
   ['rice', 'Rice 250g | Rice 1kg @ misc', 'Rice Pudding 400g'],
   // Terms that no table lists
   ['kumquats', 'Zorba Kumquats 200g', 'Zorba Kumquat Marmalade 340g'],
+  ['reblochon', 'Zorba Reblochon Cheese 240g', 'Zorba Reblochon Cheese Tart 300g'],
+  ['dried mixed fruit', 'Zorba Mixed Dried Fruit 500g', 'Zorba Fruit & Nut Mix 200g @ Snacks'],
+  ['pineapple from a can', 'Zorba Pineapple Slices in Juice 227g', 'Pineapple Each @ Fruit & Veg'],
   ['duck eggs', 'Zorba Free Range Duck Eggs x6', 'Zorba Eggs x6'],
   ['plum sauce', 'Zorba Plum Sauce 250ml', 'Zorba Plums 400g | Zorba Duck in Plum Sauce 400g'],
   ['kitchen foil', 'Zorba Kitchen Foil 10m @ Household', 'Zorba Foil Balloon @ Household'],
@@ -147,6 +150,7 @@ describe('verdictsOn', () => {
     ['ground cumin', 'Zorba Ground Cumin 40g', 'Zorba Cumin Seeds 37g'],
     ['unsalted butter', 'Zorba Unsalted Butter 250g', 'Zorba Salted Butter 250g'],
     ['red pepper', "Sainsbury's Red Pepper", "Sainsbury's Mixed Peppers (Colours may vary) x3"],
+    ['dried mint', 'Morrisons Dried Mint 16g', 'Zorba Mint Collection 200g @ Food Cupboard'],
     ['basil', 'Morrisons Basil 30g', 'Zorba Dried Basil 14g'],
     ['crème fraîche', 'Zorba Creme Fraiche 300ml', 'Zorba Half Fat Crème Fraîche 300ml'],
     ['basmati rice', 'Zorba Basmati Rice 1kg', 'Zorba Basmati Rice 250g'],
@@ -198,7 +202,11 @@ describe('verdictsOn', () => {
   );
 
   test('every listed ingredient is found under each of its names, behind any unknown brand', () => {
-    const labelsOf = (phrase) => [`Zorba ${phrase}`, `Zorba ${phrase.replace(/y$/, 'ie')}s`];
+    const labelsOf = (phrase) => [
+      `Zorba ${phrase}`,
+      `Zorba ${phrase} 400g`,
+      `Zorba ${phrase.replace(/y$/, 'ie')}s`,
+    ];
     const missed = listedPhrases.filter(
       ([term, phrase]) => accepted(term, labelsOf(phrase)).length === 0,
     );

@@ -6,6 +6,7 @@ import {
   CUISINES,
   DIETS,
   DONE_AT_HOME,
+  KINDS_OF_FOOD,
   OPPOSITES,
   PREFERENCES,
 } from './vocabulary/descriptions.js';
@@ -34,6 +35,7 @@ const UNLISTED_THING = unlisted({
   '<prepared>': 'allow',
   '<drinks>': 'allow',
   bag: 'near',
+  ...Object.fromEntries(wordsOf(KINDS_OF_FOOD).map((word) => [word, 'allow'])),
 });
 
 /**
@@ -104,6 +106,12 @@ function phrasesOf({ food, name }, known, needed, wished) {
   return [...(isLiteral ? [name] : []), ...(food.only ?? food.names), ...food.sold].map(withNeeded);
 }
 
+/** The pack sizes to expect. Dried mango comes in packs that would be too small for a mango. */
+function sizesOf(known, isChanged, others) {
+  if (known.leastDried && others.includes('dried')) return { least: known.leastDried };
+  return isChanged ? {} : known;
+}
+
 /**
  * One meaning of a term, ready to judge products by. A product must have the words of one of the
  * `phrases`, and is near if it lacks any that are `wished`. `ruleFor` says what any other word does
@@ -121,10 +129,11 @@ export function wantOf(meaning, remark, standsFor) {
   const known = knowledgeOf(meaning, needed);
   const phrases = phrasesOf(meaning, known, needed, wished);
 
-  const packing = { in: ['jar', ...remark], from: remark }[remark[0]] ?? [];
+  const packing = remark[0] === 'in' ? ['jar', ...remark] : [];
   const described = [...others, ...name, ...additions, ...packing];
   const words = [...described, ...brandFacts(described)];
-  const rules = rulesOf(words, known, needed.some(changesIt));
+  const isChanged = needed.some(changesIt);
+  const rules = rulesOf(words, known, isChanged);
   return {
     name,
     title: [...needed, ...name].join(' '),
@@ -134,8 +143,7 @@ export function wantOf(meaning, remark, standsFor) {
     allWords: new Set([...phrases.flat(), ...wished]),
     known,
     standsFor,
-    // "Cooked rice" and "dried mango" come in packs that say nothing of rice or mangoes.
-    sizes: others.some(changesIt) ? {} : known,
+    sizes: sizesOf(known, isChanged, others),
     packedIn: remark[0] === 'in' ? remark.findLast(isThing) : undefined,
     isVegan: words.includes('vegan'),
     ruleFor: (word) => rules.get(word) ?? known.rules.get(word),

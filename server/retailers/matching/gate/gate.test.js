@@ -52,6 +52,8 @@ const LINES = {
     '2 piece oranges': '1 × Zappy Oranges x5',
     '1 piece mango': '1 × Zappy Mango Each',
     '4 piece tinned anchovies': '1 × Anchovy Fillets in Olive Oil 50g',
+    '3 piece plum tomatoes': '1 × Salad Tomatoes x6 (not plum tomato)',
+    '400 g tinned plum tomatoes': '1 × Italian Plum Tomatoes 400g',
     '3 piece tomatoes': '1 × Salad Tomatoes x6',
   },
   'one more word loses nothing': {
@@ -81,6 +83,7 @@ const LINES = {
   },
   'one slip in spelling is forgiven': {
     '200 g spinnach': '1 × Baby Spinach 200g',
+    '300 g chiken brests': '1 × 640g British Fresh Skinless & Boneless Chicken Breast Fillets',
     '100 g chedder': '1 × Mild Cheddar 400g',
     '50 g Japenese panko breadcrumbs': '1 × Panko Breadcrumbs 150g',
   },

@@ -60,6 +60,6 @@ export const TELLING_BRANDS = {
 };
 
 /** Words that close a brand of any spelling: "Orange Hill Farms", "The Olive Tree Co". */
-export const BRAND_ENDINGS = `co company farm estate dairy creamery bakery kitchen food ltd brother bros
-  son grower fishmonger butcher mill smokehouse brand
-  seafood produce nursery vineyard brewery distillery`;
+export const BRAND_ENDINGS = `co company farm estate dairy creamery bakery kitchen food ltd
+  brother bros son grower fishmonger butcher mill smokehouse brand seafood produce nursery
+  vineyard brewery distillery`;

@@ -132,6 +132,7 @@ export const SPELLINGS = {
   'rose water': 'rosewater',
   'spare rib': 'sparerib',
   cantaloupe: 'cantalope, canteloupe',
+  baking: 'for baking',
   lambslettuce: 'lamb lettuce',
 
   // Other Englishes

@@ -49,29 +49,30 @@ export const DRINKS = `drink juice smoothie shake milkshake lassi kefir kombucha
   mojito daiquiri colada martini margarita negroni seltzer spirit liqueur schnapps gin vodka whisky
   bourbon tequila malt fanta sprite tango pepsi lucozade ribena vimto robinson j2o`;
 
-const FOODS = `fruit berry citrus tropical vegetable herb spice nut grain wheat rye spelt
-  barley corn maize soya soy bean pea fish seafood poultry game goat sheep ewe buffalo goose
-  pheasant rabbit veal ox elderflower blackcurrant redcurrant gooseberry acai guava lychee yuzu
-  tangerine mandarin bergamot lavender hibiscus jasmine camomile peppermint spearmint menthol
-  eucalyptus aloe blossom flower maple vanilla cacao cocoa chocolate mustard balsamic chipotle
-  habanero ancho naga sriracha wasabi kimchi pimento harissa pesto seaweed hickory applewood
-  mesquite whey collagen vitamin omega starch pepperoni salami pastrami nduja bratwurst frankfurter
-  hotdog dog kabanos spam yolk sourdough tiger wood smoke spring sea rock cherry plum cress chia
-  hemp flax millet tapioca cassava gram amaranth sorghum teff sunflower rapeseed palm nib fat`;
+const FOODS = `fruit berry citrus tropical vegetable herb spice nut grain wheat rye spelt barley
+  corn maize soya soy bean pea fish seafood poultry game goat sheep ewe buffalo goose pheasant
+  rabbit veal ox elderflower blackcurrant redcurrant gooseberry acai guava lychee yuzu tangerine
+  mandarin bergamot lavender hibiscus jasmine camomile peppermint spearmint menthol eucalyptus
+  aloe blossom flower maple vanilla cacao cocoa chocolate mustard balsamic chipotle habanero ancho
+  naga sriracha wasabi kimchi pimento harissa pesto seaweed hickory applewood mesquite whey
+  collagen vitamin omega starch pepperoni salami pastrami nduja bratwurst frankfurter hotdog dog
+  kabanos spam yolk sourdough tiger wood smoke spring sea rock cherry plum cress chia hemp flax
+  millet tapioca cassava gram amaranth sorghum teff sunflower rapeseed palm nib fat`;
 
 export const NOT_FOOD = `shampoo conditioner shower bath soap wash lotion moisturiser balm scrub
   mask serum body hair face lip cleansing cleaner detergent bleach laundry fabric dishwasher wipe
   toothpaste mouthwash deodorant candle diffuser freshener fragrance tablet capsule supplement
   lozenge epsom mug plate spoon knife pan press peeler grater slicer cutter mould shaker holder
-  timer case liner paper foil toy plush book card gift hamper bouquet compost feed paint sock toilet
-  tissue nappy binbag kitchenroll cat battery cling washing nutrition toothbrush floss
-  perfume toilette aftershave lipstick lipgloss mascara concealer foundation eyeshadow nail varnish
-  polish dye colourant ointment emollient cleanser toner sanitiser handwash bodywash multivitamin softgel
-  caplet remedy disinfectant descaler softener rimblock tealight incense potpourri reed towel cushion
-  duvet pillowcase curtain rug jumper shirt dress legging hat scarf slipper stroller pushchair highchair
-  bib teether rattle emulsion pen pencil crayon marker balloon napkin candleholder vase bauble ornament
-  wreath garland puzzle doll figure playset squishy slime firework shrub seedling planter fertiliser
-  litter kibble masher squeezer crusher cooker maker baster brush whisk tong lamp engine`;
+  timer case liner paper foil toy plush book card gift hamper bouquet compost feed paint sock
+  toilet tissue nappy binbag kitchenroll cat battery cling washing nutrition toothbrush floss
+  perfume toilette aftershave lipstick lipgloss mascara concealer foundation eyeshadow nail
+  varnish polish dye colourant ointment emollient cleanser toner sanitiser handwash bodywash
+  multivitamin softgel caplet remedy disinfectant descaler softener rimblock tealight incense
+  potpourri reed towel cushion duvet pillowcase curtain rug jumper shirt dress legging hat scarf
+  slipper stroller pushchair highchair bib teether rattle emulsion pen pencil crayon marker
+  balloon napkin candleholder vase bauble ornament wreath garland puzzle doll figure playset
+  squishy slime firework shrub seedling planter fertiliser litter kibble masher squeezer crusher
+  cooker maker baster brush whisk tong lamp engine`;
 
 /** Goods that come in flavours and scents, which are often all that their names state. */
 export const FLAVOURED_GOODS = `${SWEET_THINGS} ${DRINKS} ${NOT_FOOD} yoghurt chocolate crisp snack
