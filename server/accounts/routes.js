@@ -1,5 +1,6 @@
 import { newPasswordSchema, profileChangesSchema } from '../../core/validation/account.js';
 import { dropSlots, followWeekStart } from '../baskets/follow.js';
+import { eraseTraces } from '../database/eraseTraces.js';
 import { ApiError } from '../errors.js';
 import { revokeToken } from '../retailers/linking.js';
 import { currentLink } from '../retailers/links.js';
@@ -54,6 +55,7 @@ export default async function accountRoutes(app) {
       const link = await currentLink(app, request.user);
       await deleteUser(db, request.user);
       if (link) await revokeToken(app, link);
+      await eraseTraces(db).catch((err) => request.log.error({ err }, 'erase_failed'));
       return reply.code(204).send();
     },
   );

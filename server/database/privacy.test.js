@@ -12,7 +12,6 @@ import { installation } from '../testing/installation.js';
 import { startTestServer } from '../testing/server.js';
 import { checkOut, signUpShopper } from '../testing/shopper.js';
 import { buildWeek, planMeal, stocked } from '../testing/week.js';
-import { eraseTraces } from './eraseTraces.js';
 import { writeSetting } from './settings.js';
 import { SQLITE_FILE } from './sqlite.js';
 
@@ -42,7 +41,6 @@ async function serverWithCustomer(t) {
 
   async function deleteAccount() {
     assert.equal((await cook.delete('/account')).status, 204);
-    await eraseTraces(server.db);
   }
   return { server, traces, deleteAccount };
 }
