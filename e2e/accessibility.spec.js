@@ -1,6 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { button, openTab, recipeCard, text } from './support/actions.js';
-import { checkoutFrom, expect, openSpend, searchFor, test } from './support/shop.js';
+import { checkoutFrom, expect, lineAction, openSpend, searchFor, test } from './support/shop.js';
 
 async function seriousProblems(page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
@@ -56,8 +56,8 @@ for (const [width, height] of [
     await scan(button(page, /^Apply/));
 
     await openTab(page, 'Basket');
-    await scan(button(page, 'Swap: Onions'));
-    await button(page, 'Swap: Onions').click();
+    await scan(button(page, 'More: Onions'));
+    await lineAction(page, 'Swap', 'Onions');
     await scan(button(page, /^Value Onions/));
     await back();
     await button(page, 'Add groceries').click();
@@ -81,13 +81,13 @@ test('the Tab key never reaches a tab that is out of view', async ({ page, shop 
   await shop.open('Week');
   await expect(button(page, 'Move: Stew')).toBeVisible();
   await openTab(page, 'Basket');
-  await expect(button(page, 'Swap: Onions')).toBeVisible();
+  await expect(button(page, 'More: Onions')).toBeVisible();
 
   const reached = [];
   for (let presses = 0; presses < 40; presses += 1) {
     await page.keyboard.press('Tab');
     reached.push(await page.evaluate(() => document.activeElement.ariaLabel));
   }
-  expect(reached).toContain('Swap: Onions');
+  expect(reached).toContain('More: Onions');
   expect(reached).not.toContain('Move: Stew');
 });

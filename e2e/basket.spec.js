@@ -7,6 +7,7 @@ import {
   expect,
   expectTotal,
   holdEdits,
+  lineAction,
   searchFor,
   spendBar,
   test,
@@ -78,7 +79,7 @@ test('an edit whose reply is lost rolls back, and Retry does not make it twice',
 test('a refused swap rolls back and says why', async ({ page, shop }) => {
   await shop.stewBasket();
   await shop.open('Basket');
-  await button(page, 'Swap: Onions').click();
+  await lineAction(page, 'Swap', 'Onions');
   const value = button(page, /^Value Onions/);
   await expect(value).toContainText('2 × £0.45 = £0.90');
   await expect(value).toContainText('−£0.30');
@@ -149,7 +150,7 @@ test('Undo returns to the week that it was for, and a change of week closes its 
 }) => {
   await shop.stewBasket();
   await shop.open('Basket');
-  await button(page, 'Swap: Onions').click();
+  await lineAction(page, 'Swap', 'Onions');
   await button(page, /^Value Onions/).click();
   await button(page, 'Next week').click();
   await expect(text(page, 'No basket for this week yet')).toBeVisible();
@@ -189,7 +190,7 @@ test.describe('on a touch screen', () => {
 test('a button dims while it is pressed', async ({ page, shop }) => {
   await shop.stewBasket();
   await shop.open('Basket');
-  const swap = button(page, 'Swap: Onions');
+  const swap = button(page, 'More: Onions');
   await swap.hover();
   await expect(swap).toHaveCSS('opacity', '1');
   await page.mouse.down();

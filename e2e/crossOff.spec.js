@@ -1,6 +1,14 @@
 import { installProbe } from '../bench/browser/probe.js';
 import { button, openTab, scrollTo, text } from './support/actions.js';
-import { addMilk, basketLine, expect, expectTotal, holdEdits, test } from './support/shop.js';
+import {
+  addMilk,
+  basketLine,
+  expect,
+  expectTotal,
+  holdEdits,
+  lineAction,
+  test,
+} from './support/shop.js';
 
 const lines = (page) => page.getByTestId('basket-line');
 const places = (page) =>
@@ -21,9 +29,9 @@ test('Have it and Remove cross a line off where it is, and each has its own Undo
   await expectTotal(page, '£36.00');
   const before = await places(page);
 
-  await button(page, 'Remove: Onions').click();
-  await button(page, 'Remove: Freekeh').click();
-  await button(page, 'Have it: Beef mince').click();
+  await lineAction(page, 'Remove', 'Onions');
+  await lineAction(page, 'Remove', 'Freekeh');
+  await lineAction(page, 'Have it', 'Beef mince');
   await expectTotal(page, '£1.50');
   await expect(basketLine(page, 'Onions')).toContainText('Removed');
   await expect(basketLine(page, 'Beef Mince')).toContainText('Already have');
@@ -42,9 +50,9 @@ test('crossed-off lines outlast a trip to Swap, and fold away on leaving the tab
   await shop.plan('Stew', { onions: 900, 'beef mince': 1000, rice: 100 });
   await shop.build();
   await shop.open('Basket');
-  await button(page, 'Have it: Beef mince').click();
-  await button(page, 'Remove: Rice').click();
-  await button(page, 'Swap: Onions').click();
+  await lineAction(page, 'Have it', 'Beef mince');
+  await lineAction(page, 'Remove', 'Rice');
+  await lineAction(page, 'Swap', 'Onions');
   await button(page, 'Back').click();
   await expect(button(page, /^Undo: /)).toHaveCount(2);
 
@@ -62,7 +70,7 @@ test('a removed extra can be brought back, with its quantity', async ({ page, sh
   await shop.open('Basket');
   await addMilk(page);
   await button(page, 'Increase quantity of Milk 1l').click();
-  await button(page, 'Remove: Milk 1l').click();
+  await lineAction(page, 'Remove', 'Milk 1l');
   await expectTotal(page, '£34.50');
   await button(page, 'Undo: Milk 1l, removed').click();
   await expectTotal(page, '£36.80');
@@ -73,9 +81,9 @@ test('a refused Remove brings the line back and says why', async ({ page, shop }
   await shop.open('Basket');
   const refusal = { code: 'basket_busy', message: 'Try again.' };
   await page.route('**/edits', (route) => route.fulfill({ status: 409, json: refusal }));
-  await button(page, 'Remove: Onions').click();
+  await lineAction(page, 'Remove', 'Onions');
   await expect(text(page, 'That change was undone. Try again.')).toBeVisible();
-  await expect(button(page, 'Increase quantity of Onions')).toBeVisible();
+  await expect(button(page, 'Remove: Onions')).toBeVisible();
   await expectTotal(page, '£34.50');
 });
 
@@ -86,7 +94,7 @@ test('a rebuild folds a crossed-off line away, and says that its need has grown'
   await shop.stewBasket();
   await shop.plan('Soup', { onions: 500 });
   await shop.open('Basket');
-  await button(page, 'Have it: Onions').click();
+  await lineAction(page, 'Have it', 'Onions');
   await button(page, 'Rebuild').click();
   await expect(button(page, /^Already have \(1\)/)).toContainText('now needs more of 1');
   await expect(button(page, /^Undo: /)).toHaveCount(0);
@@ -95,6 +103,7 @@ test('a rebuild folds a crossed-off line away, and says that its need has grown'
 test('a keyboard stays on the line through Remove and Undo', async ({ page, shop }) => {
   await shop.stewBasket();
   await shop.open('Basket');
+  await button(page, 'More: Onions').press('Enter');
   await button(page, 'Remove: Onions').press('Enter');
   await expect(button(page, 'Undo: Onions, removed')).toBeFocused();
   await page.keyboard.press('Space');
@@ -123,6 +132,7 @@ test('a tap on a line draws only that line and the spend bar again', async ({ pa
 
   const undo = /^Undo: /;
   for (const name of [/^Increase.*Onions/, 'Have it: Onions', undo, 'Remove: Onions', undo]) {
+    if (name === 'Have it: Onions') await button(page, 'More: Onions').click();
     const { line, bar, ...others } = await rendersFrom(name);
     expect(Math.min(line, bar), String(name)).toBeGreaterThan(0);
     expect(others, String(name)).toEqual({ otherLines: 0, elsewhere: 0 });
@@ -139,10 +149,12 @@ test('scrolling without a pause reaches the folded lines at the foot of a long b
   }
   await shop.build();
   await shop.open('Basket');
-  for (let index = 0; index < 20; index += 1)
-    await button(page, /^Have it: /)
+  for (let index = 0; index < 20; index += 1) {
+    await button(page, /^More: /)
       .first()
       .click();
+    await button(page, /^Have it: /).click();
+  }
   await leaveAndReturn(page);
 
   await scrollTo(page, button(page, 'Already have (20)'), 20000);

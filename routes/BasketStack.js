@@ -7,6 +7,7 @@ import Slots from '../screens/Slots';
 import Swap from '../screens/Swap';
 import { spendScreens } from './spendScreens';
 import { stackOptions } from './stackOptions';
+import { weekHeader } from './weekHeader';
 
 const Stack = createNativeStackNavigator();
 
@@ -14,7 +15,7 @@ export default function BasketStack() {
   useFoldOnLeaving();
   return (
     <Stack.Navigator screenOptions={stackOptions}>
-      <Stack.Screen name="Basket" component={Basket} options={{ title: 'Basket' }} />
+      <Stack.Screen name="Basket" component={Basket} options={weekHeader('Basket')} />
       <Stack.Screen name="Swap" component={Swap} options={{ title: 'Swap' }} />
       <Stack.Screen
         name="ProductSearch"

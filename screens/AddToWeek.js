@@ -1,7 +1,8 @@
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { counted } from '../components/basket/basketText';
+import PillButton from '../components/controls/PillButton';
 import Stepper from '../components/controls/Stepper';
 import { notify } from '../components/feedback/notices';
 import { useAnnouncement } from '../components/hooks/useAnnouncement';
@@ -12,13 +13,19 @@ import { usePrices } from '../components/spend/usePrices';
 import DayPicker from '../components/week/DayPicker';
 import { usePlanEdit } from '../components/week/usePlanEdit';
 import { useWeek } from '../components/week/useWeek';
-import WeekSwitcher from '../components/week/WeekSwitcher';
-import { formatDay } from '../core/calendar.js';
+import { ViewedWeekSwitcher } from '../components/week/WeekSwitcher';
+import { formatDay, weekdayName } from '../core/calendar.js';
 import { formatPence } from '../core/money.js';
 import { costOfAdding } from '../core/spend/meals.js';
 import { effectOf, omissionsOf, standingOf, weekPenceOf } from '../core/spend/standing.js';
 import { MAX_SERVINGS } from '../core/validation/plan.js';
-import { selectLimit, selectOrders, selectPricedWeek } from '../store/basket/selectors';
+import { viewWeek } from '../store/basket/actions';
+import {
+  selectLimit,
+  selectOrders,
+  selectPricedWeek,
+  selectSoughtDate,
+} from '../store/basket/selectors';
 import { selectRecipe } from '../store/recipes';
 import { colors, radius, space, type } from '../styles/theme';
 
@@ -51,7 +58,17 @@ export default function AddToWeek({ navigation, route: { params } }) {
   const week = useSelector(selectPricedWeek);
   const hasOrder = useSelector((state) => selectOrders(state).length > 0);
   const plan = usePlanEdit();
+  const soughtDate = useSelector(selectSoughtDate);
   const added = useRef(false);
+
+  // Looking at another week here changes the week in view only if the meal is added to it.
+  const dispatch = useDispatch();
+  const [firstWeek] = useState(weekStart);
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => !added.current && dispatch(viewWeek(firstWeek))),
+    [dispatch, navigation, firstWeek],
+  );
 
   // The day makes no difference to the cost, so it can be shown before one is chosen.
   const cost = useMemo(
@@ -62,15 +79,31 @@ export default function AddToWeek({ navigation, route: { params } }) {
   function addOn(date) {
     if (added.current) return;
     added.current = true;
-    const onPress = () => navigation.popTo('Tabs', { screen: 'WeekTab' });
-    const question = hasOrder ? ". This week's order is already sent. Rebuild the basket?" : '';
-    notify(`Added to ${formatDay(date)}${question}`, { action: { label: 'View week', onPress } });
     plan.add({ recipe, date, servings });
+    const showWeek = () => navigation.popTo('Tabs', { screen: 'WeekTab' });
+    if (soughtDate) {
+      notify(`Added to ${formatDay(date)}`);
+      return showWeek();
+    }
+    const question = hasOrder ? ". This week's order is already sent. Rebuild the basket?" : '';
+    notify(`Added to ${formatDay(date)}${question}`, {
+      action: { label: 'View week', onPress: showWeek },
+    });
     navigation.goBack();
   }
 
   return (
-    <Screen>
+    <Screen
+      footer={
+        soughtDate && (
+          <PillButton
+            label={`Add to ${weekdayName(soughtDate)}`}
+            onPress={() => addOn(soughtDate)}
+            style={styles.words}
+          />
+        )
+      }
+    >
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.meal}>
           <View style={styles.words}>
@@ -80,8 +113,8 @@ export default function AddToWeek({ navigation, route: { params } }) {
           <Stepper label="servings" value={servings} max={MAX_SERVINGS} onChange={setServings} />
         </View>
         {cost && <MealCost cost={cost} />}
-        <WeekSwitcher />
-        <DayPicker verb="Add to" icon="plus-circle-outline" onPick={addOn} />
+        <ViewedWeekSwitcher />
+        <DayPicker weekStart={weekStart} verb="Add to" icon="plus-circle-outline" onPick={addOn} />
       </ScrollView>
     </Screen>
   );

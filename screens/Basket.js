@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import BasketList from '../components/basket/BasketList';
 import BasketNotes from '../components/basket/BasketNotes';
@@ -8,6 +9,7 @@ import EmptyState from '../components/feedback/EmptyState';
 import Loading from '../components/feedback/Loading';
 import Screen from '../components/layout/Screen';
 import DraftSpendBar from '../components/spend/DraftSpendBar';
+import { EstimateBarOf } from '../components/spend/EstimateSpendBar';
 import { useCloseOnWeekChange } from '../components/week/useCloseOnWeekChange';
 import { useWeek } from '../components/week/useWeek';
 import {
@@ -49,12 +51,16 @@ function noDraftWords({ hasOrder, unfinishedOrderId, hasMeals }) {
   return { title: 'No basket for this week yet', hint };
 }
 
-export default function Basket({ navigation }) {
-  const { weekStart, error, refresh } = useWeek();
+export default function Basket({ navigation, route }) {
+  const week = useWeek();
+  const { weekStart, error, refresh } = week;
   useCloseOnWeekChange(weekStart);
   const shape = useSelector(selectShape, shallowEqual);
   const { build, busy } = useBuildBasket();
   const { loaded, hasDraft, hasSlot, nothingMore, unfinishedOrderId } = shape;
+  const showAll = () => navigation.setParams({ only: undefined });
+  // Coming back to the tab shows the whole basket.
+  useEffect(() => navigation.getParent().addListener('blur', showAll));
   const search = () => navigation.navigate('ProductSearch');
 
   const next = hasDraft
@@ -78,17 +84,18 @@ export default function Basket({ navigation }) {
   );
 
   return (
-    <Screen footer={loaded && actions} bar={<DraftSpendBar />}>
+    <Screen
+      footer={loaded && actions}
+      bar={hasDraft || shape.hasOrder ? <DraftSpendBar /> : <EstimateBarOf week={week} />}
+    >
       {hasDraft ? (
-        <BasketList />
+        <BasketList only={route.params?.only} onShowAll={showAll} />
       ) : (
-        <>
-          <View style={styles.notes}>
-            <BasketNotes />
-          </View>
+        <ScrollView contentContainerStyle={styles.notes}>
+          <BasketNotes />
           {loaded && <EmptyState icon="basket-outline" {...noDraftWords(shape)} />}
           {!loaded && (error ? <EmptyState error={error} onRetry={refresh} /> : <Loading />)}
-        </>
+        </ScrollView>
       )}
     </Screen>
   );
@@ -96,5 +103,5 @@ export default function Basket({ navigation }) {
 
 const styles = StyleSheet.create({
   half: { flex: 1 },
-  notes: { paddingHorizontal: space.lg },
+  notes: { flexGrow: 1, paddingHorizontal: space.lg },
 });

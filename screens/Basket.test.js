@@ -69,6 +69,7 @@ test('a removed line stays, crossed off and announced, until Undo brings it back
     basket = applyEdits(basket, edits);
     return basket;
   });
+  await press('More: Beef');
   await press('Remove: Beef');
   await settle();
   expect(total()).toHaveTextContent('£0.00');
@@ -83,6 +84,7 @@ test('a removed line stays, crossed off and announced, until Undo brings it back
 
 test('offline the basket can be read but not changed', async () => {
   act(() => device.setOnline(false));
+  await press('More: Beef');
   await press('Remove: Beef');
   expect(screen.getByRole('alert')).toHaveTextContent("You're offline — basket needs a connection");
   expect(total()).toHaveTextContent('£23.00');

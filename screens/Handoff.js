@@ -1,12 +1,14 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { latenessText, lineName, PRICE_VARIES } from '../components/basket/basketText';
+import { lineName, PRICE_VARIES, timingText } from '../components/basket/basketText';
 import Bill from '../components/basket/Bill';
 import HandoffChanges from '../components/basket/HandoffChanges';
+import LateMeals from '../components/basket/LateMeals';
 import NoDraft from '../components/basket/NoDraft';
 import { openCheckout } from '../components/basket/openCheckout';
 import OrderBanners from '../components/basket/OrderBanners';
+import SameSlotOrders from '../components/basket/SameSlotOrders';
 import ShopNotes from '../components/basket/ShopNotes';
 import StaleBanner from '../components/basket/StaleBanner';
 import { needsLinking, useShopFailure } from '../components/basket/useShopFailure';
@@ -19,7 +21,7 @@ import { useWeek } from '../components/week/useWeek';
 import { formatWeek } from '../core/calendar.js';
 import { londonTime } from '../core/london.js';
 import { boughtLines, unpricedLines } from '../core/spend/bill.js';
-import { mealsWaiting } from '../core/spend/delivery.js';
+import { daysTooEarly, mealsWaiting } from '../core/spend/delivery.js';
 import { submitBasket } from '../store/basket/actions';
 import { selectDraft, selectIsStale } from '../store/basket/selectors';
 import { selectLink } from '../store/me';
@@ -31,7 +33,8 @@ function Cautions({ draft }) {
   const unsure = draft.lines.filter((line) => line.checkAmount && !line.haveAlready);
   const weighed = boughtLines(draft.lines).filter((line) => line.priceVaries);
   const grown = [...draft.lines, ...draft.removedLines].filter((line) => line.needGrew);
-  const late = draft.slot && latenessText(draft.slot, mealsWaiting(draft));
+  const meals = mealsWaiting(draft);
+  const early = draft.slot && daysTooEarly(draft.slot, meals) && timingText(draft.slot, meals);
   return (
     <>
       {unpriced.length > 0 && <Banner message={`Not priced, so not ordered: ${names(unpriced)}`} />}
@@ -40,7 +43,9 @@ function Cautions({ draft }) {
       {grown.length > 0 && (
         <Banner message={`Not being bought, but the week now needs more: ${names(grown)}`} />
       )}
-      {late && <Banner icon="clock-alert-outline" message={late} />}
+      <LateMeals />
+      {early && <Banner icon="clock-alert-outline" message={early} />}
+      {draft.slot && <SameSlotOrders draft={draft} />}
       {!draft.slot && draft.slotNotice && (
         <Banner icon="clock-alert-outline" message={draft.slotNotice} />
       )}

@@ -16,6 +16,8 @@ import { useOnline } from '../components/hooks/useOnline';
 import Screen from '../components/layout/Screen';
 import ChoiceRow from '../components/spend/ChoiceRow';
 import DraftSpendBar from '../components/spend/DraftSpendBar';
+import UsualsList from '../components/usuals/UsualsList';
+import { useUsuals } from '../components/usuals/useUsuals';
 import { formatPence, sumOf } from '../core/money.js';
 import { boughtLines } from '../core/spend/bill.js';
 import { changeOfAdding } from '../core/spend/change.js';
@@ -63,7 +65,7 @@ function LineResult({ product, line, onChoose }) {
     <ChoiceRow
       title={product.productName}
       details={[
-        packText(swap.result.qty, product),
+        [packText(swap.result.qty, product), unitPriceText(product)].filter(Boolean).join(' · '),
         swap.result.checkAmount && 'Check amount',
         swap.result.unsuitableFor && `Not suitable for a ${swap.result.unsuitableFor} meal`,
       ]}
@@ -74,12 +76,13 @@ function LineResult({ product, line, onChoose }) {
   );
 }
 
-function Results({ query, renderProduct }) {
+function Results({ query, usuals, renderProduct }) {
   const online = useOnline();
   const skip = query === '' || !online;
   const { data: products, error, isFetching, refetch } = useProductsQuery(query, { skip });
 
   if (!online) return <EmptyState error={BASKET_OFFLINE} />;
+  if (query === '' && usuals.length > 0) return <UsualsList usuals={usuals} />;
   if (query === '') {
     const hint = 'Milk, bread, loo roll: one order can cover the whole shop.';
     return <EmptyState icon="magnify" title="Search the supermarket" hint={hint} />;
@@ -110,6 +113,7 @@ export default function ProductSearch({ navigation, route }) {
   const [text, setText] = useState(line?.ingredientName?.split(',')[0] ?? line?.productName ?? '');
   const query = useDebounced(text.trim(), 150);
   const edit = useDraftEdit();
+  const usuals = useUsuals();
 
   if (!hasDraft || (lineId && !line)) return <NoDraft />;
 
@@ -131,7 +135,7 @@ export default function ProductSearch({ navigation, route }) {
           label="Search products"
           value={text}
           onChangeText={setText}
-          autoFocus={!line}
+          autoFocus={!line && usuals.length === 0}
         />
         {line && (
           <Text style={type.hint}>
@@ -139,7 +143,7 @@ export default function ProductSearch({ navigation, route }) {
           </Text>
         )}
       </View>
-      <Results query={query} renderProduct={renderProduct} />
+      <Results query={query} usuals={line ? [] : usuals} renderProduct={renderProduct} />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { latenessText, slotHours, slotText } from '../components/basket/basketText';
+import { timingText, slotHours, slotText } from '../components/basket/basketText';
 import NoDraft from '../components/basket/NoDraft';
 import ShopError from '../components/basket/ShopError';
 import { useShopFailure } from '../components/basket/useShopFailure';
@@ -15,6 +15,7 @@ import Screen from '../components/layout/Screen';
 import SectionBar from '../components/layout/SectionBar';
 import ChoiceRow from '../components/spend/ChoiceRow';
 import DraftSpendBar from '../components/spend/DraftSpendBar';
+import StartWeekOffer from '../components/week/StartWeekOffer';
 import { useWeek } from '../components/week/useWeek';
 import { formatDay } from '../core/calendar.js';
 import { groupBy } from '../core/lists.js';
@@ -22,10 +23,11 @@ import { londonDate } from '../core/london.js';
 import { formatPence } from '../core/money.js';
 import { billOf } from '../core/spend/bill.js';
 import { changeTo } from '../core/spend/change.js';
-import { mealsWaiting, smallBasketGap } from '../core/spend/delivery.js';
+import { mealsJoinedBy, mealsWaiting, smallBasketGap } from '../core/spend/delivery.js';
 import { giveUpSlot, reserveSlot } from '../store/basket/actions';
 import { selectDraft } from '../store/basket/selectors';
 import { useSlotsQuery } from '../store/basket/shopApi';
+import { selectPlanEntries } from '../store/plan';
 import { space } from '../styles/theme';
 
 const rowsOf = (slots) =>
@@ -44,7 +46,7 @@ function SlotRow({ slot, draft, meals, reserving, onPress }) {
       title={slotHours(slot)}
       details={[
         `${formatPence(deliveryPence)} delivery${held ? ' · Your slot' : ''}`,
-        free && latenessText(slot, meals),
+        free && timingText(slot, meals),
       ]}
       figures={draft}
       changePence={free && !reserving ? changeTo(draft, { slot }) : undefined}
@@ -87,12 +89,22 @@ export default function Slots({ navigation }) {
   useRefresh(refetch);
   const fail = useShopFailure();
   const [chosenId, setChosenId] = useState(null);
+  const entries = useSelector(selectPlanEntries);
+  const [offer, setOffer] = useState(null);
+
+  function goOn() {
+    setOffer(null);
+    navigation.navigate('Handoff', undefined, { pop: true });
+  }
 
   const reserve = useTask(async (slotId, again) => {
     setChosenId(slotId);
     try {
-      await dispatch(reserveSlot(draft.id, slotId));
-      if (navigation.isFocused()) navigation.navigate('Handoff', undefined, { pop: true });
+      const { slot, weekStart } = await dispatch(reserveSlot(draft.id, slotId));
+      if (!navigation.isFocused()) return;
+      const mealCount = mealsJoinedBy(slot, weekStart, entries).length;
+      if (mealCount > 0) setOffer({ day: londonDate(slot.start), mealCount });
+      else goOn();
     } catch (failure) {
       fail(failure, again);
       if (failure.code === 'slot_taken') refetch();
@@ -134,7 +146,12 @@ export default function Slots({ navigation }) {
     );
   }
 
-  return <Screen bar={<DraftSpendBar />}>{body()}</Screen>;
+  return (
+    <Screen bar={<DraftSpendBar />}>
+      {body()}
+      {offer && <StartWeekOffer {...offer} onDismiss={goOn} />}
+    </Screen>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,61 +1,56 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import OrderBanners from '../components/basket/OrderBanners';
 import ShopNotes from '../components/basket/ShopNotes';
 import { useBuildBasket } from '../components/basket/useBuildBasket';
 import PillButton from '../components/controls/PillButton';
 import Banner from '../components/feedback/Banner';
-import ConfirmDialog from '../components/feedback/ConfirmDialog';
 import EmptyState from '../components/feedback/EmptyState';
 import Loading from '../components/feedback/Loading';
 import { useOnline } from '../components/hooks/useOnline';
 import Screen from '../components/layout/Screen';
-import EstimateSpendBar from '../components/spend/EstimateSpendBar';
-import { usePrices } from '../components/spend/usePrices';
-import DayPicker from '../components/week/DayPicker';
+import { EstimateBarOf } from '../components/spend/EstimateSpendBar';
+import UsualsOffer from '../components/usuals/UsualsOffer';
 import MealList from '../components/week/MealList';
+import MoveDialog from '../components/week/MoveDialog';
 import RebuildQuestion from '../components/week/RebuildQuestion';
+import RepeatOffer from '../components/week/RepeatOffer';
 import { useCloseOnWeekChange } from '../components/week/useCloseOnWeekChange';
-import { usePlanEdit } from '../components/week/usePlanEdit';
 import { useWeek } from '../components/week/useWeek';
-import WeekSwitcher from '../components/week/WeekSwitcher';
+import { mealSought } from '../store/basket/slice';
 import { selectPlanLoaded } from '../store/plan';
 import { space } from '../styles/theme';
 
 export default function WeekPlan({ navigation }) {
-  const { weekStart, error, refresh } = useWeek();
+  const dispatch = useDispatch();
+  const week = useWeek();
+  const { weekStart, error, refresh } = week;
   useCloseOnWeekChange(weekStart);
   const online = useOnline();
   const loaded = useSelector(selectPlanLoaded);
-  usePrices();
-  const plan = usePlanEdit();
   const [moving, setMoving] = useState(null);
   const { build, busy } = useBuildBasket();
+  useFocusEffect(useCallback(() => void dispatch(mealSought(null)), [dispatch]));
 
   const buildAndOpen = () =>
     build(() => navigation.navigate('BasketTab', { screen: 'Basket', pop: true }));
 
-  function moveTo(date) {
-    plan.change(moving, { date });
-    setMoving(null);
-  }
-
   const header = (
-    <>
-      <WeekSwitcher />
-      <View style={styles.notes}>
-        {error && online && (
-          <Banner
-            tone="error"
-            message={error.message}
-            action={{ label: 'Retry', onPress: refresh }}
-          />
-        )}
-        <OrderBanners />
-        <ShopNotes />
-      </View>
-    </>
+    <View style={styles.notes}>
+      {error && online && (
+        <Banner
+          tone="error"
+          message={error.message}
+          action={{ label: 'Retry', onPress: refresh }}
+        />
+      )}
+      <OrderBanners />
+      <ShopNotes />
+      <RepeatOffer weekStart={weekStart} />
+      <UsualsOffer />
+    </View>
   );
 
   if (!loaded) return error ? <EmptyState error={error} onRetry={refresh} /> : <Loading />;
@@ -63,6 +58,7 @@ export default function WeekPlan({ navigation }) {
     <Screen
       footer={
         <PillButton
+          compact
           icon="basket-outline"
           label="Build basket"
           busy={busy}
@@ -70,16 +66,10 @@ export default function WeekPlan({ navigation }) {
           style={styles.wide}
         />
       }
-      bar={<EstimateSpendBar />}
+      bar={<EstimateBarOf week={week} />}
     >
       <MealList weekStart={weekStart} header={header} onMove={setMoving} />
-      <ConfirmDialog
-        visible={moving !== null}
-        title={`Move ${moving?.recipe.title}`}
-        onDismiss={() => setMoving(null)}
-      >
-        <DayPicker verb="Move to" icon="arrow-right" except={moving?.date} onPick={moveTo} />
-      </ConfirmDialog>
+      {moving && <MoveDialog meal={moving} onDismiss={() => setMoving(null)} />}
       <RebuildQuestion onRebuild={buildAndOpen} />
     </Screen>
   );

@@ -2,6 +2,7 @@ import { combineSlices, configureStore, createListenerMiddleware } from '@reduxj
 import { onTokensChange } from '../api/tokens';
 import { forgetUser, restoreSession } from './account';
 import { syncWeek } from './basket/actions';
+import { followDays } from './basket/followDays';
 import { selectOrders, selectWeekStart } from './basket/selectors';
 import { keepRecipesOffline, selectKeptSummaries } from './offlineRecipes';
 import { persist } from './persistence';
@@ -62,6 +63,7 @@ export function createStore() {
 /** Ties a store to the device: its tokens and its cache. Returns the function that unties it. */
 export function startStore(store) {
   const stopPersisting = persist(store);
+  const stopFollowingDays = followDays(store);
   const stopFollowingTokens = onTokensChange((tokens) =>
     store.dispatch(tokens ? roleChanged(tokens.role) : forgetUser()),
   );
@@ -69,6 +71,7 @@ export function startStore(store) {
 
   return () => {
     stopPersisting();
+    stopFollowingDays();
     stopFollowingTokens();
   };
 }

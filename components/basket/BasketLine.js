@@ -7,8 +7,9 @@ import { colors, space } from '../../styles/theme';
 import PillButton from '../controls/PillButton';
 import { ASIDES } from './asides';
 import { lineName } from './basketText';
+import CoveringExtra from './CoveringExtra';
 import LineControls from './LineControls';
-import LineSummary from './LineSummary';
+import LineSummary, { LineHead, LineNotes } from './LineSummary';
 import { useDraftEdit } from './useDraftEdit';
 
 /**
@@ -28,8 +29,16 @@ function BasketLine({ lineId, group }) {
 
   return (
     <View testID="basket-line" style={[styles.line, folded && styles.folded]}>
-      <LineSummary line={line} folded={folded} />
-      {!folded && <LineControls line={line} edit={edit} />}
+      {folded ? (
+        <LineSummary folded line={line} />
+      ) : (
+        <>
+          <LineHead line={line} />
+          <LineControls line={line} edit={edit} />
+          <LineNotes brief line={line} />
+          {line.coveringExtra && <CoveringExtra line={line} edit={edit} />}
+        </>
+      )}
       {wayBack && (
         <PillButton
           compact
@@ -51,8 +60,8 @@ export default memo(BasketLine);
 
 const styles = StyleSheet.create({
   line: {
-    gap: space.xs,
-    paddingVertical: space.sm,
+    paddingTop: 6,
+    paddingBottom: space.xs,
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },

@@ -7,13 +7,14 @@ import { selectShownLines } from '../../store/basket/crossedOff';
 import { selectDraft } from '../../store/basket/selectors';
 import { colors, radius, space, TOUCH, type } from '../../styles/theme';
 import Touchable from '../controls/Touchable';
+import Banner from '../feedback/Banner';
 import EmptyState from '../feedback/EmptyState';
 import Icon from '../layout/Icon';
 import RowList from '../layout/RowList';
 import SectionBar from '../layout/SectionBar';
 import BasketLine from './BasketLine';
 import BasketNotes from './BasketNotes';
-import { basketRows } from './basketRows';
+import { attentionRows, basketRows } from './basketRows';
 
 const LAYOUT_WAIT_MS = 100;
 const FOLLOW_END_MS = 1500;
@@ -69,32 +70,46 @@ function useShowNewExtra(listRef) {
   };
 }
 
-export default function BasketList() {
+/** With `only`, a key of ATTENTION, it shows just those lines for as long as there are any. */
+export default function BasketList({ only, onShowAll }) {
   const listRef = useRef(null);
   const [openFolds, setOpenFolds] = useState({});
   const latestRows = useSelector(
-    (state) => basketRows(selectShownLines(state), selectDraft(state)?.meals, openFolds),
+    (state) =>
+      attentionRows(selectShownLines(state), only) ??
+      basketRows(selectShownLines(state), selectDraft(state)?.meals, openFolds),
     isEqual,
   );
   // A change to the rows redraws every row's frame, which the new total must not wait for.
   const rows = useDeferredValue(latestRows);
   const followEnd = useShowNewExtra(listRef);
 
-  const renderRow = useCallback(({ item: { key, ...row } }) => {
+  const isFiltered = rows[0]?.type === 'only';
+
+  function renderRow({ item: { key, ...row } }) {
     if (row.type === 'line') return <BasketLine lineId={row.lineId} group={row.group} />;
+    if (row.type === 'only')
+      return (
+        <Banner
+          icon="filter-outline"
+          message={row.title}
+          action={{ label: 'Show all', onPress: onShowAll }}
+        />
+      );
     if (row.type === 'section') return <SectionBar title={row.title} style={styles.section} />;
     return (
       <FoldBar {...row} onPress={() => setOpenFolds((now) => ({ ...now, [key]: !now[key] }))} />
     );
-  }, []);
+  }
 
   return (
     <RowList
+      key={isFiltered ? only : 'all'}
       ref={listRef}
       data={rows}
       renderItem={renderRow}
       {...followEnd}
-      ListHeaderComponent={BasketNotes}
+      ListHeaderComponent={isFiltered ? null : BasketNotes}
       ListEmptyComponent={NothingYet}
       contentContainerStyle={styles.content}
     />
@@ -103,7 +118,7 @@ export default function BasketList() {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.lg, paddingBottom: space.lg },
-  section: { marginTop: space.md },
+  section: { marginTop: space.sm },
   fold: {
     minHeight: TOUCH,
     flexDirection: 'row',

@@ -7,7 +7,9 @@ import { selectDraft } from '../../store/basket/selectors';
 import { space } from '../../styles/theme';
 import Banner from '../feedback/Banner';
 import { useOnline } from '../hooks/useOnline';
-import WeekSwitcher from '../week/WeekSwitcher';
+import UsualsOffer from '../usuals/UsualsOffer';
+import CupboardCard from './CupboardCard';
+import LateMeals from './LateMeals';
 import OrderBanners from './OrderBanners';
 import ShopNotes from './ShopNotes';
 import SlotBanner from './SlotBanner';
@@ -25,7 +27,7 @@ function selectNotes(state) {
   return { failure, hasSlot, leftOut, topUp: orderedPence > 0 && topUp };
 }
 
-/** The head of the Basket: which week it is, and what to know before reading its lines. */
+/** The head of the Basket: what to know before reading its lines. */
 export default function BasketNotes() {
   const navigation = useNavigation();
   const online = useOnline();
@@ -33,7 +35,7 @@ export default function BasketNotes() {
 
   return (
     <View style={styles.notes}>
-      <WeekSwitcher />
+      <CupboardCard />
       {!online && <Banner icon="cloud-off-outline" message={BASKET_OFFLINE.message} />}
       {failure && (
         <Banner
@@ -52,6 +54,8 @@ export default function BasketNotes() {
       {leftOut.length > 0 && (
         <Banner message={`Left out, as no longer available: ${leftOut.join(', ')}`} />
       )}
+      <LateMeals />
+      <UsualsOffer />
       <SlotBanner />
     </View>
   );

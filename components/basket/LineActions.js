@@ -6,7 +6,7 @@ import { asideOf, ASIDES } from './asides';
 import { lineName } from './basketText';
 
 /** Swap, Have it and Remove, or Undo once the line is crossed off. */
-export default function LineActions({ line, edit }) {
+export default function LineActions({ line, edit, onLeave }) {
   const navigation = useNavigation();
   const { id: lineId, itemIds } = line;
   const name = lineName(line);
@@ -35,9 +35,10 @@ export default function LineActions({ line, edit }) {
         icon="swap-horizontal"
         label="Swap"
         subject={name}
-        onPress={() =>
-          navigation.navigate(line.kind === 'need' ? 'Swap' : 'ProductSearch', { lineId })
-        }
+        onPress={() => {
+          onLeave();
+          navigation.navigate('Swap', { lineId });
+        }}
       />
     ),
     ...Object.entries(ASIDES).map(([key, { icon, label, state, change }]) => (

@@ -9,7 +9,7 @@ function selectMessages(state) {
   return [
     // A failed basket gives its reason beside Retry.
     status === 'draft' && orderNotice,
-    priceChanges.length > 0 && 'The supermarket has made changes:',
+    priceChanges.length > 0 && 'Your basket has changed:',
     ...priceChanges.map(changeText),
   ].filter(Boolean);
 }

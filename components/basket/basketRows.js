@@ -1,4 +1,5 @@
 import { groupBy } from '../../core/lists.js';
+import { ATTENTION } from './attention';
 
 const FOLD_TITLES = { have: 'Already have', removed: 'Removed', ordered: 'Already ordered' };
 
@@ -14,6 +15,18 @@ function folded(fold, lines, open = false) {
   const title = FOLD_TITLES[fold];
   const head = { type: 'fold', key: fold, title, count: lines.length, grownCount, open };
   return open ? [head, ...lineRows(lines, fold)] : [head];
+}
+
+/** Only the lines of one kind of ATTENTION, or null when there are none. */
+export function attentionRows(shown, kind) {
+  const lines =
+    shown && kind ? ATTENTION[kind].linesIn(shown.main.filter((line) => !line.removed)) : [];
+  return lines.length > 0
+    ? [
+        { type: 'only', key: 'only', title: ATTENTION[kind].label(lines.length) },
+        ...lineRows(lines, 'main'),
+      ]
+    : null;
 }
 
 /**

@@ -2,7 +2,7 @@ import { formatAmounts } from '../../core/amounts.js';
 import { formatDay, weekdayName } from '../../core/calendar.js';
 import { londonDate, londonTime } from '../../core/london.js';
 import { formatPence } from '../../core/money.js';
-import { mealsMissedBy } from '../../core/spend/delivery.js';
+import { daysTooEarly, mealsMissedBy } from '../../core/spend/delivery.js';
 import { capitalise } from '../recipe/recipeText';
 
 export const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
@@ -18,11 +18,15 @@ export const packText = (qty, { packSize, unitPricePence }) =>
     .filter(Boolean)
     .join(' · ');
 
+export const differenceText = ({ difference }) => difference && `Not quite the same: ${difference}`;
+
 export const PRICE_VARIES = 'Sold by weight, so the price may vary';
 
 /** A change that the supermarket has made to a basket's prices, stock or slot. */
 export function changeText({ kind, productName = 'Delivery', fromPence, toPence, slot }) {
   if (kind === 'stock') return `${productName} is out of stock and won't be ordered`;
+  if (kind === 'cupboard')
+    return `${capitalise(productName)} is back in the basket, as the cupboard may not have enough`;
   if (kind === 'slotMoved') return `Your delivery slot is now ${slotText(slot)}`;
   if (toPence === null) return 'Your delivery slot is no longer held';
   return `${productName}: was ${formatPence(fromPence)}, now ${formatPence(toPence)}`;
@@ -44,12 +48,14 @@ export const slotHours = ({ start, end }) => `${londonTime(start)} – ${londonT
 export const slotText = (slot) =>
   slot && `${formatDay(londonDate(slot.start))}, ${slotHours(slot)}`;
 
-/** Says which of the waiting meals a slot arrives after, or is null when it is in time for all. */
-export function latenessText(slot, meals) {
+/** Says how a slot is too late or very early for the waiting meals, or is null when it suits them. */
+export function timingText(slot, meals) {
   const missed = mealsMissedBy(slot, meals);
-  if (missed.length === 0) return null;
   if (missed.length > 1) return `Arrives after ${missed.length} planned meals`;
-  return `Arrives after ${weekdayName(missed[0].date)}'s ${missed[0].title}`;
+  if (missed.length === 1)
+    return `Arrives after ${weekdayName(missed[0].date)}'s ${missed[0].title}`;
+  const days = daysTooEarly(slot, meals);
+  return days && `Arrives ${days} days before your first meal, so fresh food may not keep`;
 }
 
 export const orderText = ({ status }) =>

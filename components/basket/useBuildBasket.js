@@ -25,7 +25,13 @@ export function useBuildBasket() {
 
   const task = useTask(async (onBuilt, again) => {
     const orderId = selectUnfinishedOrderId(store.getState());
-    if (orderId) return navigation.navigate('Order', { orderId });
+    if (orderId)
+      return navigation.navigate('BasketTab', {
+        screen: 'Order',
+        params: { orderId },
+        initial: false,
+        pop: true,
+      });
     try {
       const { weekStart } = await dispatch(buildBasket(selectWeekStart(store.getState())));
       dispatch(viewWeek(weekStart));

@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { WEEKDAYS } from '../../core/calendar.js';
 import { formatPence } from '../../core/money.js';
+import { selectWeekStartsOn } from '../../store/basket/selectors';
 import { selectLink } from '../../store/me';
 import { unlinkRetailer } from '../../store/retailerLink';
 import SectionBar from '../layout/SectionBar';
@@ -10,6 +12,7 @@ import LimitDialog from '../spend/LimitDialog';
 import PostcodeDialog from './PostcodeDialog';
 import SettingsRow from './SettingsRow';
 import TaskDialog from './TaskDialog';
+import WeekStartDialog from './WeekStartDialog';
 
 function describeLink(link) {
   if (!link) return 'Not linked';
@@ -27,6 +30,7 @@ export default function ShoppingSection({ user }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const link = useSelector(selectLink);
+  const weekStartsOn = useSelector(selectWeekStartsOn);
   const [dialog, setDialog] = useState(null);
   const close = () => setDialog(null);
 
@@ -38,6 +42,12 @@ export default function ShoppingSection({ user }) {
         label="Spend limit"
         value={user.spendLimitPence === null ? 'No limit' : formatPence(user.spendLimitPence)}
         onPress={() => setDialog('limit')}
+      />
+      <SettingsRow
+        icon="calendar-start"
+        label="Week starts on"
+        value={WEEKDAYS[weekStartsOn - 1]}
+        onPress={() => setDialog('weekStart')}
       />
       <SettingsRow
         icon="map-marker-outline"
@@ -61,6 +71,7 @@ export default function ShoppingSection({ user }) {
       )}
 
       <LimitDialog visible={dialog === 'limit'} onDismiss={close} />
+      {dialog === 'weekStart' && <WeekStartDialog current={weekStartsOn} onDismiss={close} />}
       {dialog === 'postcode' && <PostcodeDialog user={user} onDismiss={close} />}
       {dialog === 'unlink' && link && (
         <TaskDialog

@@ -1,17 +1,16 @@
-import { memo, useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { usualsPence } from '../../core/basket/usuals.js';
 import { formatPence } from '../../core/money.js';
 import { omissionsOf, orderedText, standingOf, weekPenceOf } from '../../core/spend/standing.js';
 import { selectLimit } from '../../store/basket/selectors';
 import { colors, radius, space, TOUCH, type } from '../../styles/theme';
 import Touchable from '../controls/Touchable';
 import Icon from '../layout/Icon';
+import { useMissingUsuals } from '../usuals/useUsuals';
+import AttentionLinks from './AttentionLinks';
+import BarFrame, { BarText } from './BarFrame';
 import CrossingAnnouncer from './CrossingAnnouncer';
-import LimitDialog from './LimitDialog';
-
-// The bar is pinned, so at the largest text sizes it would otherwise leave no room for the screen.
-const BarText = (props) => <Text maxFontSizeMultiplier={1.6} {...props} />;
 
 /** Earlier orders take up the meter first, in grey. */
 function Meter({ totalPence, orderedPence, limitPence, over }) {
@@ -26,44 +25,33 @@ function Meter({ totalPence, orderedPence, limitPence, over }) {
   );
 }
 
-const LimitButton = memo(function LimitButton({ limitPence }) {
-  const [editing, setEditing] = useState(false);
-  const limit = limitPence === null ? null : formatPence(limitPence);
-  return (
-    <>
-      <Touchable
-        aria-label={limit ? `Limit ${limit}. Change` : 'Set a limit'}
-        onPress={() => setEditing(true)}
-        style={styles.limit}
-      >
-        <View style={styles.row}>
-          <BarText style={limit ? styles.note : styles.invitation}>
-            {limit ? 'Limit' : 'Set a limit'}
-          </BarText>
-          <Icon name="pencil" size={13} color={colors.green} />
-        </View>
-        {limit && <BarText style={styles.limitAmount}>{limit}</BarText>}
-      </Touchable>
-      <LimitDialog visible={editing} onDismiss={() => setEditing(false)} />
-    </>
-  );
-});
-
-/** The week's total against the limit. `figures` is a draft or an estimate from core's `summarise`. */
-export default function SpendBar({ figures, estimated = false, onPress }) {
+/**
+ * The week's total against the limit. `figures` is a draft or an estimate from core's `summarise`,
+ * and `note` comes first among what the total leaves out.
+ */
+export default function SpendBar({ figures, estimated = false, note, onPress }) {
   const limitPence = useSelector(selectLimit);
   const { totalPence, orderedPence } = figures;
   const { over, message } = standingOf(weekPenceOf(figures), limitPence);
   const total = formatPence(weekPenceOf(figures));
   const ordered = orderedText(figures);
   const isEstimate = estimated && (figures.buysSomething || !ordered);
-  const notes = [isEstimate && 'Estimate', ...omissionsOf(figures)].filter(Boolean).join(' · ');
+  const usuals = useMissingUsuals();
+  const notes = [
+    note,
+    isEstimate && 'Estimate',
+    // Unpriced lines have a link of their own.
+    ...omissionsOf({ ...figures, unpricedCount: 0 }),
+    usuals.length > 0 && `Usuals not added yet: about ${formatPence(usualsPence(usuals))}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const spoken = [`Total ${total}`, message, ordered, notes, onPress && 'See where it goes'];
   const Summary = onPress ? Touchable : View;
   const tone = over && styles.over;
 
   return (
-    <View testID="spend-bar" style={styles.bar}>
+    <BarFrame foot={<AttentionLinks lines={figures.lines} estimated={estimated} />}>
       <Summary
         accessible
         role={onPress ? 'button' : 'group'}
@@ -85,20 +73,18 @@ export default function SpendBar({ figures, estimated = false, onPress }) {
         {ordered && <BarText style={styles.week}>{ordered}</BarText>}
         {notes !== '' && <BarText style={styles.note}>{notes}</BarText>}
       </Summary>
-      <LimitButton limitPence={limitPence} />
       <CrossingAnnouncer over={over} message={message ?? ''} />
-    </View>
+    </BarFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', backgroundColor: colors.ink },
   summary: {
     flex: 1,
     minHeight: TOUCH,
     justifyContent: 'center',
-    gap: 5,
-    paddingVertical: space.sm,
+    gap: space.xs,
+    paddingVertical: 6,
     paddingLeft: space.lg,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
@@ -123,13 +109,4 @@ const styles = StyleSheet.create({
   ordered: { backgroundColor: colors.faint },
   fill: { backgroundColor: colors.green },
   fillOver: { flex: 1, backgroundColor: colors.amber },
-  limit: {
-    minWidth: TOUCH,
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-    paddingLeft: space.md,
-    paddingRight: space.lg,
-  },
-  invitation: { ...type.strong, fontSize: 14, color: colors.green },
-  limitAmount: { ...type.strong, ...type.figures, fontSize: 14, color: colors.white },
 });

@@ -8,6 +8,8 @@ import { selectLink } from '../../store/me';
 import { useFocusedSelector } from '../hooks/useFocusedSelector';
 import { onResume } from '../hooks/useRefresh';
 
+const RETRY_MS = 5000;
+
 const onlyError = ({ error }) => ({ error });
 
 /**
@@ -25,5 +27,9 @@ export function usePrices(recipe) {
   });
 
   useEffect(() => (wanted ? onResume(refetch) : undefined), [wanted, refetch]);
-  return { error, retry: refetch };
+  useEffect(() => {
+    const timer = wanted && error && setInterval(refetch, RETRY_MS);
+    return () => clearInterval(timer);
+  }, [wanted, error, refetch]);
+  return { error, retry: () => wanted && refetch() };
 }

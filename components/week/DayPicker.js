@@ -1,15 +1,14 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatDay, today, weekDays } from '../../core/calendar.js';
-import { selectMeals, selectWeekStart } from '../../store/basket/selectors';
+import { selectWeekEntries } from '../../store/plan';
 import { colors, space, type } from '../../styles/theme';
 import Touchable from '../controls/Touchable';
 import Icon from '../layout/Icon';
 
-/** The days of the week in view, each with what is already planned. `verb` is "Add to" or "Move to". */
-export default function DayPicker({ verb, icon, except, onPick }) {
-  const weekStart = useSelector(selectWeekStart);
-  const meals = useSelector(selectMeals);
+/** The days of a week, each with what is already planned. `verb` is "Add to" or "Move to". */
+export default function DayPicker({ weekStart, verb, icon, except, onPick }) {
+  const meals = useSelector((state) => selectWeekEntries(state, weekStart));
 
   const rows = weekDays(weekStart).map((date) => {
     const titles = meals.filter((meal) => meal.date === date).map(({ recipe }) => recipe.title);

@@ -1,18 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { isAvailable } from '../../core/basket/needs.js';
 import { formatPence } from '../../core/money.js';
 import { MAX_SERVINGS } from '../../core/validation/plan.js';
 import { selectMeals, selectMealShares } from '../../store/basket/selectors';
-import { colors, space, type } from '../../styles/theme';
+import { colors, radius, shadows, space, TOUCH, type } from '../../styles/theme';
 import { servingsText } from '../basket/basketText';
+import PillButton from '../controls/PillButton';
 import RowAction from '../controls/RowAction';
 import RowControls from '../controls/RowControls';
 import Stepper from '../controls/Stepper';
+import Touchable from '../controls/Touchable';
 import { useFocusedSelector } from '../hooks/useFocusedSelector';
-import RecipeCard from '../recipe/RecipeCard';
+import RecipeImage from '../recipe/RecipeImage';
+import { NO_LONGER_AVAILABLE } from '../recipe/recipeText';
+import DayLabel from './DayLabel';
 import { usePlanEdit } from './usePlanEdit';
 
 function useOpen({ recipe, servings }) {
@@ -20,26 +24,51 @@ function useOpen({ recipe, servings }) {
   return (screen) => () => navigation.navigate(screen, { recipeId: recipe.id, servings });
 }
 
-/** `share` is the meal's part of the week's spend, when that is known. */
-const Card = memo(function Card({ meal, share }) {
-  const open = useOpen(meal);
-  const { pence, perServingPence } = share ?? {};
-  return (
-    <RecipeCard
-      recipe={meal.recipe}
-      labels={isAvailable(meal) ? [servingsText(meal.servings, perServingPence)] : undefined}
-      edge={colors.green}
-      trailing={<Text style={styles.share}>{pence > 0 ? formatPence(pence) : ''}</Text>}
-      onPress={open('RecipeDetail')}
-    />
-  );
-});
+function detailOf(meal, perServingPence) {
+  if (!isAvailable(meal)) return NO_LONGER_AVAILABLE;
+  return meal.leftOut ? 'Left out of the basket' : servingsText(meal.servings, perServingPence);
+}
 
-const Controls = memo(function Controls({ meal, onMove }) {
+/** The meal, with its part of the week's spend when that is known. */
+function Card({ meal }) {
+  const open = useOpen(meal);
+  const { title, chefName, imageKey } = meal.recipe;
+  const { pence, perServingPence } =
+    useFocusedSelector((state) => selectMealShares(state).get(meal.id), shallowEqual) ?? {};
+  const detail = detailOf(meal, perServingPence);
+  const share = pence > 0 ? formatPence(pence) : '';
+  return (
+    <Touchable
+      aria-label={[title, chefName, detail, share].filter(Boolean).join(', ')}
+      onPress={open('RecipeDetail')}
+      style={styles.card}
+    >
+      <RecipeImage imageKey={imageKey} size="thumb" style={styles.picture} />
+      <View style={styles.words}>
+        <Text numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+        <Text style={styles.detail}>{detail}</Text>
+      </View>
+      <Text style={styles.share}>{share}</Text>
+      <View style={styles.edge} />
+    </Touchable>
+  );
+}
+
+function Controls({ meal, onMove }) {
   const open = useOpen(meal);
   const plan = usePlanEdit();
   const { title } = meal.recipe;
-  const stepper = (
+  const main = meal.leftOut ? (
+    <PillButton
+      compact
+      variant="outline"
+      label="Shop for it"
+      aria-label={`Shop for it: ${title}`}
+      onPress={() => plan.change(meal, { leftOut: false })}
+    />
+  ) : (
     <Stepper
       label={`servings of ${title}`}
       value={meal.servings}
@@ -48,7 +77,7 @@ const Controls = memo(function Controls({ meal, onMove }) {
     />
   );
   return (
-    <RowControls main={stepper}>
+    <RowControls main={main}>
       <RowAction icon="chef-hat" label="Cook" subject={title} onPress={open('CookMode')} />
       <RowAction
         icon="calendar-arrow-right"
@@ -64,20 +93,18 @@ const Controls = memo(function Controls({ meal, onMove }) {
       />
     </RowControls>
   );
-});
+}
 
-/** A planned meal. It reads itself from the store, so a tap needn't redraw the list. */
-function MealRow({ mealKey, onMove }) {
+/** A planned meal, which `isFirst` of its day or not. It reads itself from the store, so a tap needn't redraw the list. */
+function MealRow({ mealKey, isFirst, onMove }) {
   const meal = useSelector((state) => selectMeals(state).find(({ key }) => key === mealKey));
-  const share = useFocusedSelector((state) => selectMealShares(state).get(meal?.id), shallowEqual);
-  // Shared packs move other meals' shares too, and the new total must not wait for their cards.
-  const cardMeal = useDeferredValue(meal);
-  const cardShare = useDeferredValue(share);
   if (!meal) return null;
-
   return (
-    <View testID="meal" style={styles.meal}>
-      {cardMeal && <Card meal={cardMeal} share={cardShare} />}
+    <View testID="meal" style={[styles.meal, isFirst && styles.firstOfDay]}>
+      <View style={styles.head}>
+        <DayLabel date={meal.date} isFirst={isFirst} />
+        <Card meal={meal} />
+      </View>
       <Controls meal={meal} onMove={onMove} />
     </View>
   );
@@ -86,6 +113,24 @@ function MealRow({ mealKey, onMove }) {
 export default memo(MealRow);
 
 const styles = StyleSheet.create({
-  meal: { gap: space.sm, paddingBottom: space.sm },
-  share: { ...type.strong, ...type.figures, paddingHorizontal: space.sm, fontSize: 14 },
+  meal: { gap: space.xs, paddingTop: 6, paddingBottom: space.xs },
+  firstOfDay: { borderTopWidth: 1, borderTopColor: colors.hairline },
+  head: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  card: {
+    ...shadows.card,
+    flex: 1,
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.white,
+  },
+  picture: { width: 55, alignSelf: 'stretch', borderRadius: radius.card },
+  words: { flex: 1, paddingVertical: 2 },
+  title: { ...type.strong, fontSize: 15, lineHeight: 18 },
+  detail: { ...type.subtitle, fontSize: 12, lineHeight: 16 },
+  share: { ...type.strong, ...type.figures, fontSize: 14 },
+  edge: { width: 4, alignSelf: 'stretch', backgroundColor: colors.green },
 });

@@ -9,10 +9,11 @@ import { onResume } from '../hooks/useRefresh';
 
 const selectHoldEnd = (state) => selectDraft(state)?.slot?.holdExpiresAt;
 const HOLD_CHECK_MS = 5000;
+const RETRY_MS = 5000;
 
 /**
  * Keeps the week in view fresh while a screen shows it: its plan, its baskets and the limit, any
- * of which may have changed on another device. `error` is why the last refresh failed.
+ * of which may have changed on another device. `error` is why the last refresh failed; it tries again.
  */
 export function useWeek() {
   const dispatch = useDispatch();
@@ -43,5 +44,13 @@ export function useWeek() {
     }, [refresh, store]),
   );
 
-  return { weekStart, refresh, error: failure?.weekStart === weekStart ? failure.error : null };
+  const error = failure?.weekStart === weekStart ? failure.error : null;
+  useFocusEffect(
+    useCallback(() => {
+      const timer = error && setTimeout(refresh, RETRY_MS);
+      return () => clearTimeout(timer);
+    }, [error, refresh]),
+  );
+
+  return { weekStart, refresh, error };
 }

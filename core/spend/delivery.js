@@ -1,4 +1,5 @@
 import { needFinder } from '../basket/lines.js';
+import { addDays, daysBetween } from '../calendar.js';
 import { londonDate, londonTime } from '../london.js';
 import { boughtLines } from './bill.js';
 import { usesToBuyFor } from './shares.js';
@@ -18,6 +19,26 @@ export function mealsMissedBy(slot, meals) {
   const day = londonDate(slot.start);
   const afterDinner = londonTime(slot.start) >= DINNER_TIME;
   return meals.filter(({ date }) => date < day || (date === day && afterDinner));
+}
+
+/** The meals that a draft still shops for, though their day has passed or its slot comes after them. */
+export function lateMeals(draft, today) {
+  const waiting = mealsWaiting(draft);
+  const missed = draft.slot ? mealsMissedBy(draft.slot, waiting) : [];
+  return waiting.filter((meal) => meal.date < today || missed.includes(meal));
+}
+
+/** The days from a slot to the first of some meals, if that is more than a week, or else null. */
+export function daysTooEarly(slot, [first]) {
+  const days = first && daysBetween(londonDate(slot.start), first.date);
+  return days > 7 ? days : null;
+}
+
+/** The plan entries after a week's end that a week from the slot's day would hold. */
+export function mealsJoinedBy(slot, weekStart, entries) {
+  const day = londonDate(slot.start);
+  if (day > addDays(weekStart, 6)) return [];
+  return entries.filter(({ date }) => date > addDays(weekStart, 6) && date <= addDays(day, 6));
 }
 
 /** The cheapest free slot that misses no more meals than the held one; of equals, the nearest. */

@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 import { build, editLine, meal, product, uses } from '../testing/kitchen.js';
-import { cheaperSlot, mealsMissedBy, mealsWaiting } from './delivery.js';
+import {
+  cheaperSlot,
+  daysTooEarly,
+  lateMeals,
+  mealsJoinedBy,
+  mealsMissedBy,
+  mealsWaiting,
+} from './delivery.js';
 
 const stock = { rice: [product('Rice', '1kg', 150)], tofu: [product('Tofu', '400g', 200)] };
 const basket = build(
@@ -38,4 +45,27 @@ test('the cheaper slot offered is free, in time for the same meals, and nearest'
   ];
   assert.equal(cheaperSlot({ ...basket, slot: held }, [...others, held, nearest]), nearest);
   assert.equal(cheaperSlot({ ...basket, slot: nearest }, [...others, held]), null);
+});
+
+test('a meal is late once its day has passed or the slot comes after it', () => {
+  const late = (today, held) =>
+    lateMeals({ ...basket, slot: held }, today).map(({ title }) => title);
+  assert.deepEqual([late('2027-06-08', null), late('2027-06-09', null)], [[], ['Pilaf']]);
+  assert.deepEqual(late('2027-06-07', slot('2027-06-09T07:00:00Z')), ['Pilaf']);
+});
+
+test('a slot is too early when it is more than a week before the first meal', () => {
+  const early = (start) => daysTooEarly(slot(start), basket.meals);
+  assert.deepEqual([early('2027-06-01T09:00:00Z'), early('2027-05-31T09:00:00Z')], [null, 8]);
+});
+
+test("a week from the slot's day would join only next week's meals within seven days of it", () => {
+  const entries = ['2027-06-13', '2027-06-14', '2027-06-17', '2027-06-18'].map((date) => ({
+    date,
+  }));
+  const joined = (start) => mealsJoinedBy(slot(start), '2027-06-07', entries).length;
+  assert.deepEqual(
+    ['06-07', '06-11', '06-14'].map((day) => joined(`2027-${day}T09:00:00Z`)),
+    [0, 2, 0],
+  );
 });

@@ -66,6 +66,12 @@ export const expectTotal = (page, pounds) => expect(total(page)).toHaveText(poun
 export const basketLine = (page, words) =>
   page.getByTestId('basket-line').filter({ hasText: words });
 
+/** Taps a basket line's More, and then 'Swap', 'Have it' or 'Remove'. */
+export async function lineAction(page, action, name) {
+  await button(page, `More: ${name}`).click();
+  await button(page, `${action}: ${name}`).click();
+}
+
 export const openSpend = (page) => button(page, /^Total £/).click();
 
 export async function searchFor(page, words) {

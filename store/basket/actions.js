@@ -3,7 +3,6 @@ import { isOnline } from '../../api/connectivity';
 import { BASKET_OFFLINE } from '../../api/errors';
 import { undoFor } from '../../core/basket/undo.js';
 import { openBasketOf } from '../../core/basket/week.js';
-import { today } from '../../core/calendar.js';
 import { planSettled } from '../plan';
 import { serverApi } from '../serverApi';
 import { draftEdits } from './draftEdits';
@@ -18,7 +17,7 @@ async function shop(request) {
 const whenOnline = (task) =>
   isOnline() ? draftEdits.inOrder(task) : Promise.reject(BASKET_OFFLINE);
 
-export const viewWeek = (weekStart) => weekViewed({ weekStart, on: today() });
+export const viewWeek = weekViewed;
 
 export const syncWeek = (weekStart) => (dispatch, getState) =>
   whenOnline(async () => {

@@ -1,29 +1,40 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { EditRefused } from '../../core/basket/editRefused.js';
 import { applyEdits } from '../../core/basket/edits.js';
 import { isAvailable, MAX_TERM_LENGTH, termsOf } from '../../core/basket/needs.js';
 import { planChangeOf } from '../../core/basket/plannedMeals.js';
 import { isOrdered, openBasketOf, orderedPenceOf } from '../../core/basket/week.js';
-import { openingWeek, today } from '../../core/calendar.js';
+import { addDays, daysOfWeek, openingWeek, weekStartOf } from '../../core/calendar.js';
 import { unique } from '../../core/lists.js';
 import { breakdownOf } from '../../core/spend/breakdown.js';
 import { estimateWeek, figuresWithoutDraft, summarise } from '../../core/spend/summary.js';
 import { selectLink, selectUser } from '../me';
-import { selectPlanLoaded, selectWeekEntries } from '../plan';
+import { isWithin, selectPlanLoaded, selectWeekEntries } from '../plan';
 import { draftEdits } from './draftEdits';
 import { selectPricesAt } from './prices';
 
 // All of these are about the week in view, which Week Plan, Add to week and Basket share.
 
 const NONE = [];
-const openingWeekOn = lruMemoize(openingWeek);
 
-/** A week that the user moved to stays in view for the rest of that day. */
-export const selectWeekStart = createSelector([(state) => state], ({ baskets: { viewed } }) => {
-  const date = today();
-  return viewed?.on === date ? viewed.weekStart : openingWeekOn(date);
-});
+// A profile that 0.1.0 stored on the device has none.
+export const selectWeekStartsOn = (state) => selectUser(state)?.weekStartsOn ?? 1;
+
+/** A week that the user moved to stays in view for that day, or its nearest if weeks now start otherwise. */
+export const selectWeekStart = createSelector(
+  [(state) => state.baskets.viewed, (state) => state.baskets.openedOn, selectWeekStartsOn],
+  (viewed, openedOn, weekStartsOn) =>
+    viewed?.on === openedOn
+      ? weekStartOf(addDays(viewed.weekStart, 3), weekStartsOn)
+      : openingWeek(openedOn, weekStartsOn),
+);
+
+/** The day that the user went to find a meal for, if it is in the week in view. */
+export function selectSoughtDate(state) {
+  const date = state.baskets.soughtDate;
+  return date && isWithin(daysOfWeek(selectWeekStart(state)), { date }) ? date : null;
+}
 
 export const selectLimit = (state) => selectUser(state)?.spendLimitPence ?? null;
 
@@ -69,7 +80,7 @@ export const selectOrders = createSelector(
   },
 );
 
-const selectOrderedFigures = createSelector([selectOrders], (orders) =>
+export const selectOrderedFigures = createSelector([selectOrders], (orders) =>
   orders.length > 0 ? figuresWithoutDraft(orderedPenceOf(orders)) : null,
 );
 
@@ -81,6 +92,13 @@ export const selectUnfinishedOrderId = (state) =>
   selectDraft(state)
     ? undefined
     : selectOrders(state).find(({ status }) => status === 'submitted')?.orderId;
+
+/** Whether the week in view has yet to be ordered, and isn't over. */
+export const selectIsStillToShop = createSelector(
+  [selectWeekLoaded, selectOrders, selectWeekStart, (state) => state.baskets.openedOn],
+  (loaded, orders, weekStart, date) =>
+    loaded && orders.length === 0 && date <= addDays(weekStart, 6),
+);
 
 export const selectOrderedBasket = (state, orderId) =>
   Object.values(state.baskets.weeks)
@@ -122,9 +140,11 @@ export const selectPricedWeek = createSelector(
     prices && household && planLoaded ? { meals, baskets, household, prices } : null,
 );
 
+/** The week's estimate, or null. Without prices there is one only while the draft matches the plan. */
 export const selectEstimate = createSelector(
-  [selectPricedWeek],
-  (week) => week && estimateWeek(week),
+  [selectPricedWeek, selectMeals, selectBaskets, selectShopChanged],
+  (week, meals, baskets, shopChanged) =>
+    shopChanged ? null : estimateWeek(week ?? { meals, baskets, prices: null }),
 );
 
 /** Each meal's part of the week's orders and estimate, by its plan entry's id. */

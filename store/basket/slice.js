@@ -1,5 +1,6 @@
 import { createSelector, createSlice, original } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import { today, weekdayOf } from '../../core/calendar.js';
 import { keptDays } from '../plan';
 import { draftEdits } from './draftEdits';
 
@@ -26,18 +27,38 @@ function put(state, basket) {
 }
 
 /**
+ * `openedOn` is the day that the user came to the app, which stays so past midnight, and `soughtDate`
+ * the day that they went to find a meal for.
  * `weeks` holds each week's baskets as the server last gave them, and `households` what earlier
  * orders bring to each. `crossedOff` has the ids of the items that the Basket still shows in place.
  */
 export const basketsSlice = createSlice({
   name: 'baskets',
-  initialState: { viewed: null, weeks: {}, households: {}, unanswered: [], crossedOff: [] },
+  initialState: () => ({
+    openedOn: today(),
+    viewed: null,
+    soughtDate: null,
+    weeks: {},
+    households: {},
+    unanswered: [],
+    crossedOff: [],
+  }),
   reducers: {
-    weekViewed(state, { payload }) {
-      state.viewed = payload;
+    appReopened(state, { payload: date }) {
+      state.openedOn = date;
+    },
+    weekViewed(state, { payload: weekStart }) {
+      state.viewed = { weekStart, on: state.openedOn };
+    },
+    mealSought(state, { payload: date }) {
+      state.soughtDate = date;
     },
     weekLoaded(state, { payload: { weekStart, baskets, household } }) {
       setWeek(state, weekStart, baskets);
+      // Weeks that start on another day are from before the user changed it.
+      for (const other of Object.keys(state.weeks)) {
+        if (weekdayOf(other) !== weekdayOf(weekStart)) delete state.weeks[other];
+      }
       const held = original(state).households[weekStart];
       state.households[weekStart] = copyWithStructuralSharing(held, household);
     },
@@ -56,7 +77,8 @@ export const basketsSlice = createSlice({
   }),
 });
 
-export const { weekViewed, weekLoaded, basketLoaded, crossedOffFolded } = basketsSlice.actions;
+export const { appReopened, mealSought, weekViewed, weekLoaded, basketLoaded, crossedOffFolded } =
+  basketsSlice.actions;
 
 /** What stays on the device, so that recent baskets and their totals can be read offline. */
 export const selectKeptBaskets = createSelector(
