@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import TabFrame from '../components/app/TabFrame';
+import Touchable from '../components/controls/Touchable';
 import { guardedTabListeners } from '../components/editor/useLeaveGuard';
 import Icon from '../components/layout/Icon';
 import { colors } from '../styles/theme';
@@ -23,6 +24,9 @@ const TABS = [
   { title: 'Settings', icon: 'cog', stack: SettingsStack },
 ];
 
+// The navigator's own button would take the second half of a double tap that uncovered it.
+const tabBarButton = ({ href, hoverEffect, pressOpacity, ...props }) => <Touchable {...props} />;
+
 /** The routes are HomeTab, WeekTab, BasketTab, FavouritesTab and SettingsTab. */
 export default function Tabs() {
   const { bottom } = useSafeAreaInsets();
@@ -32,6 +36,7 @@ export default function Tabs() {
       screenLayout={({ children }) => <TabFrame>{children}</TabFrame>}
       screenOptions={{
         headerShown: false,
+        tabBarButton,
         tabBarActiveTintColor: colors.deepGreen,
         tabBarInactiveTintColor: colors.muted,
         tabBarActiveBackgroundColor: colors.greenTint,

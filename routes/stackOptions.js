@@ -19,8 +19,9 @@ function Title({ children }) {
   );
 }
 
-// Phones draw their own back button. The browser's default is too small for a thumb.
-const webBackButton = (navigation, route) =>
+// iOS keeps its own back button. Android's would go back twice on a double tap, and the browser's
+// is also too small for a thumb.
+const backButton = (navigation, route) =>
   navigation.getState().routes[0].key === route.key ? null : (
     <IconButton icon="arrow-left" label="Back" onPress={navigation.goBack} style={styles.back} />
   );
@@ -33,7 +34,7 @@ export const stackOptions = ({ navigation, route }) => ({
   headerTintColor: colors.softInk,
   headerBackButtonDisplayMode: 'minimal',
   headerShadowVisible: false,
-  ...(Platform.OS === 'web' && { headerLeft: () => webBackButton(navigation, route) }),
+  ...(Platform.OS !== 'ios' && { headerLeft: () => backButton(navigation, route) }),
 });
 
 const styles = StyleSheet.create({ back: { marginLeft: space.xs } });

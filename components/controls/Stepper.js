@@ -21,6 +21,7 @@ export default function Stepper({
   return (
     <View role="group" aria-label={label} style={[styles.pill, style]}>
       <IconButton
+        countsEveryTap
         icon="minus"
         label={`Decrease ${label}`}
         size={20}
@@ -32,6 +33,7 @@ export default function Stepper({
         {value}
       </Text>
       <IconButton
+        countsEveryTap
         icon="plus"
         label={`Increase ${label}`}
         size={20}

@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { startTestServer } from '../../server/testing/server.js';
+import { paceClicks } from './pace.js';
 
 const TOKENS_KEY = 'recipe-grocery.tokens';
 
@@ -15,6 +16,11 @@ export const test = base.extend({
     const server = await startTestServer(serverOptions);
     await use(server);
     await server.close();
+  },
+
+  page({ page }, use) {
+    paceClicks(page);
+    return use(page);
   },
 
   baseURL: ({ server }, use) => use(server.url),
