@@ -1,21 +1,34 @@
-import { create } from 'axios';
+import { create, isAxiosError, isCancel } from 'axios';
 import { API_URL } from './address';
-import { isOnline } from './connectivity';
-import { BASKET_OFFLINE, SIGNED_OUT, toFailure } from './errors';
+import { isOnline, noteNoReply, noteReply } from './connectivity';
+import { BASKET_OFFLINE, notFromServer, SIGNED_OUT, toFailure } from './errors';
+import { catchUpWhen, isChange, noteChangeAnswered, repeatOf } from './lostReplies';
 import { clearTokens, currentTokens, readStoredTokens, saveTokens, sessionSignal } from './tokens';
 
 export const TIMEOUT_MS = 15000;
 
 /**
- * The app's one axios instance. It rejects with a plain `{code, message, status, details}`.
- * Two request options are added: `shopping` fails at once when offline, and `anonymous` sends
- * no token and never refreshes.
+ * The app's one axios instance. It rejects with a plain `{code, message, status, details}`, which
+ * for a change is `unconfirmed` if the server may have made it, and `repeated` if what the server
+ * refused was a second sending. Three request options are added: `shopping` fails at once when
+ * offline, `anonymous` sends no token and never refreshes, and `repeatable: false` is for a change
+ * that mustn't be sent again when its reply is lost.
  */
 export const client = create({
   baseURL: API_URL,
   timeout: TIMEOUT_MS,
   transitional: { clarifyTimeoutError: true },
 });
+
+/** Asks the server, whatever the device says of its connection. A reply puts the app back online. */
+const isReachable = () =>
+  client.get('/health', { anonymous: true }).then(
+    () => true,
+    () => false,
+  );
+
+/** Calls `retry`. If the app seems to be offline it finds out first, since `retry` may fail fast. */
+export const retryOnline = (retry) => (isOnline() ? retry() : isReachable().then(() => retry()));
 
 let refreshing = null;
 
@@ -46,10 +59,7 @@ async function exchangeRefreshToken() {
   }
 }
 
-client.interceptors.request.use(async (config) => {
-  if (config.shopping && !isOnline()) throw BASKET_OFFLINE;
-  if (config.anonymous) return config;
-
+async function addToken(config) {
   config.signal ??= sessionSignal();
   if (!config.refreshed && currentTokens()?.expiresAt <= Date.now()) {
     config.refreshed = true;
@@ -58,17 +68,32 @@ client.interceptors.request.use(async (config) => {
   if (!currentTokens()) throw SIGNED_OUT;
   config.sentToken = currentTokens().accessToken;
   config.headers.Authorization = `Bearer ${config.sentToken}`;
+}
+
+async function prepare(config) {
+  // A repeat goes regardless, so that it fails as a change in doubt rather than as one never sent.
+  if (config.shopping && !isOnline() && !config.repeats) throw BASKET_OFFLINE;
+  if (!config.anonymous) await addToken(config);
+  config.sentAt = Date.now();
+  config.sentOffline = !isOnline();
   return config;
-});
+}
 
-client.interceptors.response.use(undefined, async (error) => {
-  const { config } = error;
-  const failure = toFailure(error);
-  // `link_expired` is the supermarket's 401, and a refresh wouldn't cure it.
-  const tokenRefused =
-    config?.sentToken && failure.status === 401 && failure.code !== 'link_expired';
-  if (!tokenRefused) throw failure;
+function noteAnswer(config) {
+  // A reply that was already on its way when the connection went proves nothing.
+  if (config.sentOffline) noteReply();
+  if (isChange(config)) noteChangeAnswered();
+}
 
+async function afterLostReply(config, failure) {
+  if (!isChange(config) || (config.sentOffline && !config.repeats)) throw failure;
+  const repeat = failure.code !== 'timeout' && isOnline() && (await repeatOf(config));
+  if (repeat) return client.request(repeat);
+  catchUpWhen(isReachable);
+  throw { ...failure, unconfirmed: true };
+}
+
+async function afterRefusedToken(config, failure) {
   // A slow call can be refused after the token that it carried has already been replaced.
   const tokenReplaced = config.sentToken !== currentTokens()?.accessToken;
   if (tokenReplaced) return client.request(config);
@@ -78,7 +103,38 @@ client.interceptors.response.use(undefined, async (error) => {
   }
   await refreshTokens();
   return client.request({ ...config, refreshed: true });
-});
+}
+
+function onReply(reply) {
+  const { config, data, status } = reply;
+  // The server answers with JSON or, with a 204, nothing.
+  if (typeof data === 'string' && status !== 204)
+    return afterLostReply(config, notFromServer(null));
+  noteAnswer(config);
+  return reply;
+}
+
+function onError(error) {
+  if (isCancel(error) || !isAxiosError(error)) throw toFailure(error);
+  const { config, response } = error;
+  if (!response) noteNoReply();
+  const failure = toFailure(error);
+  const fromServer = Boolean(response?.data?.code);
+  if (!response || (!fromServer && response.status >= 500)) return afterLostReply(config, failure);
+
+  noteAnswer(config);
+  // `link_expired` is the supermarket's 401, and a refresh wouldn't cure it.
+  if (config.sentToken && failure.status === 401 && failure.code !== 'link_expired') {
+    return afterRefusedToken(config, failure);
+  }
+  if (!config.repeats) throw failure;
+  const deletedTheFirstTime = config.method === 'delete' && fromServer && failure.status === 404;
+  if (deletedTheFirstTime) return { ...response, status: 204, data: '' };
+  throw { ...failure, repeated: true };
+}
+
+client.interceptors.request.use(prepare);
+client.interceptors.response.use(onReply, onError);
 
 /** Every item of a paged list. */
 export async function fetchAll(url, params) {

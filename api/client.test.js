@@ -1,7 +1,8 @@
 import { refusal } from '../testing/accountsFake';
 import { device } from '../testing/device';
 import { createGate, installFakeApi, LOST, TIMED_OUT } from '../testing/fakeApi';
-import { client, fetchAll } from './client';
+import { client, fetchAll, retryOnline } from './client';
+import { isOnline } from './connectivity';
 import { clearTokens, currentTokens, saveTokens } from './tokens';
 
 const REFRESH = 'POST /auth/refresh';
@@ -17,9 +18,9 @@ beforeEach(async () => {
 
 test('keeps both tokens in the secure store, and sends one as a Bearer header', async () => {
   const { accessToken, refreshToken } = currentTokens();
-  api.on('GET /echo', ({ headers }) => headers.Authorization);
+  api.on('GET /echo', ({ headers }) => [headers.Authorization]);
 
-  expect((await client.get('/echo')).data).toBe(`Bearer ${accessToken}`);
+  expect((await client.get('/echo')).data).toEqual([`Bearer ${accessToken}`]);
   expect([...device.keychain.values()].map(JSON.parse)).toEqual([{ accessToken, refreshToken }]);
 });
 
@@ -37,7 +38,7 @@ test('a slow 401 for a token that was already replaced causes no second refresh'
   api.on('GET /slow', async ({ headers }) => {
     await gate.opened;
     if (headers.Authorization.endsWith(first)) throw refusal(401, 'unauthorized');
-    return 'done';
+    return ['done'];
   });
   const slow = client.get('/slow');
   await client.get('/me');
@@ -45,7 +46,7 @@ test('a slow 401 for a token that was already replaced causes no second refresh'
   await client.get('/me');
   gate.open();
 
-  expect((await slow).data).toBe('done');
+  expect((await slow).data).toEqual(['done']);
   expect(api.count(REFRESH)).toBe(1);
 });
 
@@ -146,4 +147,72 @@ test('fetchAll follows every cursor', async () => {
   const pages = { first: { items: [1, 2], nextCursor: 'b' }, b: { items: [3], nextCursor: null } };
   api.on('GET /things', ({ query }) => pages[query.cursor ?? 'first']);
   expect(await fetchAll('/things')).toEqual([1, 2, 3]);
+});
+
+describe('a change whose reply is lost', () => {
+  /** Answers `route` with each of `outcomes` in turn, and with the last from then on. */
+  function answerInTurn(route, ...outcomes) {
+    api.on(route, () => (outcomes.length > 1 ? outcomes.shift() : outcomes[0])());
+  }
+
+  test.each([
+    ['a dropped connection', fail(LOST)],
+    ["a proxy's error page", fail({ status: 502, data: '<html>Bad gateway</html>' })],
+    ["a Wi-Fi network's sign-in page", () => '<html>Welcome</html>'],
+  ])('to %s is sent again, and gives the real answer', async (_case, lose) => {
+    answerInTurn('PATCH /me', lose, () => ({ saved: true }));
+    expect((await client.patch('/me', {})).data).toEqual({ saved: true });
+  });
+
+  test('is done if it was a DELETE and the thing has gone', async () => {
+    answerInTurn('DELETE /chefs/:id', fail(LOST), fail(refusal(404, 'not_found')));
+    expect((await client.delete('/chefs/1')).status).toBe(204);
+    await expect(client.delete('/chefs/1')).rejects.toMatchObject({ status: 404 });
+  });
+
+  test('says so when it is the repeat that is refused', async () => {
+    answerInTurn('PATCH /me', fail(LOST), fail(refusal(409, 'edit_conflict')));
+    await expect(client.patch('/me', {})).rejects.toMatchObject({ status: 409, repeated: true });
+  });
+
+  test.each([
+    ['three tries', LOST, {}, 3],
+    ['a time-out', TIMED_OUT, {}, 1],
+    ["one try, if it isn't repeatable", LOST, { repeatable: false }, 1],
+  ])('is unconfirmed after %s', async (_case, thrown, options, tries) => {
+    api.on('PATCH /me', fail(thrown));
+    await expect(client.patch('/me', {}, options)).rejects.toMatchObject({ unconfirmed: true });
+    expect(api.count('PATCH /me')).toBe(tries);
+  });
+});
+
+test("a time-out that Android calls a network error has the time-out's message", async () => {
+  api.on('GET /me', () => new Promise((_resolve, reject) => setTimeout(reject, 60, LOST)));
+  await expect(client.get('/me', { timeout: 50 })).rejects.toMatchObject({ code: 'timeout' });
+  await expect(client.get('/me')).rejects.toMatchObject({ code: 'network' });
+});
+
+describe('while NetInfo wrongly says offline', () => {
+  const shop = () => client.get('/me', { shopping: true });
+  beforeEach(() => device.reportOnline(false));
+
+  test('Retry really tries', async () => {
+    await expect(shop()).rejects.toMatchObject({ code: 'offline' });
+    expect((await retryOnline(shop)).data.id).toBe(user.id);
+  });
+
+  test('any reply puts the app online, until a call gets none', async () => {
+    await expect(client.get('/nothing')).rejects.toMatchObject({ status: 404 });
+    expect(isOnline()).toBe(true);
+
+    device.online = false;
+    await expect(shop()).rejects.toMatchObject({ code: 'offline' });
+    expect(isOnline()).toBe(false);
+  });
+});
+
+test('a reply that was on its way when the connection went leaves the app offline', async () => {
+  api.on('GET /me', () => device.setOnline(false));
+  await client.get('/me');
+  expect(isOnline()).toBe(false);
 });

@@ -16,20 +16,31 @@ export const SIGNED_OUT = failure('signed_out', 'You are signed out.');
 const TIMEOUT = failure('timeout', 'That took too long. Please retry.');
 const NETWORK = failure('network', "Can't reach the server. Check your connection and retry.");
 
+/** Something in between, such as a proxy or a Wi-Fi sign-in page, answered in the server's place. */
+export const notFromServer = (status) =>
+  failure('server_error', 'Something went wrong. Please retry.', status);
+
+// Android reports a call that ran out of time as a network error.
+const timedOut = ({ code, config }) =>
+  code === 'ETIMEDOUT' || (config?.timeout > 0 && Date.now() - config.sentAt >= config.timeout);
+
 /** Turns what axios rejects with into `{code, message, status, details}`. */
 export function toFailure(error) {
   if (isCancel(error)) return SIGNED_OUT;
   if (!isAxiosError(error)) return error;
   if (error.response) {
     const { status, data } = error.response;
-    // A proxy in front of the server may answer with a page of its own.
-    if (!data?.code) return failure('server_error', 'Something went wrong. Please retry.', status);
+    if (!data?.code) return notFromServer(status);
     const { code, message, ...details } = data;
     return failure(code, message, status, details);
   }
   if (!isOnline()) return error.config?.shopping ? BASKET_OFFLINE : OFFLINE;
-  return error.code === 'ETIMEDOUT' ? TIMEOUT : NETWORK;
+  return timedOut(error) ? TIMEOUT : NETWORK;
 }
 
 /** Whether the same call could succeed later, as opposed to having been refused. */
 export const isTemporary = ({ status }) => !status || status === 429 || status >= 500;
+
+/** What became of `subject`, a change that failed, and why. */
+export const failedChangeText = ({ unconfirmed, message }, subject = 'That change') =>
+  `${subject} ${unconfirmed ? 'may not have been' : "wasn't"} saved. ${message}`;

@@ -51,7 +51,7 @@ test('a failed save says why and keeps what was typed', async ({
   await expect(page.getByRole('dialog').getByRole('alert')).toHaveText(/You're offline/);
 
   await context.setOffline(false);
-  await confirm(page, 'Save');
+  await confirm(page, 'Retry');
   await expect(button(page, 'Postcode, NR10 3EZ')).toBeVisible();
 });
 

@@ -18,6 +18,8 @@ import { signedIn, signedOut } from './session';
 import { USER_SLICES } from './userSlices';
 
 const ANONYMOUS = { anonymous: true };
+// Sent again, the old password would be refused as wrong.
+const ONCE_ONLY = { repeatable: false };
 
 /** Removes everything of the user's from memory and from the device. */
 export const forgetUser = () => async (dispatch) => {
@@ -70,7 +72,7 @@ export const requestCode =
   };
 
 export const setPassword = (passwords) => async (dispatch) => {
-  const { data } = await client.put('/me/password', passwords).catch((error) => {
+  const { data } = await client.put('/me/password', passwords, ONCE_ONLY).catch((error) => {
     // The code that stood in for the current password has grown too old.
     if (error.details?.field === 'currentPassword')
       dispatch(userChanged({ justEnteredCode: false }));

@@ -5,11 +5,16 @@ const appStateListeners = new Set();
 
 export const device = {
   online: true,
+  linkingUrl: null, // the last link that opened the app
   keychain: new Map(),
   files: new Map(), // contents by uri
   setOnline(online) {
     device.online = online;
-    connectionListeners.forEach((listener) => listener({ isConnected: online }));
+    device.reportOnline(online);
+  },
+  /** What NetInfo says, which can be out of date. */
+  reportOnline(isConnected) {
+    connectionListeners.forEach((listener) => listener({ isConnected }));
   },
 };
 
@@ -23,6 +28,7 @@ export function addAppStateListener(event, listener) {
 
 export function resetDevice() {
   device.setOnline(true);
+  device.linkingUrl = null;
   device.keychain.clear();
   device.files.clear();
 }
@@ -33,6 +39,11 @@ export const netInfo = {
     connectionListeners.add(listener);
     return () => connectionListeners.delete(listener);
   },
+};
+
+export const linking = {
+  createURL: (path) => `recipegrocery://${path}`,
+  getLinkingURL: () => device.linkingUrl,
 };
 
 export const secureStore = {

@@ -16,6 +16,7 @@ export function installFakeApi() {
   const calls = [];
   const routes = {
     ...accounts.routes,
+    'GET /health': () => ({ status: 'ok' }),
     'GET /retailer-links': () => listOf([]),
     'GET /favourites': () => listOf([]),
     'GET /plan-entries': () => listOf([]),
@@ -32,7 +33,7 @@ export function installFakeApi() {
     calls.push(name);
     try {
       if (!handler) throw { status: 404, data: { code: 'not_found', message: `No ${name}` } };
-      const user = url.startsWith('/auth/') ? null : accounts.userOf(headers.Authorization);
+      const user = /^\/(auth|health)/.test(url) ? null : accounts.userOf(headers.Authorization);
       return { status: 200, config, data: copy(await handler({ user, body, query, id, headers })) };
     } catch (thrown) {
       throw new AxiosError(thrown.message, thrown.code, config, null, thrown.status && thrown);

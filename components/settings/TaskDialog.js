@@ -1,5 +1,8 @@
+import { failedChangeText, isTemporary } from '../../api/errors';
 import ConfirmDialog from '../feedback/ConfirmDialog';
 import { useTask } from '../hooks/useTask';
+
+const taskErrorText = (error) => (error.unconfirmed ? failedChangeText(error) : error.message);
 
 /**
  * A dialog, shown while mounted, whose confirm button runs `task`. It closes once that has
@@ -16,9 +19,9 @@ export default function TaskDialog({ task, form, onDismiss, children, ...props }
   return (
     <ConfirmDialog
       visible
-      confirmLabel="Save"
+      confirmLabel={error && isTemporary(error) ? 'Retry' : 'Save'}
       busy={busy}
-      error={error?.message}
+      error={error && taskErrorText(error)}
       onConfirm={confirm}
       onDismiss={onDismiss}
       {...props}

@@ -5,8 +5,7 @@ import { selectLimit } from '../../store/basket/selectors';
 import { updateMe } from '../../store/me';
 import PillButton from '../controls/PillButton';
 import TextField from '../controls/TextField';
-import ConfirmDialog from '../feedback/ConfirmDialog';
-import { useTask } from '../hooks/useTask';
+import TaskDialog from '../settings/TaskDialog';
 
 function resolver({ limit }) {
   const { pence, error } = parseLimit(limit);
@@ -17,46 +16,44 @@ function resolver({ limit }) {
 function LimitForm({ onDismiss }) {
   const dispatch = useDispatch();
   const limitPence = useSelector(selectLimit);
-  const { control, handleSubmit, setValue } = useForm({
-    resolver,
-    defaultValues: { limit: limitAsTyped(limitPence) },
-  });
-  const save = useTask(async (fields) => {
-    await dispatch(updateMe(fields));
-    onDismiss();
-  });
-  const submit = handleSubmit((fields) => save.run(fields));
+  const form = useForm({ resolver, defaultValues: { limit: limitAsTyped(limitPence) } });
 
-  function clear() {
-    setValue('limit', '');
+  function clear(submit) {
+    form.setValue('limit', '');
     submit();
   }
 
   return (
-    <ConfirmDialog
-      visible
+    <TaskDialog
       title="Weekly spend limit"
-      error={save.error?.message}
-      confirmLabel={save.error ? 'Retry' : 'Save'}
-      busy={save.busy}
-      onConfirm={submit}
+      form={form}
+      task={(fields) => dispatch(updateMe(fields))}
       onDismiss={onDismiss}
     >
-      <TextField
-        control={control}
-        name="limit"
-        label="Limit in pounds"
-        hint="We tell you when a week goes over it. You can always check out."
-        placeholder="No limit"
-        inputMode="decimal"
-        autoFocus
-        selectTextOnFocus
-        onSubmitEditing={submit}
-      />
-      {limitPence !== null && (
-        <PillButton compact variant="text" label="Remove the limit" onPress={clear} />
+      {(submit) => (
+        <>
+          <TextField
+            control={form.control}
+            name="limit"
+            label="Limit in pounds"
+            hint="We tell you when a week goes over it. You can always check out."
+            placeholder="No limit"
+            inputMode="decimal"
+            autoFocus
+            selectTextOnFocus
+            onSubmitEditing={submit}
+          />
+          {limitPence !== null && (
+            <PillButton
+              compact
+              variant="text"
+              label="Remove the limit"
+              onPress={() => clear(submit)}
+            />
+          )}
+        </>
       )}
-    </ConfirmDialog>
+    </TaskDialog>
   );
 }
 
