@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
+import { dismissNotice } from '../components/feedback/notices';
+import { forgetDialogs } from '../components/feedback/useDialogTurn';
 import { addAppStateListener, resetDevice } from './device';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -13,7 +15,7 @@ jest.mock('@react-native-community/netinfo', () => require('./device').netInfo);
 jest.mock('expo-secure-store', () => require('./device').secureStore);
 jest.mock('expo-file-system', () => require('./device').fileSystem);
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
-jest.mock('expo-linking', () => ({ createURL: (path) => `recipegrocery://${path}` }));
+jest.mock('expo-linking', () => require('./device').linking);
 jest.mock('expo-web-browser', () => ({
   openAuthSessionAsync: jest.fn(),
   openBrowserAsync: jest.fn(),
@@ -43,5 +45,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 beforeEach(async () => {
   AppState.addEventListener.mockImplementation(addAppStateListener);
   resetDevice();
+  dismissNotice();
+  forgetDialogs();
   await AsyncStorage.clear();
 });

@@ -1,4 +1,4 @@
-import { startTransition, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 import { editDraft } from '../../store/basket/actions';
 import { selectWeekStart } from '../../store/basket/selectors';
@@ -18,17 +18,15 @@ export function useDraftEdit() {
   return useMemo(() => {
     function edit(weekStart, edits, { done, ...options } = {}) {
       function rolledBack({ unsent, ...error }) {
-        // With no reply there is no knowing. The week is read again, and shows which it was.
-        const outcome = error.status ? 'was undone' : 'may not have been saved';
+        const outcome = error.unconfirmed ? 'may not have been saved' : 'was undone';
         const message = `That change ${outcome}. ${error.message}`;
         fail({ ...error, message }, () => edit(weekStart, unsent.edits, { retryKey: unsent.key }));
       }
       try {
         const { undo, saved } = dispatch(editDraft(weekStart, edits, options));
-        saved.catch(rolledBack);
         const action = { label: 'Undo', onPress: () => edit(weekStart, undo) };
-        // The new total is drawn first.
-        if (done) startTransition(() => notify(done, { action }));
+        saved.catch(rolledBack);
+        if (done) notify(done, { action, reports: saved });
         return true;
       } catch (error) {
         notifyError(error);

@@ -4,11 +4,13 @@ import { colors, radius, shadows, space, type } from '../../styles/theme';
 import PillButton from '../controls/PillButton';
 import KeyboardSafeView from '../layout/KeyboardSafeView';
 import ErrorText from './ErrorText';
+import { useDialogTurn } from './useDialogTurn';
 
 /**
  * The base of every dialog. It holds focus, closes on Back or Escape, stays above the keyboard
  * and scrolls. A tap outside does nothing, so typed text can't be lost by accident. Notices are
  * hidden behind it: show a failure through `error`. Without `onConfirm` it has one button.
+ * While `busy` it can't be closed, since what was sent can't be called back.
  */
 export default function ConfirmDialog({
   visible,
@@ -24,7 +26,8 @@ export default function ConfirmDialog({
   children,
 }) {
   const insets = useSafeAreaInsets();
-  if (!visible) return null;
+  const hasTurn = useDialogTurn(visible);
+  if (!hasTurn) return null;
 
   const clearance = { paddingTop: insets.top + space.lg, paddingBottom: insets.bottom + space.lg };
   return (
@@ -33,7 +36,7 @@ export default function ConfirmDialog({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onDismiss}
+      onRequestClose={() => !busy && onDismiss()}
     >
       <KeyboardSafeView style={styles.backdrop}>
         <View style={[styles.centre, clearance]}>
@@ -50,6 +53,7 @@ export default function ConfirmDialog({
               <PillButton
                 variant="outline"
                 label={cancelLabel}
+                disabled={busy}
                 onPress={onDismiss}
                 style={styles.action}
               />

@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet, Text } from 'react-native';
+import { retryOnline } from '../../api/client';
 import { colors, space, type } from '../../styles/theme';
 import PillButton from '../controls/PillButton';
 import Icon from '../layout/Icon';
@@ -13,9 +14,11 @@ function describe(error) {
  * (`{label, onPress}`), or an `error` from the client with `onRetry`; own wording wins.
  */
 export default function EmptyState({ error, onRetry, children, ...own }) {
+  // Being offline can always be checked again, and a screen redraws by itself once it isn't.
+  const retry = onRetry ?? (error?.code === 'offline' && (() => {}));
   const { icon, title, hint, action } = {
     ...(error && describe(error)),
-    ...(onRetry && { action: { label: 'Retry', onPress: () => onRetry() } }),
+    ...(retry && { action: { label: 'Retry', onPress: () => retryOnline(retry) } }),
     ...own,
   };
 

@@ -31,3 +31,23 @@ test('a call dropped at sign-out shows nothing', () => {
   act(() => notifyError(SIGNED_OUT));
   expect(screen.queryByText(SIGNED_OUT.message)).toBeNull();
 });
+
+test('Undo notices stand side by side, where a plain one gives way to the next', () => {
+  const undone = [];
+  const removed = (name) =>
+    notify(name, { action: { label: 'Undo', onPress: () => undone.push(name) } });
+  act(() => void [notify('Saved'), removed('Stew'), removed('Pie')]);
+  expect(screen.queryByText('Saved')).toBeNull();
+
+  screen.getAllByRole('button', { name: 'Undo' }).forEach((undo) => fireEvent.press(undo));
+  expect(undone).toEqual(['Stew', 'Pie']);
+});
+
+test('the same error shows once, and a sticky notice stays', () => {
+  const error = { code: 'timeout', message: 'Too slow' };
+  act(() => void [notify('Stays', { sticky: true }), notifyError(error), notifyError(error)]);
+  expect(screen.getAllByText('Too slow')).toHaveLength(1);
+
+  act(() => jest.advanceTimersByTime(60000));
+  expect(screen.getByRole('alert')).toHaveTextContent('Stays');
+});
