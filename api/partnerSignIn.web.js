@@ -24,3 +24,6 @@ export async function openPartnerSignIn(start) {
     popup.close();
   }
 }
+
+/** The pop-up is the only window that a partner sends back. */
+export const launchingReturnLink = () => null;

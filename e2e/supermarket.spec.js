@@ -1,5 +1,8 @@
-import { linkRetailer } from '../server/testing/shopper.js';
+import { linkRetailer, withSlot } from '../server/testing/shopper.js';
+import { buildWeek } from '../server/testing/week.js';
 import { button, field, openTab, text } from './support/actions.js';
+import { cutOff, loseReplies } from './support/faults.js';
+import { WEEK } from './support/shop.js';
 import { expect, test } from './support/test.js';
 
 async function openSetup(page) {
@@ -51,13 +54,12 @@ test('the pop-up opens before the server answers; a failure closes it and offers
   await openSetup(page);
   await find(page, 'M1 1AE');
   const opened = page.waitForEvent('popup');
-  await page.route('**/retailer-links/start', (route) => opened.then(() => route.abort()), {
-    times: 1,
-  });
+  await page.route('**/retailer-links/start', (route) => opened.then(() => route.abort()));
   await button(page, 'Link Tumblewick Stores').click();
   await expect(text(page, "This supermarket can't be linked right now")).toBeVisible();
   await expect.poll(async () => (await opened).isClosed()).toBe(true);
 
+  await page.unrouteAll();
   await answerPartner(page, 'Retry', 'Allow');
   await expect(text(page, 'Tumblewick Stores is linked')).toBeVisible();
 });
@@ -89,4 +91,44 @@ test("a postcode that the partner doesn't serve leads to Supermarket Setup", asy
 
   await expect(text(page, /^Fernwhistle Larder doesn't deliver to your postcode/)).toBeVisible();
   await expect(button(page, 'Link Tumblewick Stores')).toBeVisible();
+});
+
+test('another postcode is saved, and the slot released, only by a link that is allowed', async ({
+  page,
+  cook,
+  openApp,
+}) => {
+  await cook.patch('/me', { postcode: 'M1 1AE' });
+  await linkRetailer(cook, 'tumblewick');
+  const { id, slotId } = await withSlot(cook, await buildWeek(cook, WEEK));
+  const stored = async () => ({
+    postcode: (await cook.get('/me')).body.postcode,
+    slotId: (await cook.get(`/baskets/${id}`)).body.slotId,
+  });
+  await openApp(cook);
+  await openSetup(page);
+  await find(page, 'SW1A 1AA');
+
+  await answerPartner(page, 'Relink Tumblewick Stores', 'Deny');
+  await expect(text(page, /wasn't finished/)).toBeVisible();
+  expect(await stored()).toEqual({ postcode: 'M1 1AE', slotId });
+
+  await loseReplies(page, 'POST', '**/retailer-links', 1);
+  await answerPartner(page, 'Relink Tumblewick Stores', 'Allow');
+  await expect(text(page, 'Tumblewick Stores is linked')).toBeVisible();
+  expect(await stored()).toEqual({ postcode: 'SW1A 1AA', slotId: null });
+});
+
+test('a failure on the last card is in view on a small phone', async ({ page, cook, openApp }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(cook);
+  await openSetup(page);
+  await find(page, 'SW1A 1AA');
+  await cutOff(page, '**/retailer-links/start');
+  await button(page, /^Link /)
+    .last()
+    .click();
+
+  await expect(text(page, /can't be linked right now/)).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Retry')).toBeInViewport({ ratio: 1 });
 });

@@ -1,9 +1,10 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { dismissNotice } from '../components/feedback/notices';
+import { dismissNotice, screenChanged } from '../components/feedback/notices';
 import { onResume } from '../components/hooks/useRefresh';
+import { useResumedLinking } from '../components/supermarket/useLinking';
 import SignIn from '../screens/SignIn';
 import { syncAccount } from '../store/account';
 import { selectSession } from '../store/session';
@@ -24,6 +25,15 @@ const DOCUMENT_TITLE = { formatter: () => 'Recipe Grocery' };
 
 function SignedIn({ offerSetup }) {
   const dispatch = useDispatch();
+  const navigation = useNavigationContainerRef();
+  const screenKey = useRef(null);
+  useResumedLinking();
+
+  function noteScreen() {
+    const { key } = navigation.getCurrentRoute();
+    if (screenKey.current && key !== screenKey.current) screenChanged();
+    screenKey.current = key;
+  }
 
   useEffect(() => {
     const sync = () => dispatch(syncAccount());
@@ -37,6 +47,9 @@ function SignedIn({ offerSetup }) {
 
   return (
     <NavigationContainer
+      ref={navigation}
+      onReady={noteScreen}
+      onStateChange={noteScreen}
       theme={navigationTheme}
       linking={LINKING}
       documentTitle={DOCUMENT_TITLE}

@@ -101,5 +101,10 @@ test("a code signs in, and a supermarket links through the app's scheme", async 
     'https://shop.test/sign-in',
     'recipegrocery://linked',
   );
-  expect(link).toHaveReturnedWith({ retailerId: 'shop', code: 'a+b', state: 's' });
+  expect(link).toHaveReturnedWith({
+    retailerId: 'shop',
+    postcode: 'M1 1AE',
+    code: 'a+b',
+    state: 's',
+  });
 });

@@ -10,6 +10,7 @@ import { useRefresh } from '../components/hooks/useRefresh';
 import Screen from '../components/layout/Screen';
 import { linkProblem } from '../components/supermarket/linkProblem';
 import PartnerList from '../components/supermarket/PartnerList';
+import { useLinking } from '../components/supermarket/useLinking';
 import { selectLink, selectUser, syncMe } from '../store/me';
 import { space, type } from '../styles/theme';
 
@@ -33,12 +34,24 @@ export default function SupermarketSetup({ navigation }) {
     setSearched(values.postcode);
   });
   const leave = () => navigation.isFocused() && navigation.goBack();
+  const { link, busyId, failure } = useLinking(postcode, leave);
+
+  // A failure is pinned here, since the card that it is about may be the last in view.
+  const footer = (
+    <View style={styles.footer}>
+      {failure && (
+        <Banner
+          tone="error"
+          message={failure.message}
+          action={{ label: 'Retry', onPress: failure.retry }}
+        />
+      )}
+      <PillButton variant="text" label="Not now" onPress={leave} />
+    </View>
+  );
 
   return (
-    <Screen
-      scroll
-      footer={<PillButton variant="text" label="Not now" onPress={leave} style={styles.later} />}
-    >
+    <Screen scroll footer={footer}>
       {problem ? (
         <Banner message={problem} />
       ) : (
@@ -61,12 +74,12 @@ export default function SupermarketSetup({ navigation }) {
         label="Find supermarkets"
         onPress={search}
       />
-      {Boolean(postcode) && <PartnerList key={postcode} postcode={postcode} onLinked={leave} />}
+      {Boolean(postcode) && <PartnerList postcode={postcode} busyId={busyId} onLink={link} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { gap: space.xs },
-  later: { flex: 1 },
+  footer: { flex: 1, gap: space.sm },
 });

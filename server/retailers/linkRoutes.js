@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { postcodeSchema } from '../../core/validation/account.js';
+import { updateProfile } from '../accounts/users.js';
 import { dropSlots, followRetailerChange } from '../baskets/follow.js';
 import { wholeList } from '../http/schemas.js';
 import { finishLinking, startLinking, unlink } from './linking.js';
@@ -8,8 +10,12 @@ import { findPartner } from './partners.js';
 
 const text = z.string().min(1).max(2000);
 const retailer = z.object({ retailerId: text });
-const startBody = retailer.extend({ redirectUri: text.nullish() });
-const finishBody = retailer.extend({ code: text, state: text });
+// A postcode given here stands in for the user's, and is saved only once the link is made.
+const choice = retailer.extend({ postcode: postcodeSchema.optional() });
+const startBody = choice.extend({ redirectUri: text.nullish() });
+const finishBody = choice.extend({ code: text, state: text });
+
+const shopperOf = ({ user, body }) => ({ ...user, postcode: body.postcode ?? user.postcode });
 
 export default async function linkRoutes(app) {
   app.get('/retailer-links', { schema: { summary: 'The current link' } }, async ({ user }) => {
@@ -22,7 +28,7 @@ export default async function linkRoutes(app) {
     { schema: { summary: "Begin a partner's sign-in", body: startBody } },
     async (request) => {
       const { retailerId, redirectUri } = request.body;
-      const signInUrl = await startLinking(app, request.user, findPartner(app, retailerId), {
+      const signInUrl = await startLinking(app, shopperOf(request), findPartner(app, retailerId), {
         redirectUri,
         origin: originOf(request),
       });
@@ -33,8 +39,14 @@ export default async function linkRoutes(app) {
   app.post(
     '/retailer-links',
     { schema: { summary: "Finish a partner's sign-in", body: finishBody } },
-    async ({ user, body }) => {
+    async (request) => {
+      const { body } = request;
+      const user = shopperOf(request);
       const link = await finishLinking(app, user, findPartner(app, body.retailerId), body);
+      if (user.postcode !== request.user.postcode) {
+        await updateProfile(app.db, user, { postcode: user.postcode });
+        await dropSlots(app, user, 'Your postcode changed, so choose a new delivery slot.');
+      }
       await followRetailerChange(app, user);
       return presentLink(app, user, link);
     },

@@ -36,6 +36,7 @@ function allowedRedirect({ forExpoGo }, uri, origin) {
 
 /** Swaps the partner's code for a token. The new link replaces any earlier one. */
 export async function finishLinking(app, user, partner, { code, state }) {
+  assertServes(partner, user);
   const { numDeletedRows } = await owned(app.db, 'linkStates', user.id)
     .delete()
     .where('state', '=', state)

@@ -159,3 +159,20 @@ it('keeps the old link when a new partner fails', async (t) => {
   assert.deepEqual(refusalOf(reply), [502, 'retailer_unavailable']);
   assert.equal((await linksOf(user))[0].retailerId, EVERYWHERE);
 });
+
+it('saves a postcode given with a link only once the link is made', async () => {
+  const user = await server.signUp();
+  await user.patch('/me', { postcode: INVERNESS });
+  const postcodeNow = async () => (await user.get('/me')).body.postcode;
+
+  const { body } = await start(user, { retailerId: SOUTH_ONLY, postcode: 'sw1a1aa' });
+  const { headers } = await decide(body.signInUrl, 'allow');
+  const { code, state } = Object.fromEntries(new URL(headers.get('location')).searchParams);
+  const answer = { retailerId: SOUTH_ONLY, code, state };
+  assert.equal((await finish(user, answer)).body.code, 'postcode_not_served');
+  assert.equal((await finish(user, { ...answer, state: 'x', postcode: 'SW1A 1AA' })).status, 400);
+  assert.equal(await postcodeNow(), INVERNESS);
+
+  assert.equal((await finish(user, { ...answer, postcode: 'sw1a1aa' })).body.servesPostcode, true);
+  assert.equal(await postcodeNow(), 'SW1A 1AA');
+});
