@@ -1,11 +1,18 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatDay } from '../../core/calendar.js';
-import { unpricedLines } from '../../core/spend/bill.js';
+import { costOf, unpricedLines } from '../../core/spend/bill.js';
 import { breakdownOf } from '../../core/spend/breakdown.js';
 import { selectOrders } from '../../store/basket/selectors';
 import { space, type } from '../../styles/theme';
-import { lineName, orderText, servingsText, slotText, smallBasketText } from '../basket/basketText';
+import {
+  lineName,
+  orderText,
+  packText,
+  servingsText,
+  slotText,
+  smallBasketText,
+} from '../basket/basketText';
 import SectionBar from '../layout/SectionBar';
 import MoneyRow from './MoneyRow';
 
@@ -27,11 +34,14 @@ export default function Breakdown({ figures }) {
           pence={pence}
         />
       ))}
-      <MoneyRow
-        label="Extras"
-        detail={week.extras.map(lineName).join(', ')}
-        pence={week.extrasPence}
-      />
+      {week.extras.map((line, index) => (
+        <MoneyRow
+          key={index}
+          label={lineName(line)}
+          detail={`Extra · ${packText(line.qty, line)}`}
+          pence={costOf(line)}
+        />
+      ))}
       <MoneyRow
         label="Delivery"
         detail={[...slots, smallBasketText(week)].filter(Boolean).join('\n')}

@@ -22,7 +22,7 @@ export default function ChoiceRow({
 }) {
   const limitPence = useSelector(selectLimit);
   const effect = changePence === undefined ? null : effectOf(changePence, figures, limitPence);
-  const warning = effect?.warning;
+  const warning = effect?.crosses && effect.warning;
   const notes = details.filter(Boolean);
   const outcome = effect?.change ?? status;
 

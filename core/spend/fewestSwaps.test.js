@@ -1,8 +1,19 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 import fc from 'fast-check';
-import { overlappingShops, SEED, tapper, taps, weeks } from '../testing/arbitraries.js';
+import { sharingKey } from '../basket/lines.js';
+import { sumOf } from '../money.js';
+import {
+  deliveryTerms,
+  overlappingShops,
+  SEED,
+  shops,
+  tapper,
+  taps,
+  weeks,
+} from '../testing/arbitraries.js';
 import { build, edit, editLine, inSlot, meal, product, uses } from '../testing/kitchen.js';
+import { costOf } from './bill.js';
 import { fewestSwaps } from './fewestSwaps.js';
 import { swappableLines } from './swaps.js';
 
@@ -12,6 +23,12 @@ function basketOf(stock) {
   const needs = Object.keys(stock).map((term) => uses(term, 400));
   return build([meal('A', needs)], stock);
 }
+
+const withSmallBasketRule = (stock) =>
+  inSlot(
+    { ...basketOf(stock), deliveryTerms: { smallBasket: { underPence: 5000, chargePence: 500 } } },
+    300,
+  );
 
 function planFor(stock, target) {
   const { swaps, shortPence } = fewestSwaps(basketOf(stock), stock, target);
@@ -29,10 +46,21 @@ test('the fewest swaps are chosen, or how near they get is told', () => {
 test('a swap that would bring on a small-basket charge gives way to one that would not', () => {
   const shelf = (name, saving) => [product(name, '500g', 2600), value(name, '500g', 2600 - saving)];
   const stock = { rice: shelf('Rice', 150), tofu: shelf('Tofu', 300) };
-  const deliveryTerms = { smallBasket: { underPence: 5000, chargePence: 500 } };
-  const basket = inSlot({ ...basketOf(stock), deliveryTerms }, 300);
+  const basket = withSmallBasketRule(stock);
   const { swaps, savingPence } = fewestSwaps(basket, stock, 100);
   assert.deepEqual([swaps.map(({ line }) => line.ingredientName), savingPence], [['rice'], 150]);
+});
+
+test('the only pair of swaps that saves enough without bringing on the charge is found', () => {
+  const shelf = (name, saving) => [product(name, '500g', 1800), value(name, '500g', 1800 - saving)];
+  const stock = {
+    rice: shelf('Rice', 150),
+    tofu: shelf('Tofu', 300),
+    barley: shelf('Barley', 200),
+  };
+  const { swaps, savingPence } = fewestSwaps(withSmallBasketRule(stock), stock, 320);
+  assert.deepEqual(swaps.map(({ line }) => line.ingredientName).sort(), ['barley', 'rice']);
+  assert.equal(savingPence, 350);
 });
 
 test('two swaps that save only by sharing a pack are found', () => {
@@ -69,48 +97,67 @@ test('with more lines on one shelf than are weighed together, the saving is stil
   assert.equal(basket.totalPence - after.totalPence, savingPence);
 });
 
-/** Every way to leave or swap each line, with what it saves. */
-function everyPlan(basket, stock) {
-  const editLists = swappableLines(basket, stock).reduce(
-    (lists, { line: { itemIds }, options }) =>
-      lists.flatMap((edits) => [
-        edits,
-        ...options.map((option) => [...edits, { itemIds, product: option.product }]),
+const painOf = (swaps) => sumOf(swaps, ({ difference }) => (difference ? 1000 : 1));
+
+/** Every way to leave or swap each line, with what it saves. A pack is short only for a line alone. */
+function everyPlan(basket, stock, isTried) {
+  const choices = swappableLines(basket, stock);
+  const plans = choices.reduce(
+    (lists, { line, options }) =>
+      lists.flatMap((swaps) => [
+        swaps,
+        ...options.filter((one) => isTried(one, line)).map((one) => [...swaps, { line, ...one }]),
       ]),
     [[]],
   );
-  return editLists.map((edits) => ({
-    count: edits.length,
-    saving: basket.totalPence - edit(basket, ...edits).totalPence,
-  }));
+  return plans.flatMap((swaps) => {
+    const after = edit(
+      basket,
+      ...swaps.map(({ line: { itemIds }, change }) => ({ itemIds, ...change })),
+    );
+    const isAlone = ({ line, change }) =>
+      after.needs.every(
+        (need) =>
+          line.itemIds.includes(need.id) ||
+          sharingKey(need, after.decisions) !== change.product.productId,
+      );
+    if (!swaps.every((swap) => !swap.change.qty || isAlone(swap))) return [];
+    return { pain: painOf(swaps), saving: basket.totalPence - after.totalPence };
+  });
 }
 
-test('no other choice of swaps is fewer, saves more with as few, or gets nearer', () => {
-  const targets = fc.integer({ min: 1, max: 60 });
-  const property = fc.property(
-    overlappingShops,
-    weeks,
-    taps,
-    targets,
-    (stock, meals, some, part) => {
-      const editsFor = tapper(stock);
-      const basket = some.reduce(
-        (now, tap) => edit(now, ...editsFor(tap, now)),
-        build(meals, stock),
-      );
-      const target = 1 + Math.floor((basket.totalPence * part) / 100);
-      const plans = everyPlan(basket, stock);
-      const reachable = Math.min(target, Math.max(...plans.map(({ saving }) => saving)));
-      const [best] = plans
-        .filter(({ saving }) => saving >= reachable)
-        .sort((a, b) => a.count - b.count || b.saving - a.saving);
+function assertBest(basket, stock, part, isTried = () => true) {
+  const target = 1 + Math.floor((basket.totalPence * part) / 100);
+  const plans = everyPlan(basket, stock, isTried);
+  const reachable = Math.min(target, Math.max(...plans.map(({ saving }) => saving)));
+  const [best] = plans
+    .filter(({ saving }) => saving >= reachable)
+    .sort((a, b) => a.pain - b.pain || b.saving - a.saving);
 
-      const { swaps, savingPence, shortPence } = fewestSwaps(basket, stock, target);
-      assert.deepEqual({ count: swaps.length, saving: savingPence }, best);
-      assert.equal(shortPence, target - reachable);
-      const after = edit(basket, ...swaps.map((swap) => swap.edit));
-      assert.equal(basket.totalPence - after.totalPence, savingPence);
-    },
-  );
+  const { swaps, savingPence, shortPence } = fewestSwaps(basket, stock, target);
+  assert.deepEqual({ pain: painOf(swaps), saving: savingPence }, best);
+  assert.equal(shortPence, target - reachable);
+  const after = edit(basket, ...swaps.map((swap) => swap.edit));
+  assert.equal(basket.totalPence - after.totalPence, savingPence);
+}
+
+const parts = fc.integer({ min: 1, max: 60 });
+
+test('no other choice of swaps hurts less, saves more for the same, or gets nearer', () => {
+  const property = fc.property(overlappingShops, weeks, taps, parts, (stock, meals, some, part) => {
+    const editsFor = tapper(stock);
+    const basket = some.reduce((now, tap) => edit(now, ...editsFor(tap, now)), build(meals, stock));
+    assertBest(basket, stock, part);
+  });
+  fc.assert(property, { seed: SEED, numRuns: 1000 });
+});
+
+test('nor with a small-basket charge, where lines share no shelf', () => {
+  const property = fc.property(shops, weeks, deliveryTerms, parts, (shop, meals, terms, part) => {
+    const stock = { ...shop, 'pearl barley': [] };
+    // Buying dearer to escape the charge is left to the user.
+    const isCheaper = (option, line) => option.costPence < costOf(line);
+    assertBest(inSlot(build(meals, stock, [], terms), 200), stock, part, isCheaper);
+  });
   fc.assert(property, { seed: SEED, numRuns: 1000 });
 });

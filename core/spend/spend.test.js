@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
-import { build, edit, inSlot, meal, ordered, product, uses, weekOf } from '../testing/kitchen.js';
+import { build, edit, inSlot, meal, ordered, product, uses } from '../testing/kitchen.js';
 import { billOf, NO_DELIVERY_TERMS } from './bill.js';
 import { breakdownOf } from './breakdown.js';
 import { changeFrom } from './change.js';
 import { smallBasketGap } from './delivery.js';
-import { savingsFromDropping } from './meals.js';
 import { effectOf, omissionsOf, orderedText, standingOf, weekPenceOf } from './standing.js';
 import { alternativesFor } from './swaps.js';
 
@@ -103,7 +102,9 @@ test('Swap lists right products and then near ones, a slightly short pack among 
 
 test('a choice shows its cost, and whether it would end over the limit', () => {
   const basket = { totalPence: 2930, orderedPence: 0 };
-  assert.deepEqual(effectOf(70, basket, 3000), { change: '+£0.70', warning: null });
+  assert.deepEqual(effectOf(70, basket, 3000), { change: '+£0.70', warning: null, crosses: false });
+  assert.equal(effectOf(71, basket, 3000).crosses, true);
+  assert.equal(effectOf(71, basket, 2900).crosses, false);
   assert.equal(effectOf(110, basket, 3000).warning, '£0.40 over your limit');
   const topUp = { totalPence: 100, orderedPence: 2900 };
   assert.equal(effectOf(50, topUp, 3000).warning, '£0.50 over your limit');
@@ -121,7 +122,7 @@ test('a shared pack is split by use, and dropping one meal saves nothing on it',
   assert.equal(build([meals[0]], stock, [basket]).totalPence, basket.totalPence);
 });
 
-test("a top-up is the later meal's, and a meal already eaten is no saving", () => {
+test("a top-up is the later meal's", () => {
   const shelves = { onion: [product('Onions', '1kg', 120)] };
   const monday = meal('Monday', [uses('onion', 900)]);
   const meals = [monday, meal('Saturday', [uses('onion', 300)], { date: '2027-01-09' })];
@@ -133,11 +134,4 @@ test("a top-up is the later meal's, and a meal already eaten is no saving", () =
   );
   const { meals: weekMeals, totalPence } = breakdownOf(topUp, baskets);
   assert.deepEqual([weekMeals.map(({ pence }) => pence), totalPence], [[120, 120], 240]);
-
-  const week = weekOf(meals, shelves, baskets);
-  const offers = savingsFromDropping(week, topUp.totalPence, '2027-01-06');
-  assert.deepEqual(
-    offers.map((offer) => [offer.meal.recipe.title, offer.changePence]),
-    [['Saturday', -120]],
-  );
 });

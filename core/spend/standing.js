@@ -18,10 +18,22 @@ export function standingOf(totalPence, limitPence) {
 /** The limit is the week's, so what has been ordered counts with what has not. */
 export const weekPenceOf = ({ totalPence, orderedPence }) => totalPence + orderedPence;
 
-/** What a choice would do, for showing before it is made. */
+/** What there is to save. With no slot yet, that includes room for the cheapest delivery. */
+export const penceToSave = (figures, limitPence) =>
+  standingOf(weekPenceOf(figures) + (figures.leastDeliveryPence ?? 0), limitPence).overPence;
+
+/**
+ * What a choice would do, for showing before it is made. It has a `warning` if the week would end
+ * over the limit, and `crosses` if it is this choice that takes it there.
+ */
 export function effectOf(changePence, figures, limitPence) {
-  const { over, message } = standingOf(weekPenceOf(figures) + changePence, limitPence);
-  return { change: formatChange(changePence), warning: over ? message : null };
+  const weekPence = weekPenceOf(figures);
+  const { over, message } = standingOf(weekPence + changePence, limitPence);
+  return {
+    change: formatChange(changePence),
+    warning: over ? message : null,
+    crosses: over && !standingOf(weekPence, limitPence).over,
+  };
 }
 
 /** The two figures behind a week that has an order, or null for one that has none. */

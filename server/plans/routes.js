@@ -3,6 +3,7 @@ import { dateSchema, planEntryChangesSchema, planEntrySchema } from '../../core/
 import { cursorSchema, pageOf } from '../http/cursors.js';
 import { idParams, idempotencyHeaders } from '../http/schemas.js';
 import { selectSummary } from '../recipes/rows.js';
+import savingRoutes from '../savings/routes.js';
 import {
   addEntry,
   changeEntry,
@@ -39,6 +40,8 @@ async function listEntries(db, userId, { from, to, cursor }) {
 
 export default async function planRoutes(app) {
   const { db } = app;
+
+  app.register(savingRoutes);
 
   app.get(
     '/plan-entries',

@@ -9,18 +9,21 @@ export async function shopperWithEverything(shop) {
   const { user, basket: first } = await shop.shopperWithSlot();
   const { orderId, checkoutUrl } = bodyOf(await submit(user, first));
   const entry = await shop.planMeal(user);
-  const basket = await withSlot(user, await addExtra(user, await build(user), 'milk'));
+  const draft = await addExtra(user, await build(user), 'milk');
+  const edits = [{ itemIds: draft.lines.at(-1).itemIds, qty: 2 }];
+  const [saving] = bodyOf(await user.post('/savings', { weekStart: WEEK, edits })).taken;
+  const basket = await withSlot(user, draft);
   bodyOf(await user.put(`/favourites/${entry.recipeId}`));
   const { signInUrl } = bodyOf(await user.post('/retailer-links/start', { retailerId: 'rival' }));
   const slot = (await slotsOf(user)).find(({ available }) => available);
-  return { user, entry, basket, slot, orderId, checkoutUrl, signInUrl };
+  return { user, entry, basket, saving, slot, orderId, checkoutUrl, signInUrl };
 }
 
 /**
  * Who may call each route, and a well-formed call to it on a shopperWithEverything's records.
  * Access is 'public', 'editor', 'user', or 'owner' where the call names one of the shopper's records.
  */
-export function routeCases({ user, entry, basket, slot, orderId, checkoutUrl, signInUrl }) {
+export function routeCases({ user, entry, basket, saving, slot, orderId, checkoutUrl, signInUrl }) {
   const { email, refreshToken } = user;
   const { recipeId } = entry;
   const { chefId } = entry.recipe;
@@ -110,6 +113,16 @@ export function routeCases({ user, entry, basket, slot, orderId, checkoutUrl, si
     ],
     'POST /baskets/:id/submit': onBasket({ expectedTotalPence: basket.totalPence }),
     'DELETE /baskets/:id/slot': onBasket(),
+    'GET /savings/offers': ['user', { query: { weekStart: WEEK, keepStale: 'false' } }],
+    'GET /savings': ['user', { query: { weekStart: WEEK } }],
+    'POST /savings': [
+      'owner',
+      {
+        body: { weekStart: WEEK, label: 'Dropped', meals: [{ entryId: entry.id, recipeId: null }] },
+      },
+    ],
+    'POST /savings/:id/undo': ['owner', { params: { id: saving.id } }],
+    'GET /equivalents': ['user', { query: { productId } }],
     'GET /orders': ['user', { query: { slotId: slot.id } }],
     'GET /usuals': ['user'],
     'GET /orders/:id': ['owner', { params: { id: orderId } }],

@@ -1,0 +1,91 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { openBasketOf, orderedPenceOf } from '../../core/basket/week.js';
+import { londonDate } from '../../core/london.js';
+import { boughtExtras } from '../../core/savings/offers.js';
+import { wayBack } from '../../core/savings/wayBack.js';
+import { costOf } from '../../core/spend/bill.js';
+import { penceToSave } from '../../core/spend/standing.js';
+import { estimateWeek, summarise } from '../../core/spend/summary.js';
+import { publishedRecipes, weekPricedWith } from '../recipes/pricing.js';
+import { equivalentsOf } from '../retailers/equivalents.js';
+import { ignoreOutage } from '../retailers/gateway.js';
+import { asShopper, linkedPartner } from '../retailers/links.js';
+import { assertPricedBy } from '../slots/reserve.js';
+import { assertNoUnfinishedCheckout } from './take.js';
+
+const TURN_MS = 5;
+const MOST_EXTRAS_COMPARED = 30;
+
+/** Gives `pause()`, which lets other requests in once this one has had its turn. */
+function turnTaker() {
+  let since = performance.now();
+  return async () => {
+    if (performance.now() - since < TURN_MS) return;
+    await nextTurn();
+    since = performance.now();
+  };
+}
+
+/** Core adds any small-basket charge itself, so it takes a slot's own price. */
+const withPlainSlot = ({ slot, ...basket }) => ({
+  ...basket,
+  slot: slot && { ...slot, pricePence: slot.basePence },
+});
+
+async function equivalentsFor(partner, figures, pause) {
+  const dearest = boughtExtras(figures)
+    .sort((a, b) => costOf(b) - costOf(a))
+    .slice(0, MOST_EXTRAS_COMPARED);
+  const found = new Map();
+  for (const { id, productId } of dearest) {
+    await pause();
+    const { product } = figures.extras.find((extra) => extra.id === id);
+    found.set(productId, await equivalentsOf(partner, product));
+  }
+  return found;
+}
+
+/** The shop's slots, or null if it won't say, which is no reason to hold back the other savings. */
+const slotsFor = (app, user, { partner, link }) =>
+  asShopper(app, link, (token) => partner.slots({ token, postcode: user.postcode })).catch(
+    (error) => {
+      if (error.code !== 'link_expired') ignoreOutage(error);
+      return null;
+    },
+  );
+
+/**
+ * The week's way back under the user's limit, as core's `wayBack` gives it. With `keepStale` it is for
+ * the draft as it stands, even if the plan has moved on, and leaves the meals alone.
+ */
+export async function offersFor(app, user, { weekStart, keepStale }) {
+  const shop = await linkedPartner(app, user);
+  const recipes = await publishedRecipes(app.db);
+  const priced = await weekPricedWith(app, user, weekStart, recipes);
+  const week = { ...priced, baskets: priced.baskets.map(withPlainSlot) };
+  assertNoUnfinishedCheckout(week.baskets);
+  const draft = openBasketOf(week.baskets);
+  if (draft) assertPricedBy(shop.partner, draft);
+
+  const keepMeals = Boolean(keepStale && draft);
+  const figures = keepMeals
+    ? summarise(draft, draft.slot, orderedPenceOf(week.baskets))
+    : estimateWeek(week);
+  const limitPence = user.spendLimitPence;
+  const standing = {
+    totalPence: figures.totalPence,
+    toSavePence: penceToSave(figures, limitPence),
+  };
+  if (standing.toSavePence === 0) return { ...standing, offers: [], fix: null };
+
+  const pause = turnTaker();
+  const slots = figures.slot ? await slotsFor(app, user, shop) : [];
+  const found = await wayBack(figures, {
+    ...{ week, keepMeals, recipes, limitPence, pause },
+    diets: user.dietDefaults,
+    today: londonDate(Date.now()),
+    slots: slots ?? [],
+    equivalents: await equivalentsFor(shop.partner, figures, pause),
+  });
+  return { ...standing, ...found, slotsUnchecked: slots === null };
+}
