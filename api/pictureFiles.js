@@ -11,10 +11,11 @@ export const pictureFiles = {
     return files.map((file) => [file.name, file.uri]);
   },
 
-  async save(key, url) {
+  async save(key, url, signal) {
     // On Android a broken download leaves part of a file, so it is moved in only once whole.
     const download = await File.downloadFileAsync(url, new File(Paths.cache, key), {
       idempotent: true,
+      signal,
     });
     folder().create({ idempotent: true });
     const kept = new File(folder(), key);

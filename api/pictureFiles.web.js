@@ -14,9 +14,9 @@ export const pictureFiles = {
     return Promise.all(keys.map(async (key) => [key, await uriOf(cache, key)]));
   },
 
-  async save(key, url) {
+  async save(key, url, signal) {
     const cache = await window.caches.open(CACHE);
-    const response = await fetch(url);
+    const response = await fetch(url, { signal });
     if (!response.ok) throw new Error(`The picture answered ${response.status}`);
     await cache.put(pathOf(key), response);
     return uriOf(cache, key);

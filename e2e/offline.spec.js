@@ -108,3 +108,98 @@ test('a heart tapped offline is sent on reconnecting', async ({
   await expect(button(page, 'Cook')).toBeVisible();
   await keptOffline(page, [pilau]);
 });
+
+test('a recipe hearted offline is marked until it is on the device, and sign-out warns of its heart', async ({
+  page,
+  context,
+  server,
+  cook,
+  openApp,
+}) => {
+  const pilau = await publishDinner(server, 'Pilau');
+  await openApp(cook);
+  await expect(recipeCard(page, 'Pilau')).toBeVisible();
+  await context.setOffline(true);
+  await button(page, 'Save Pilau').click();
+  await openTab(page, 'Favourites');
+  await expect(text(page, 'Not on this device yet')).toBeVisible();
+
+  await openTab(page, 'Settings');
+  await button(page, /^Sign out/).click();
+  await expect(text(page, /\(Pilau\) hasn't reached your account/)).toBeVisible();
+  await expect(button(page, 'Sign out anyway')).toBeVisible();
+  await context.setOffline(false);
+  await expect(button(page, 'Sign out anyway')).toBeHidden();
+  await button(page, 'Cancel').click();
+
+  await keptOffline(page, [pilau]);
+  await openTab(page, 'Favourites');
+  await expect(recipeCard(page, 'Pilau')).toBeVisible();
+  await expect(text(page, 'Not on this device yet')).toBeHidden();
+});
+
+test("a stalled picture holds up no recipe's text, and is given up", async ({
+  page,
+  server,
+  cook,
+  openApp,
+}) => {
+  const [pilau, risotto] = [
+    await publishDinner(server, 'Pilau'),
+    await server.publishRecipe({ title: 'Risotto', steps: [{ text: 'Stir the risotto.' }] }),
+  ];
+  await page.clock.install();
+  await openApp(cook);
+  const isDownload = (url) => url.href.endsWith(`/media/${pilau.imageKey}`);
+  await page.route(isDownload, () => {}, { times: 1 });
+  const stalled = page.waitForRequest((request) => isDownload(new URL(request.url())));
+  await button(page, 'Save Pilau').click();
+  await stalled;
+  await button(page, 'Save Risotto').click();
+  await keptOffline(page, [risotto]);
+
+  await page.clock.fastForward(30_000);
+  await keptOffline(page, [pilau, risotto]);
+});
+
+test("a renamed chef's new name reaches a planned recipe", async ({
+  page,
+  server,
+  cook,
+  openApp,
+}) => {
+  const pilau = await publishDinner(server, 'Pilau');
+  await cook.post('/plan-entries', { recipeId: pilau.id, date: openingWeek(today()), servings: 2 });
+  await openApp(cook);
+  await keptOffline(page, [pilau]);
+  await (
+    await server.signUpEditor()
+  ).put(`/chefs/${pilau.chefId}`, { displayName: 'Asha Renamed' });
+  await openTab(page, 'Week');
+  await expect.poll(async () => (await storedOn(page)).text).toMatch(/"Asha Renamed"[^\n]*"steps"/);
+});
+
+test('a withdrawn favourite stays, marked and without a heart, until it is removed', async ({
+  page,
+  server,
+  cook,
+  openApp,
+}) => {
+  const pilau = await publishDinner(server, 'Pilau');
+  await cook.put(`/favourites/${pilau.id}`);
+  await openApp(cook);
+  await keptOffline(page, [pilau]);
+  await (await server.signUpEditor()).post(`/recipes/${pilau.id}/withdraw`);
+
+  await openTab(page, 'Favourites');
+  await expect(text(page, 'No longer available')).toBeVisible();
+  await expect(button(page, /save Pilau/i)).toBeHidden();
+  await recipeCard(page, 'Pilau').click();
+  await expect(button(page, 'Cook')).toBeVisible();
+  await expect(button(page, /save Pilau/i)).toBeHidden();
+  await button(page, 'Back').click();
+
+  await button(page, 'Remove Pilau from favourites').click();
+  await expect(text(page, 'No favourites yet')).toBeVisible();
+  await expect.poll(async () => (await cook.get('/favourites')).body.withdrawn).toEqual([]);
+});

@@ -8,7 +8,9 @@ import { useRefresh } from '../components/hooks/useRefresh';
 import { useTask } from '../components/hooks/useTask';
 import Screen from '../components/layout/Screen';
 import RecipeList from '../components/recipe/RecipeList';
+import { NOT_ON_DEVICE } from '../components/recipe/recipeText';
 import { selectFavourites, selectFavouritesLoaded, syncFavourites } from '../store/favourites';
+import { selectKeptRecipes } from '../store/offlineRecipes';
 import { space } from '../styles/theme';
 
 export default function Favourites({ navigation }) {
@@ -18,6 +20,9 @@ export default function Favourites({ navigation }) {
   const online = useOnline();
   const sync = useTask(() => dispatch(syncFavourites()));
   useRefresh(sync.run);
+  const held = useSelector(selectKeptRecipes);
+  const labelsFor = ({ id, status }) =>
+    status === 'published' && !held[id] ? [NOT_ON_DEVICE] : undefined;
 
   if (recipes.length === 0 && !loaded) {
     return sync.error ? (
@@ -42,12 +47,12 @@ export default function Favourites({ navigation }) {
       {(!online || sync.error) && (
         <Banner
           icon="cloud-off-outline"
-          message="Showing the recipes kept on this device."
+          message="No connection. Recipes that are on this device still open."
           action={online ? { label: 'Retry', onPress: sync.run } : undefined}
           style={styles.banner}
         />
       )}
-      <RecipeList recipes={recipes} onRefresh={sync.run} />
+      <RecipeList recipes={recipes} labelsFor={labelsFor} onRefresh={sync.run} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
-import { client, fetchAll } from '../api/client';
+import { client } from '../api/client';
 import { isTemporary } from '../api/errors';
+import { compareText } from '../core/lists.js';
 import { summaryOf } from './recipes';
 import { unansweredEdits } from './unansweredEdits';
 
@@ -21,7 +22,7 @@ const hearts = unansweredEdits('favourites', {
 
 export const favouritesSlice = createSlice({
   name: 'favourites',
-  // `saved` holds recipe summaries, newest first.
+  // `saved` holds recipe summaries, newest first, withdrawn ones included.
   initialState: { saved: [], unanswered: [], loaded: false },
   reducers: {
     favouritesLoaded(state, { payload: recipes }) {
@@ -46,6 +47,15 @@ export const selectFavouritesLoaded = (state) => state.favourites.loaded;
 export const selectIsFavourite = (state, recipeId) =>
   selectFavourites(state).some(({ id }) => id === recipeId);
 
+/** The recipes whose heart, on or off, the server has yet to hear of. */
+export const selectUnsentHearts = createSelector(
+  [(state) => state.favourites.saved, hearts.select],
+  (saved, unanswered) =>
+    [...new Map(unanswered.map((edit) => [edit.recipe.id, edit])).values()]
+      .filter(({ recipe, on }) => on !== saved.some(({ id }) => id === recipe.id))
+      .map(({ recipe }) => recipe),
+);
+
 /** Shows at once. Without a connection the heart waits for the next sync; only a refusal rejects. */
 export const toggleFavourite = (recipe) => async (dispatch, getState) => {
   const on = !selectIsFavourite(getState(), recipe.id);
@@ -57,6 +67,7 @@ export const toggleFavourite = (recipe) => async (dispatch, getState) => {
 export const syncFavourites = () => (dispatch, getState) =>
   hearts.inOrder(async () => {
     await hearts.sendAll(dispatch, getState);
-    const items = await fetchAll('/favourites');
-    dispatch(favouritesLoaded(items.map(({ recipe }) => recipe)));
+    const { items, withdrawn = [] } = (await client.get('/favourites')).data;
+    const all = [...items, ...withdrawn].sort((a, b) => compareText(b.createdAt, a.createdAt));
+    dispatch(favouritesLoaded(all.map(({ recipe }) => recipe)));
   });

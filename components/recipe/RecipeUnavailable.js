@@ -11,7 +11,7 @@ const WORDING = {
   },
   offline: {
     title: "You're offline",
-    hint: 'Recipes open offline once you have saved or planned them.',
+    hint: "This recipe isn't on this device yet. Saved and planned ones arrive while you are connected.",
   },
 };
 

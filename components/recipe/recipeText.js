@@ -1,6 +1,7 @@
 import { matchesChip, totalMinutes } from '../../core/recipes.js';
 
 export const NO_LONGER_AVAILABLE = 'No longer available';
+export const NOT_ON_DEVICE = 'Not on this device yet';
 
 /** "45 min", "1 hr", "2 hr 15 min" */
 export function formatMinutes(minutes) {

@@ -1,17 +1,32 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { deleteAccount, signOut } from '../../store/account';
+import { selectUnsentHearts } from '../../store/favourites';
 import { notify } from '../feedback/notices';
 import SectionBar from '../layout/SectionBar';
 import PasswordDialog from './PasswordDialog';
 import SettingsRow from './SettingsRow';
 import TaskDialog from './TaskDialog';
 
+function signOutWording(unsent) {
+  if (unsent.length === 0) {
+    const message = 'The recipes kept on this device are removed. Your account stays as it is.';
+    return { message, confirmLabel: 'Sign out' };
+  }
+  const hearts = unsent.length === 1 ? unsent[0].title : `${unsent.length} recipes`;
+  return {
+    destructive: true,
+    message: `Your change to favourites (${hearts}) hasn't reached your account, and will be lost. To keep it, reconnect first.`,
+    confirmLabel: 'Sign out anyway',
+  };
+}
+
 /** Signing out is offered even when `user` could not be loaded. */
 export default function AccountSection({ user }) {
   const dispatch = useDispatch();
   const [dialog, setDialog] = useState(null);
+  const unsentHearts = useSelector(selectUnsentHearts);
   const close = () => setDialog(null);
 
   async function deleteForGood() {
@@ -47,8 +62,7 @@ export default function AccountSection({ user }) {
       {dialog === 'signOut' && (
         <TaskDialog
           title="Sign out?"
-          message="The recipes kept on this device are removed. Your account stays as it is."
-          confirmLabel="Sign out"
+          {...signOutWording(unsentHearts)}
           task={() => dispatch(signOut())}
           onDismiss={close}
         />
