@@ -1,4 +1,4 @@
-import { button, recipeCard, text } from './support/actions.js';
+import { button, openTab, recipeCard, text } from './support/actions.js';
 import { cutOffApi } from './support/device.js';
 import { expect, test } from './support/test.js';
 
@@ -60,6 +60,79 @@ test('a search is plain text, and no match has its own message', async ({
   await expect(recipeCard(page, 'Steak')).toBeVisible();
 });
 
+test('a search finds tags, and forgives punctuation and a slip', async ({
+  page,
+  server,
+  cook,
+  openApp,
+}) => {
+  await server.publishRecipe({ title: 'Chickpea curry', tags: ['vegan'] });
+  await server.publishRecipe({ title: 'Fish and chips' });
+  await openApp(cook);
+  for (const [words, found, other] of [
+    ['vegan curry.', 'Chickpea curry', 'Fish and chips'],
+    ['fish & chips', 'Fish and chips', 'Chickpea curry'],
+    ['chikpea with rice', 'Chickpea curry', 'Fish and chips'],
+  ]) {
+    await searchBox(page).fill(words);
+    await expect(recipeCard(page, other)).toBeHidden();
+    await expect(recipeCard(page, found)).toBeVisible();
+  }
+});
+
+test('on a slow connection a chip shows that it is loading, and nothing that it rules out', async ({
+  page,
+  server,
+  cook,
+  openApp,
+}) => {
+  await server.publishRecipe({ title: 'Dal', tags: ['vegan'] });
+  await server.publishRecipe({ title: 'Steak' });
+  await openApp(cook);
+  await expect(recipeCard(page, 'Steak')).toBeVisible();
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route(/tag=vegan/, (route) => released.then(() => route.continue()));
+
+  const loading = page.getByRole('progressbar', { name: 'Loading recipes' });
+  await button(page, 'Vegan').click();
+  await expect(loading).toBeVisible();
+  await expect(recipeCard(page, 'Steak')).toBeHidden();
+  release();
+  await expect(loading).toBeHidden();
+  await expect(recipeCard(page, 'Dal')).toBeVisible();
+});
+
+test('a dietary default that is set again applies, though its chip was switched off', async ({
+  page,
+  cook,
+  openApp,
+}) => {
+  async function toggleDefault() {
+    await openTab(page, 'Settings');
+    await button(page, /^Dietary defaults/).click();
+    await button(page, 'Vegan').click();
+    await button(page, 'Save').click();
+    await expect(button(page, 'Save')).toBeHidden();
+  }
+  await cook.patch('/me', { dietDefaults: ['vegan'] });
+  await openApp(cook);
+  await expect(button(page, 'Vegan')).toHaveAttribute('aria-pressed', 'true');
+  await button(page, 'Vegan').click();
+  await toggleDefault();
+  await toggleDefault();
+  await openTab(page, 'Home');
+  await expect(button(page, 'Vegan')).toHaveAttribute('aria-pressed', 'true');
+});
+
+test('the chips are on one row, and the last can be reached', async ({ page, cook, openApp }) => {
+  await openApp(cook);
+  const topOf = async (name) => (await button(page, name).boundingBox()).y;
+  expect(await topOf('Restaurant')).toBe(await topOf('Vegan'));
+  await button(page, 'Restaurant').click();
+  await expect(button(page, 'Restaurant')).toBeInViewport();
+});
+
 test('a failed load has its own message, and Retry', async ({ page, server, cook, openApp }) => {
   await server.publishRecipe({ title: 'Steak' });
   await openApp(cook);
@@ -115,6 +188,7 @@ test('Home keeps its place while a recipe is open', async ({ page, server, cook,
     await server.publishRecipe({ title: `Dish ${number}` });
   }
   await openApp(cook);
+  await button(page, 'Dismiss').click();
   await expect(recipeCard(page, 'Dish 10')).toBeVisible();
   await page.mouse.move(200, 500);
   await page.mouse.wheel(0, 1000);

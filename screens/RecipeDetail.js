@@ -9,14 +9,14 @@ import Screen from '../components/layout/Screen';
 import SectionBar from '../components/layout/SectionBar';
 import FactTable from '../components/recipe/FactTable';
 import IngredientList from '../components/recipe/IngredientList';
+import MealPrice from '../components/recipe/MealPrice';
 import RecipeHeading from '../components/recipe/RecipeHeading';
 import { formatMinutes, NO_LONGER_AVAILABLE } from '../components/recipe/recipeText';
 import RecipeUnavailable from '../components/recipe/RecipeUnavailable';
 import StepList from '../components/recipe/StepList';
 import { totalMinutes } from '../core/recipes.js';
-import { DEFAULT_SERVINGS } from '../core/validation/account.js';
 import { MAX_SERVINGS, MIN_SERVINGS } from '../core/validation/plan.js';
-import { selectUser } from '../store/me';
+import { selectDefaultServings } from '../store/me';
 import { colors, space, type } from '../styles/theme';
 
 const timesOf = (recipe) => [
@@ -35,7 +35,7 @@ const nutritionOf = ({ kcal, proteinG, fatG, carbG }) => [
 export default function RecipeDetail({ navigation, route }) {
   const { recipeId } = route.params;
   const { recipe, error, retry } = useRecipe(recipeId);
-  const defaultServings = useSelector(selectUser)?.defaultServings ?? DEFAULT_SERVINGS;
+  const defaultServings = useSelector(selectDefaultServings);
   const [chosenServings, setServings] = useState(route.params.servings);
   const servings = chosenServings ?? defaultServings;
 
@@ -43,24 +43,28 @@ export default function RecipeDetail({ navigation, route }) {
 
   const canPlan = recipe.status === 'published';
   const open = (screen) => () => navigation.navigate(screen, { recipeId, servings });
+  // The price is above the buttons, so that neither they nor the stepper move when it arrives.
   const footer = (
-    <>
-      <PillButton
-        variant={canPlan ? 'outline' : 'primary'}
-        icon="chef-hat"
-        label="Cook"
-        onPress={open('CookMode')}
-        style={styles.action}
-      />
-      {canPlan && (
+    <View style={styles.footer}>
+      {canPlan && <MealPrice recipeId={recipeId} servings={servings} />}
+      <View style={styles.actions}>
         <PillButton
-          icon="calendar-plus"
-          label="Add to week"
-          onPress={open('AddToWeek')}
+          variant={canPlan ? 'outline' : 'primary'}
+          icon="chef-hat"
+          label="Cook"
+          onPress={open('CookMode')}
           style={styles.action}
         />
-      )}
-    </>
+        {canPlan && (
+          <PillButton
+            icon="calendar-plus"
+            label="Add to week"
+            onPress={open('AddToWeek')}
+            style={styles.action}
+          />
+        )}
+      </View>
+    </View>
   );
 
   return (
@@ -113,5 +117,7 @@ const styles = StyleSheet.create({
   section: { marginTop: space.md },
   servings: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.md },
   servingsLabel: { ...type.strong, flex: 1 },
+  footer: { flex: 1, gap: space.sm },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   action: { flexGrow: 1, flexShrink: 1 },
 });

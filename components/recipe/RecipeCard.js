@@ -2,28 +2,34 @@ import { StyleSheet, Text, View } from 'react-native';
 import { colors, radius, shadows, space, type } from '../../styles/theme';
 import Touchable from '../controls/Touchable';
 import HeartButton from './HeartButton';
+import PriceBadge from './PriceBadge';
 import RecipeImage from './RecipeImage';
 import { byline, labelsOf, NO_LONGER_AVAILABLE } from './recipeText';
 
-const EDGES = { quick: colors.green, cookbook: colors.orange, restaurant: colors.heart };
+// None is orange, which beside a price could be taken for the over-limit amber.
+const EDGES = { quick: colors.green, cookbook: colors.deepGreen, restaurant: colors.heart };
 
 /**
- * The row card for a recipe or its summary. `trailing` replaces the heart, `labels` the tags,
- * and `edge` the edge's colour, for screens where orange could be taken for the over-limit amber.
+ * The row card for a recipe or its summary. `price` is a `priceText`. `trailing` replaces the heart,
+ * `labels` the tags, and `edge` the edge's colour.
  */
-export default function RecipeCard({ recipe, onPress, trailing, labels, edge, style }) {
+export default function RecipeCard({ recipe, price, onPress, trailing, labels, edge, style }) {
   const withdrawn = recipe.status === 'withdrawn';
   const shown = labels ?? (withdrawn ? [NO_LONGER_AVAILABLE] : labelsOf(recipe));
   const [first, ...others] = shown;
+  const spokenPrice = price ? [`${price.change} to the week`, price.warning, price.unpriced] : [];
 
   return (
     <View style={[styles.card, style]}>
       <Touchable
-        aria-label={[recipe.title, byline(recipe), ...shown].join(', ')}
+        aria-label={[recipe.title, byline(recipe), ...shown, ...spokenPrice]
+          .filter(Boolean)
+          .join(', ')}
         onPress={onPress}
         style={styles.main}
       >
         <RecipeImage imageKey={recipe.imageKey} size="thumb" style={styles.picture} />
+        {price && <PriceBadge text={price} />}
         <View style={styles.words}>
           <Text numberOfLines={3} style={styles.title}>
             {recipe.title}

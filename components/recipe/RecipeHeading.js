@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: radius.pill,
-    backgroundColor: colors.orange,
+    backgroundColor: colors.paleBlue,
   },
   green: { backgroundColor: colors.green },
   tagText: { ...type.label, fontSize: 13, color: colors.ink },

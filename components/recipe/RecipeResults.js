@@ -1,28 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { useRecipePagesInfiniteQuery } from '../../store/serverApi';
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../../styles/theme';
 import PillButton from '../controls/PillButton';
 import Banner from '../feedback/Banner';
 import EmptyState from '../feedback/EmptyState';
 import Loading from '../feedback/Loading';
-import { useRefresh } from '../hooks/useRefresh';
+import LoadingPill from './LoadingPill';
 import RecipeList from './RecipeList';
+import { useRecipePages } from './useRecipePages';
 
-/** The published recipes that match a search and every chip, a page at a time. */
-export default function RecipeResults({ search, chips, onClear }) {
+const LOADING = 'Loading recipes';
+
+/** Home's list for a search, its chips and its order, with `header` above the first card. */
+export default function RecipeResults({ search, chips, byCost, header, onClear }) {
   const navigation = useNavigation();
-  const query = useRecipePagesInfiniteQuery(
-    { status: 'published', q: search || undefined, tag: chips.join(',') || undefined },
-    { refetchOnMountOrArgChange: true },
-  );
-  const { isFetching, hasNextPage, fetchNextPage, refetch } = query;
-  useRefresh(refetch);
-
-  // The last results stay while new ones load, so that typing doesn't make the list flash.
-  const pages = (isFetching ? query.data : query.currentData)?.pages;
-  const recipes = pages?.flatMap(({ items }) => items) ?? [];
-  const error = isFetching ? undefined : query.error;
+  const results = useRecipePages({ search, chips, byCost });
+  const { recipes, outdated, error, sortError, refetch } = results;
+  const list = useRef(null);
+  const asked = `${search}/${chips}/${byCost}`;
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [asked]);
 
   if (recipes.length === 0 && error) {
     const offline = error.code === 'offline' && {
@@ -39,8 +38,8 @@ export default function RecipeResults({ search, chips, onClear }) {
       </EmptyState>
     );
   }
-  if (!pages) return <Loading label="Loading recipes" />;
-  if (pages[0].catalogueEmpty) {
+  if (recipes.length === 0 && outdated) return <Loading label={LOADING} />;
+  if (results.catalogueEmpty) {
     return (
       <EmptyState
         icon="chef-hat"
@@ -61,28 +60,32 @@ export default function RecipeResults({ search, chips, onClear }) {
     );
   }
 
+  const problem = error?.message ?? (sortError && `Not sorted by price. ${sortError.message}`);
   return (
-    <>
-      {error && (
+    <View style={styles.results}>
+      {problem && (
         <Banner
           tone="error"
-          message={error.message}
+          message={problem}
           action={{ label: 'Retry', onPress: refetch }}
           style={styles.banner}
         />
       )}
       <RecipeList
-        key={`${search}/${chips}`} // a new search starts at the top
+        ref={list}
         recipes={recipes}
         onRefresh={refetch}
-        onEndReached={() => hasNextPage && fetchNextPage()}
+        onEndReached={results.loadMore}
         onEndReachedThreshold={1}
-        ListFooterComponent={hasNextPage && isFetching ? <Loading label="Loading more" /> : null}
+        ListHeaderComponent={header}
+        ListFooterComponent={results.loadingMore ? <Loading label="Loading more" /> : null}
       />
-    </>
+      {outdated && <LoadingPill label={LOADING} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  results: { flex: 1 },
   banner: { marginHorizontal: space.lg, marginBottom: space.xs },
 });
