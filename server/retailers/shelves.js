@@ -1,11 +1,13 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
+import { suitsDiet } from '../../core/basket/diet.js';
 import { termKey } from '../../core/terms.js';
 import { unitPriceOf } from '../../core/unitPrice.js';
 import { verdictsOn } from './matching/verdicts.js';
 
 const SHELF_SIZE = 12;
 const MOST_NEAR_PRODUCTS = 6;
+const MOST_FOR_A_DIET = 2;
 const TERMS_AT_ONCE = 8;
 const KEYS_IN_A_TURN = 100;
 // Sized in letters of terms and names, so that no run of odd terms can fill the memory.
@@ -57,12 +59,23 @@ export function shelfOf(term, candidates) {
   const right = judged.filter(({ verdict }) => verdict === 'right');
   const near = judged.filter(({ verdict }) => verdict === 'near');
   // The build takes the cheapest near product when none is right, so it gets only the nearest.
-  const least = Math.min(...near.map(({ distance }) => distance));
-  const kept =
-    right.length > 0
-      ? [...trim(right), ...bestValue(near)]
-      : trim(near.filter(({ distance }) => distance === least));
+  const kept = right.length > 0 ? withNear(trim(right), near) : trim(nearestOf(near));
   return kept.map(({ product, difference }) => asNear(product, difference));
+}
+
+/** Adds the near products worth offering, and some for a diet that all the others break. */
+function withNear(right, near) {
+  const kept = [...right, ...bestValue(near)];
+  for (const diet of ['vegetarian', 'vegan']) {
+    const suits = ({ product }) => suitsDiet(product, diet);
+    if (!kept.some(suits)) kept.push(...nearestOf(near.filter(suits)).slice(0, MOST_FOR_A_DIET));
+  }
+  return kept;
+}
+
+function nearestOf(near) {
+  const least = Math.min(...near.map(({ distance }) => distance));
+  return near.filter(({ distance }) => distance === least);
 }
 
 /** A product for the phone, with its `difference` if it has one. */

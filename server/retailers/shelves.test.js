@@ -40,6 +40,14 @@ it('keeps the near product that is cheapest for its size, among many cheaper pac
   assert.deepEqual([shelf.length, shelf.at(-1)], [7, ['Peas 2kg', 'frozen']]);
 });
 
+it('keeps a product for a diet that all the cheaper ones break', () => {
+  const dairy = (name) => ({ ...productOf(name, 100), animal: 'dairyOrEgg' });
+  const lighter = Array.from({ length: 9 }, (_, n) => dairy(`Light Mayonnaise ${400 + n}g`));
+  const products = [dairy('Mayonnaise 400g'), ...lighter, productOf('Vegan Mayo 250g', 300)];
+  const shelf = shown(shelfOf('mayonnaise', products));
+  assert.deepEqual([shelf.length, shelf.at(-1)], [8, ['Vegan Mayo 250g', 'vegan alternative']]);
+});
+
 it('lets other work run between one unseen term and the next', async () => {
   let turns = 0;
   let waiting = setImmediate(function count() {

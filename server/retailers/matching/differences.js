@@ -69,6 +69,7 @@ export const unknownWords = (words, isAfterThing) => ({
   distance: (isAfterThing ? 3.5 : 0.5) + words.length,
 });
 
+export const imitation = (diet) => ({ text: `${diet} alternative`, distance: 5 });
 export const otherPacking = (word) => ({ text: `not in ${word}`, distance: 1 });
 export const CUT_SHORT = { text: 'name cut short by the shop', distance: 4 };
 export const SMALL_PACK = { text: 'unusually small pack', distance: 3 };

@@ -23,6 +23,7 @@ const FIELDS = {
   plural: (text) => text !== 'no' && text,
   flavour: isYes,
   anyKind: isYes,
+  imitated: isYes,
   exact: isYes,
   anyOrder: isYes,
   openNames: isYes,

@@ -59,6 +59,7 @@ function otherDifferences(want, shown) {
   const lacking = want.wished.filter((word) => !says(word) && !isBorneOut(word, shown));
   const isPackedOtherwise = want.packedIn && parts.includes('packing') && !says(want.packedIn);
   return [
+    want.imitation && differs.imitation(want.imitation),
     lacking.length > 0 && differs.lacks(lacking, want),
     isPackedOtherwise && differs.otherPacking(want.packedIn),
     pack.size < want.sizes.least && !isBare(want, shown) && differs.SMALL_PACK,

@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { plainTerm } from '../../../core/needTerm.js';
+import { animalIn } from './animalOf.js';
 import { choicesOf } from './choices.js';
 import { foodNamed } from './foods.js';
 import { identify, isHandling } from './identify.js';
@@ -16,6 +17,8 @@ const LEAN = /\b(?:[1-9]|10) ?%? fat\b/gi;
 const PERCENTAGE = /\b[1-9]\d? ?%? (?:fat|cocoa(?: solids?)?)\b/gi;
 const OPENS_A_REMARK = new Set(wordsOf('to in with from not without like'));
 
+const DIET_WITHOUT = { meat: 'vegetarian', dairyOrEgg: 'vegan' };
+
 // "Pepper" has two meanings. A recipe's amount settles which (see core/needTerm.js).
 const PEPPERS = [wordsOf('black pepper'), wordsOf('bell pepper')];
 
@@ -24,6 +27,12 @@ function thingFirst(words) {
   const of = words.indexOf('of');
   if (of < 1 || of === words.length - 1) return words;
   return [...words.slice(of + 1), ...words.slice(0, of)].filter((w) => classOf(w) !== 'number');
+}
+
+/** A vegan meal that asks for pesto needs vegan pesto on the shelf. */
+function imitationsOf({ food, words }, remark) {
+  const diet = food.imitated && DIET_WITHOUT[animalIn(words)];
+  return diet ? [{ ...wantOf(identify([diet, ...words]), remark), imitation: diet }] : [];
 }
 
 /** The want for a meaning, then those for the foods that do as well, or nearly. */
@@ -41,6 +50,7 @@ function withOtherFoods(meaning, remark) {
     want,
     ...meaning.food.or.map((name) => wantAs(name)),
     ...meaning.food.instead.map((name) => wantAs(name, meaning.name)),
+    ...imitationsOf(meaning, remark),
   ];
 }
 

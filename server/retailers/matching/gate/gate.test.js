@@ -117,6 +117,7 @@ describe('a diet', () => {
     ['200 g noodles', 'Medium Egg Noodles 250g', 'vegan', 'Rice Noodles 250g (rice)'],
     ['100 g chocolate', 'Milk Chocolate 100g', 'vegan', 'Dark Chocolate 100g'],
     ['50 g butter or vegan butter', 'Salted Butter 250g', 'vegan', 'Plant Based Butter 250g'],
+    ['50 g pesto', 'Green Pesto 190g', 'vegan', 'Vegan Pesto 190g (vegan alternative)'],
   ];
   for (const [line, usual, diet, suitable] of DIETS) {
     it(`that is ${diet} turns ${line} from ${usual} to ${suitable}`, () => {
