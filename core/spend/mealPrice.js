@@ -1,7 +1,8 @@
 import { buildContents } from '../basket/build.js';
 import { linesOf, needFinder } from '../basket/lines.js';
-import { isAvailable } from '../basket/needs.js';
+import { mealsToShopFor } from '../basket/needs.js';
 import { openBasketOf } from '../basket/week.js';
+import { unique } from '../lists.js';
 import { sumOf } from '../money.js';
 import { remembering } from '../remember.js';
 import { billOf, NO_DELIVERY_TERMS, unpricedLines } from './bill.js';
@@ -9,6 +10,7 @@ import { clustersOf } from './mealPriceClusters.js';
 import {
   asksOf,
   atShop,
+  hasShelves,
   narrowedTo,
   numberFor,
   piecesOf,
@@ -22,7 +24,7 @@ import { estimateWeek } from './summary.js';
 // nothing to do with each other, so each cluster of them is built with only the pieces of the week
 // that it touches. Those small builds repeat between recipes, weeks and users, and are remembered.
 
-const MAX_REMEMBERED = 200_000;
+const MAX_REMEMBERED = 100_000;
 
 const NEW_MEAL_ID = 'new-meal';
 const ANY_DAY = '2000-01-01';
@@ -44,32 +46,33 @@ function groceriesOf(week) {
 
 const rememberedAs = remembering((key, work) => work(), MAX_REMEMBERED);
 
-/** Gives `place(ask)`: an ingredient's `key`, its `links`, and the week's `clusters` that it touches. */
-function placer(pieces, shelves) {
+const keyOf = (clusters, weekKey) => `${weekKey}/${clusters.map((cluster) => cluster.key)}`;
+
+/**
+ * Gives `placeOf(ask)`: the week's `clusters` that an ask's thing touches, its `links` to other things,
+ * and a `key` for all that its cost depends on in this week. Null if a shelf for it is not known.
+ */
+function placer(pieces, { shelves }, weekKey) {
   const clusterOn = new Map();
   for (const members of clustersOf(pieces, (piece) => piece.links)) {
     const cluster = { members, key: numberFor(members.map((piece) => piece.key).join('\n')) };
     for (const { links } of members) links.forEach((link) => clusterOn.set(link, cluster));
   }
-  return remembering(
-    (ask) => {
-      const found = atShop(ask, shelves);
-      if (!found) return null;
-      const links = [...new Set(found.links.map((link) => clusterOn.get(link) ?? link))];
-      const clusters = links.filter((link) => link.members);
-      return { ingredient: ask.ingredient, key: found.key, links, clusters };
-    },
-    MAX_REMEMBERED,
-    (ask) => ask.key,
-  );
+
+  function placeOf(ask) {
+    if (!hasShelves(ask, shelves)) return null;
+    const found = atShop(ask, shelves);
+    const links = unique(found.links.map((link) => clusterOn.get(link) ?? link));
+    const clusters = links.filter((link) => link.members);
+    return { links, clusters, key: numberFor(`${keyOf(clusters, weekKey)}/${found.key}`) };
+  }
+  return remembering(placeOf, MAX_REMEMBERED, (ask) => ask.thing);
 }
 
-const hasEveryShelf = ({ meals, prices }) =>
-  meals
-    .filter(isAvailable)
-    .every(
-      ({ recipe }) => recipe.ingredients && asksOf(recipe).every((a) => atShop(a, prices.shelves)),
-    );
+const hasEveryShelf = ({ meals, prices: { shelves } }) =>
+  mealsToShopFor(meals).every(
+    ({ recipe }) => recipe.ingredients && asksOf(recipe).every((ask) => hasShelves(ask, shelves)),
+  );
 
 /**
  * Gives `(recipe, servings, date?) => {addsPence, unpricedCount}`: the change in `estimateWeek(week)` from
@@ -83,34 +86,32 @@ export function mealPricer(week, before = estimateWeek(week)) {
   const draft = openBasketOf(week.baskets);
   const slot = draft?.slot ?? null;
   const pieces = piecesOf(week);
-  const place = placer(pieces, week.prices.shelves);
-  const sharedKey = numberFor(`${Boolean(draft)} ${sharedKeyOf(week.household)}`);
+  const weekKey = numberFor(`${Boolean(draft)} ${sharedKeyOf(week.household)}`);
+  const placeOf = placer(pieces, week.prices, weekKey);
   // A draft that stands for the week may have been built at other prices than a rebuild would meet.
-  const rebuiltPence = draft ? groceriesOf({ ...week, draft }).pence : before.bill.groceriesPence;
+  const rebuiltPence =
+    before.needs === draft?.needs
+      ? groceriesOf({ ...week, draft }).pence
+      : before.bill.groceriesPence;
   // Only for these does it matter which recipe an ingredient is in.
   const orderedIds = new Set(
     week.household.supplies.flatMap(({ orderedFor }) => orderedFor.map((use) => use.recipeId)),
   );
 
-  function priceOfCluster(placed, meal) {
-    const clusters = [...new Set(placed.flatMap((one) => one.clusters))];
-    const weekKey = `${sharedKey}/${clusters.map((cluster) => cluster.key)}`;
-    const orderedAs = orderedIds.has(meal.recipe.id) ? meal.recipe.id : '';
-    const key = `${weekKey}/${placed.map((one) => one.key)}/${meal.servings}/${meal.date}/${orderedAs}`;
-    return rememberedAs(key, () => {
-      const touched = new Set(clusters.flatMap((cluster) => cluster.members));
-      const narrowed = narrowedTo(
-        pieces.filter((piece) => touched.has(piece)),
-        week,
-      );
-      const added = withIngredients(
-        meal,
-        placed.map((one) => one.ingredient),
-      );
-      const without = rememberedAs(weekKey, () => groceriesOf(narrowed));
-      const after = groceriesOf({ ...narrowed, meals: [...narrowed.meals, added] });
-      return { ...after, pence: after.pence - without.pence };
-    });
+  function costOf(asks, meal) {
+    const clusters = unique(asks.flatMap((ask) => placeOf(ask).clusters));
+    const touched = new Set(clusters.flatMap((cluster) => cluster.members));
+    const narrowed = narrowedTo(
+      pieces.filter((piece) => touched.has(piece)),
+      week,
+    );
+    const added = withIngredients(
+      meal,
+      asks.map((ask) => ask.ingredient),
+    );
+    const without = rememberedAs(keyOf(clusters, weekKey), () => groceriesOf(narrowed));
+    const after = groceriesOf({ ...narrowed, meals: [...narrowed.meals, added] });
+    return { ...after, pence: after.pence - without.pence };
   }
 
   function changeFor(meal, groceriesPence) {
@@ -121,10 +122,14 @@ export function mealPricer(week, before = estimateWeek(week)) {
   }
 
   return (recipe, servings, date = dayIn(week)) => {
-    const placed = asksOf(recipe).map((ask) => place(ask));
-    if (placed.includes(null)) return null;
+    const asks = asksOf(recipe);
+    if (!asks.every((ask) => placeOf(ask))) return null;
     const meal = { id: NEW_MEAL_ID, date, servings, recipe };
-    const costs = clustersOf(placed, (one) => one.links).map((some) => priceOfCluster(some, meal));
+    const mealKey = numberFor(`${date} ${servings} ${orderedIds.has(recipe.id) && recipe.id}`);
+    const costs = clustersOf(asks, (ask) => placeOf(ask).links).map((some) => {
+      const key = some.reduce((text, ask) => `${text} ${placeOf(ask).key}:${ask.key}`, mealKey);
+      return rememberedAs(key, () => costOf(some, meal));
+    });
     return {
       addsPence: changeFor(meal, rebuiltPence + sumOf(costs, (cost) => cost.pence)),
       unpricedCount: sumOf(costs, (cost) => cost.unpricedCount),

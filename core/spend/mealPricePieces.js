@@ -2,19 +2,29 @@ import { strictestDiet } from '../basket/diet.js';
 import { mealsToShopFor, needIdOf, partsOf } from '../basket/needs.js';
 import { openBasketOf } from '../basket/week.js';
 import { groupBy } from '../lists.js';
-import { remembering } from '../remember.js';
 
 // A week comes apart into pieces: its meals' ingredients, the draft's needs, decisions and extras,
 // and the household's supplies, things had and choices. A piece's `links` are the need ids, product ids and
 // names through which it can change what another costs. Pieces with the same `key` are alike.
 
-const MAX_REMEMBERED = 50_000;
+// Counted in letters, since a very long week has very long texts.
+const MAX_LETTERS_NUMBERED = 5_000_000;
 
-let lastNumber = 0;
-const nextNumber = () => (lastNumber += 1);
+const numbers = new Map();
+let [letters, lastNumber] = [0, 0];
 
 /** A short stand-in for a long text. One that was forgotten gets a new number, never a used one. */
-export const numberFor = remembering(nextNumber, MAX_REMEMBERED);
+export function numberFor(text) {
+  const known = numbers.get(text);
+  if (known) return known;
+  if (letters > MAX_LETTERS_NUMBERED) {
+    numbers.clear();
+    letters = 0;
+  }
+  letters += text.length;
+  numbers.set(text, (lastNumber += 1));
+  return lastNumber;
+}
 
 /** A function of an object that never changes, worked out once for each. */
 function oncePer(work) {
@@ -27,27 +37,34 @@ const stockOf = oncePer((shelf) => ({
   productIds: shelf.map((product) => product.productId),
 }));
 
-/** What each of a recipe's ingredients asks the shop for. Its `key` is the same in any recipe. */
+/**
+ * What each of a recipe's ingredients asks the shop for. In any recipe, asks with the same `thing`
+ * are for the same food, and those with the same `key` are for as much of it too.
+ */
 export const asksOf = oncePer(({ ingredients, baseServings, tags }) =>
   ingredients.flatMap((ingredient) => {
     const parts = partsOf({ ingredients: [ingredient] });
     if (parts.length === 0) return [];
+    const names = parts.flatMap(({ term, name }) => [needIdOf(term), name]);
     return {
       ingredient,
       terms: parts.map((part) => part.term),
-      names: parts.flatMap(({ term, name }) => [needIdOf(term), name]),
+      names,
+      thing: numberFor(JSON.stringify(names)),
       key: numberFor(JSON.stringify([parts, baseServings, strictestDiet(tags)])),
     };
   }),
 );
 
-/** The `links` and `key` of an ask at a shop, or null if a shelf that it needs is not known. */
-export function atShop({ terms, names, key }, shelves) {
-  if (!terms.every((term) => Array.isArray(shelves[term]))) return null;
+export const hasShelves = ({ terms }, shelves) =>
+  terms.every((term) => Array.isArray(shelves[term]));
+
+/** The `links` of an ask's thing at a shop, and a `key` for what the shop has of it. */
+export function atShop({ terms, names }, shelves) {
   const stocks = terms.map((term) => stockOf(shelves[term]));
   return {
     links: names.concat(...stocks.map((stock) => stock.productIds)),
-    key: [key, ...stocks.map((stock) => stock.key)].join(':'),
+    key: stocks.map((stock) => stock.key).join(':'),
   };
 }
 
@@ -59,7 +76,8 @@ const ingredientPieces = (meals, shelves) =>
       const { links, key } = atShop(ask, shelves);
       const { id, date, servings, recipe } = meal;
       const value = { meal, ingredient: ask.ingredient };
-      return { kind: 'ingredient', value, links, key: [key, id, date, servings, recipe.id].join() };
+      const about = [ask.key, key, id, date, servings, recipe.id];
+      return { kind: 'ingredient', value, links, key: about.join() };
     }),
   );
 

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isAvailable } from '../../core/basket/needs.js';
 import { mealPricer } from '../../core/spend/mealPrice.js';
 import { asksOf } from '../../core/spend/mealPricePieces.js';
@@ -49,6 +50,7 @@ export async function weekPricedWith(app, user, weekStart, recipes) {
 export async function priceRecipes(app, user, weekStart, recipes, servings) {
   const week = await weekPricedWith(app, user, weekStart, recipes);
   const estimate = estimateWeek(week);
+  await nextTurn();
   const priceOf = mealPricer(week, estimate);
   const prices = await mapInTurns(
     recipes,
