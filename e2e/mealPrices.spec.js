@@ -1,6 +1,7 @@
+import { formatWeek } from '../core/calendar.js';
 import { button, field, openTab, recipeCard, scrollTo, text } from './support/actions.js';
 import { storedOn } from './support/device.js';
-import { AMBER, expect, expectTotal, test } from './support/shop.js';
+import { AMBER, expect, expectTotal, spendBar, test, WEEK } from './support/shop.js';
 
 const priceOn = (page, title) => recipeCard(page, title).getByTestId('meal-price');
 const isPriced = (url) => url.searchParams.has('pricedFor');
@@ -52,6 +53,8 @@ test('only a meal that tips the week over is amber, on Favourites too', async ({
 
   await shop.plan('Pie', { 'beef mince': 500 });
   await openTab(page, 'Home');
+  await expectTotal(page, '£16.65');
+  await expect(spendBar(page)).toContainText(formatWeek(WEEK));
   await expect(priceOn(page, 'Burgers')).toHaveText('+£16.65');
 });
 

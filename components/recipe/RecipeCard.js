@@ -11,9 +11,9 @@ const EDGES = { quick: colors.green, cookbook: colors.deepGreen, restaurant: col
 
 /**
  * The row card for a recipe or its summary. `price` is a `priceText`. `trailing` replaces the heart,
- * `labels` the tags, and `edge` the edge's colour.
+ * and `labels` the tags.
  */
-export default function RecipeCard({ recipe, price, onPress, trailing, labels, edge, style }) {
+export default function RecipeCard({ recipe, price, onPress, trailing, labels, style }) {
   const withdrawn = recipe.status === 'withdrawn';
   const shown = labels ?? (withdrawn ? [NO_LONGER_AVAILABLE] : labelsOf(recipe));
   const [first, ...others] = shown;
@@ -42,7 +42,7 @@ export default function RecipeCard({ recipe, price, onPress, trailing, labels, e
         </View>
       </Touchable>
       {trailing === undefined ? <HeartButton recipe={recipe} /> : trailing}
-      <View style={[styles.edge, { backgroundColor: edge ?? EDGES[recipe.source] }]} />
+      <View style={[styles.edge, { backgroundColor: EDGES[recipe.source] }]} />
     </View>
   );
 }
