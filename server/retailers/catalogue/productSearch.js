@@ -1,3 +1,4 @@
+import { parsePackSize } from '../../../core/packSize.js';
 import { aisleFacts } from '../matching/factsOf.js';
 import { readTerm } from '../matching/readTerm.js';
 import { respell } from '../matching/respell.js';
@@ -7,6 +8,8 @@ import { spellChecker } from './spellChecker.js';
 
 const MAX_QUERY_WORDS = 8;
 const READINGS_PER_LETTER = 3;
+// Shops round the same pack differently: 4 pints is printed as 2.27 or 2.272 litres.
+const SIZE_TOLERANCE = 0.03;
 const FILLER = new Set(['and', 'of', 'the', 'in', 'with', 'for']);
 const DISPENSABLE = new Set(['plain', 'variant', 'number']);
 
@@ -37,6 +40,16 @@ function productsWith(readings, index) {
 /** False where the matcher would pass over the last word: a "hot water bottle" is no water. */
 const isReadWhole = (term) =>
   readTerm(term).wants.some(({ name, said }) => name.includes(said.at(-1)));
+
+function typedSizeFirst(products, query) {
+  const typed = Object.entries(parsePackSize(query) ?? {});
+  const isThatSize = ({ packSize }) =>
+    typed.every(
+      ([measure, size]) =>
+        Math.abs(parsePackSize(packSize)?.[measure] / size - 1) <= SIZE_TOLERANCE,
+    );
+  return [...products.filter(isThatSize), ...products.filter((product) => !isThatSize(product))];
+}
 
 const byPrice = (a, b) =>
   a.unitPricePence - b.unitPricePence || (a.productId < b.productId ? -1 : 1);
@@ -88,6 +101,6 @@ export function productSearch(index, candidates) {
       .map((product) => ({ product, distance: distanceOf(product, readings) }))
       .sort((a, b) => a.distance - b.distance || byPrice(a.product, b.product))
       .map(({ product }) => product);
-    return [...new Set([...right, ...ranked])].slice(0, limit);
+    return typedSizeFirst([...new Set([...right, ...ranked])], query).slice(0, limit);
   };
 }

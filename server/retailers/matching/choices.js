@@ -34,7 +34,7 @@ function completedByLast(choice, last) {
 function completedByFirst(choice, first) {
   const isOnlyACut = choice.every((word) => classOf(word) === 'cut' || describes(word));
   if (isOnlyACut && !foodNamed(choice)) {
-    return [...first.filter((word) => classOf(word) === 'thing'), ...choice];
+    return [...first.filter((word) => classOf(word) !== 'cut' && !describes(word)), ...choice];
   }
   const isDried = first[0] === 'dried' && first.length > 1 && choice.length === 1;
   return isDried ? ['dried', ...choice] : choice;

@@ -25,6 +25,7 @@ const [CUISINE, DIET, HOME_MADE, PREFERRED, DRINK, HOUSEHOLD] = [
 const BRINGS = wordTable(COMES_WITH);
 const OPPOSED = wordTable(OPPOSITES);
 
+const tells = (word) => classOf(word) !== 'plain' && !isHandling(word);
 const changesIt = (word) => classOf(word) === 'changed';
 const unlisted = (rules) => ({ usually: [], rules: new Map(Object.entries(rules)) });
 // Nothing is known of an unlisted food's aisle or packaging, and still less of any other thing's.
@@ -53,6 +54,8 @@ function fateOf(word, { food, name, others }) {
   if (PREFERRED.has(word) || (word === 'dried' && rule === 'near')) return 'wished';
   if (OPPOSED.has(word) || wordClass === 'plain' || (food && CUISINE.has(word))) return 'dropped';
   if (word === 'mince' && !animalIn(name)) return 'dropped';
+  // Of a thing that no list has, several telling words are its name.
+  if (!food && classOf(name[0]) === 'unknown' && others.filter(tells).length > 1) return 'needed';
   if (wordClass === 'variant' || (food && HOME_MADE.has(word))) return 'wished';
   if (wordClass === 'thing' && (rule === 'allow' || food?.anyKind)) return 'wished';
   if (wordClass === 'changed' && rule === 'allow' && word !== 'smoked') return 'wished';

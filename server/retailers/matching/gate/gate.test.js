@@ -42,6 +42,7 @@ const LINES = {
     '500 ml vegetable stock or water': '1 × Vegetable Stock Cubes 10 x 10g',
     '25 g butter or olive oil': '1 × Salted Butter 250g',
     '200 g lamb loin or fillet': '1 × Lamb Neck Fillet 300g',
+    '1 kg flatfish bones or fillet': 'not found',
     '500 g fresh or frozen spinach': '1 × Leaf Spinach 900g',
   },
   'a product named after the thing is not the thing': {
@@ -136,6 +137,11 @@ describe('Product Search', () => {
     assert.deepEqual(found('kitchen roll'), []);
     assert.deepEqual(found('water'), ['Still Water 2L']);
     assert.deepEqual(found('hot water bottle'), []);
+  });
+
+  it('puts a typed size first', () => {
+    assert.equal(found('milk')[0], 'Semi Skimmed Milk 2 Pints');
+    assert.equal(found('milk 4 pints')[0], 'Semi Skimmed Milk 2.27L');
   });
 
   it('puts first the thing that the query ends on', () => {
