@@ -1,6 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { formatPence } from '../../core/money.js';
-import { STEP_KINDS } from '../../core/savings/steps.js';
+import { byPain, bySaving } from '../../core/savings/steps.js';
 import { colors, radius, space, type } from '../../styles/theme';
 import { counted } from '../basket/basketText';
 import PillButton from '../controls/PillButton';
@@ -15,8 +15,7 @@ function verdictOn({ changePence, leftPence }, { leastDeliveryPence }) {
     : `Save ${saving} and have ${formatPence(leftPence)} left${delivery}.`;
 }
 
-const mostPainfulFirst = (a, b) =>
-  STEP_KINDS.indexOf(b.kind) - STEP_KINDS.indexOf(a.kind) || a.changePence - b.changePence;
+const mostPainfulFirst = (a, b) => byPain(b, a) || bySaving(a, b);
 
 /** The least painful steps that are enough, each listed, and the button that takes them all. */
 export default function OneTapFix({ fix, figures, busy, onTake }) {

@@ -75,10 +75,12 @@ export const headingFor = (kind) => KINDS[kind].heading;
 /** A step's `title`, `details` and any `pack` on offer, and what to say once it is `done`. */
 export const textFor = (step) => KINDS[step.kind].text(step);
 
-/** What to call some steps once they are taken. Changes of dinner are always named. */
+/** What to call some steps once they are taken. */
 export function labelFor(steps) {
-  const named = steps.length === 1 ? steps : steps.filter((step) => step.meal);
-  const rest = steps.length - named.length;
-  const parts = [...named.map((step) => textFor(step).done), rest > 0 && counted(rest, 'swap')];
-  return parts.filter(Boolean).join(', and ').slice(0, MAX_LABEL_LENGTH);
+  if (steps.length === 1) return textFor(steps[0]).done.slice(0, MAX_LABEL_LENGTH);
+  const dinners = steps.filter((step) => step.meal).length;
+  const swaps = steps.length - dinners;
+  return [dinners > 0 && counted(dinners, 'cheaper dinner'), swaps > 0 && counted(swaps, 'swap')]
+    .filter(Boolean)
+    .join(' and ');
 }

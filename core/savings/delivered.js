@@ -1,3 +1,4 @@
+import { cheapestBillOf } from '../spend/bill.js';
 import { summarise } from '../spend/summary.js';
 
 /**
@@ -11,3 +12,12 @@ export function asDelivered(figures) {
 }
 
 export const deliveredPence = (figures) => figures.totalPence + (figures.leastDeliveryPence ?? 0);
+
+/** Whether a change in the total is a saving, and will still be one once there is a slot. */
+export function isSaving(figures, changePence) {
+  if (changePence >= 0) return false;
+  const leftPence = figures.totalPence + changePence;
+  if (figures.leastDeliveryPence === null || leftPence === 0) return true;
+  const groceries = [{ productId: 'groceries', unitPricePence: leftPence, qty: 1 }];
+  return cheapestBillOf(groceries, figures.deliveryTerms).totalPence < deliveredPence(figures);
+}

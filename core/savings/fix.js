@@ -4,10 +4,11 @@ import { changeTo, linesAfter } from '../spend/change.js';
 import { cheaperSlot } from '../spend/delivery.js';
 import { fewestSwaps } from '../spend/fewestSwaps.js';
 import { penceToSave } from '../spend/standing.js';
+import { estimateWeek } from '../spend/summary.js';
 import { asDelivered, deliveredPence } from './delivered.js';
-import { clash, estimateAfter } from './meals.js';
+import { clash, weekAfter } from './meals.js';
 import { cheaperExtras } from './offers.js';
-import { mealStep, slotStep, STEP_KINDS, swapStep } from './steps.js';
+import { bySaving, mealStep, slotStep, swapStep } from './steps.js';
 
 const MOST_DINNERS_CHANGED = 3;
 const DINNERS_TRIED = 3;
@@ -29,11 +30,11 @@ function attemptOn(figures, dinners, { shelves, equivalents, slots, limitPence }
 async function withAnotherDinner(last, { week, dinners, pause, ...terms }) {
   const open = dinners
     .filter((dinner) => !last.dinners.some((taken) => clash(dinner, taken)))
-    .sort((a, b) => a.changePence - b.changePence);
+    .sort(bySaving);
   let best = last;
   for (const dinner of open.slice(0, DINNERS_TRIED)) {
     await pause();
-    const figures = estimateAfter(week, [...last.dinners, dinner]);
+    const figures = estimateWeek(weekAfter(week, [...last.dinners, dinner]));
     const changePence = figures.totalPence - last.figures.totalPence;
     const attempt = attemptOn(figures, [...last.dinners, { ...dinner, changePence }], terms);
     if (attempt.endPence < best.endPence) best = attempt;
@@ -45,9 +46,8 @@ async function withAnotherDinner(last, { week, dinners, pause, ...terms }) {
 /** An attempt's steps, each with the change that it makes after those before it, so that they add up. */
 function stepsOf({ figures, dinners, swaps, slot }) {
   const steps = dinners.map(mealStep);
-  const kindOf = (swap) => STEP_KINDS.indexOf(swapStep(swap).kind);
   let now = figures;
-  for (const swap of [...swaps].sort((a, b) => kindOf(a) - kindOf(b))) {
+  for (const swap of swaps) {
     const lines = linesAfter(now, [swap.edit]);
     const changePence = changeTo(now, { lines });
     const { qty } = lines.find((line) => line.itemIds.includes(swap.line.id));

@@ -2,10 +2,13 @@ import { boughtLines } from '../spend/bill.js';
 import { changeFrom, changeTo } from '../spend/change.js';
 import { cheaperSlot } from '../spend/delivery.js';
 import { alternativesForExtra, bestSavings, cheaperSwaps } from '../spend/swaps.js';
-import { asDelivered } from './delivered.js';
-import { lineStep, slotStep, swapStep } from './steps.js';
+import { asDelivered, isSaving } from './delivered.js';
+import { bySaving, lineStep, slotStep, swapStep } from './steps.js';
 
-const byChange = (a, b) => a.changePence - b.changePence;
+function stepOn(figures, kind, line, change) {
+  const edit = { itemIds: line.itemIds, ...change };
+  return lineStep(kind, line, edit, changeFrom(figures, [edit]));
+}
 
 export const boughtExtras = (figures) =>
   boughtLines(figures.lines).filter((line) => line.kind === 'extra');
@@ -19,21 +22,16 @@ export const cheaperExtras = (figures, equivalents) =>
   );
 
 /** Lines that the cupboard or an extra seems to cover. Only the user can say whether it does. */
-function alreadyHad(figures, delivered) {
-  const stepsFor = (kind, line, change) => {
-    const edit = { itemIds: line.itemIds, ...change };
-    const saves = changeFrom(delivered, [edit]) < 0;
-    return saves ? [lineStep(kind, line, edit, changeFrom(figures, [edit]))] : [];
-  };
-  return boughtLines(figures.lines)
+const alreadyHad = (figures) =>
+  boughtLines(figures.lines)
     .filter((line) => !line.qtyByHand)
-    .flatMap((line) => [
-      ...(line.probablyHave ? stepsFor('cupboard', line, { haveAlready: true }) : []),
-      ...(line.coveringExtra
-        ? stepsFor('coveredByExtra', line, { useExtra: line.coveringExtra.id })
-        : []),
-    ]);
-}
+    .flatMap((line) => {
+      const { probablyHave, coveringExtra } = line;
+      return [
+        probablyHave && stepOn(figures, 'cupboard', line, { haveAlready: true }),
+        coveringExtra && stepOn(figures, 'coveredByExtra', line, { useExtra: coveringExtra.id }),
+      ].filter(Boolean);
+    });
 
 /**
  * Every step that leaves the meals alone, each with what it would do by itself, biggest saving first.
@@ -41,18 +39,13 @@ function alreadyHad(figures, delivered) {
  */
 export function basketOffers(figures, { shelves, equivalents, slots }) {
   const delivered = asDelivered(figures);
-  const swaps = [...cheaperSwaps(delivered, shelves), ...cheaperExtras(delivered, equivalents)]
-    .map((swap) => swapStep(swap, swap.result.qty, changeFrom(figures, [swap.edit])))
-    .filter((step) => step.changePence < 0);
+  const swaps = [...cheaperSwaps(delivered, shelves), ...cheaperExtras(delivered, equivalents)].map(
+    (swap) => swapStep(swap, swap.result.qty, changeFrom(figures, [swap.edit])),
+  );
   const slot = cheaperSlot(figures, slots);
-  const drops = boughtExtras(figures).map((line) => {
-    const edit = { itemIds: line.itemIds, removed: true };
-    return lineStep('dropExtra', line, edit, changeFrom(figures, [edit]));
-  });
   return [
-    ...alreadyHad(figures, delivered).filter((step) => step.changePence < 0),
-    ...swaps,
+    ...[...alreadyHad(figures), ...swaps].filter((step) => isSaving(figures, step.changePence)),
     ...(slot ? [slotStep(slot, changeTo(figures, { slot }))] : []),
-    ...drops,
-  ].sort(byChange);
+    ...boughtExtras(figures).map((line) => stepOn(figures, 'dropExtra', line, { removed: true })),
+  ].sort(bySaving);
 }

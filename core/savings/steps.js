@@ -6,7 +6,7 @@ import { totalMinutes } from '../recipes.js';
  * it, and what it does, which is an `edit` of a line, another `slot`, or a change of `meal`.
  * These are the kinds, least painful first.
  */
-export const STEP_KINDS = [
+const STEP_KINDS = [
   'cupboard',
   'coveredByExtra',
   'rightProduct',
@@ -17,6 +17,9 @@ export const STEP_KINDS = [
   'dropExtra',
   'dropMeal',
 ];
+
+export const byPain = (a, b) => STEP_KINDS.indexOf(a.kind) - STEP_KINDS.indexOf(b.kind);
+export const bySaving = (a, b) => a.changePence - b.changePence;
 
 export const lineStep = (kind, line, edit, changePence) => {
   const { id, ingredientName, productName, packSize, unitPricePence, qty, coveringExtra } = line;
