@@ -16,7 +16,9 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{api,components,routes,screens,store}/**/*.test.js'],
   modulePathIgnorePatterns: ['<rootDir>/(dist|android|ios)/'],
-  setupFilesAfterEnv: ['<rootDir>/testing/setup.js', '<rootDir>/testing/notifications.js'],
+  setupFilesAfterEnv: ['uplink', 'setup', 'notifications'].map(
+    (name) => `<rootDir>/testing/${name}.js`,
+  ),
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
 });
 

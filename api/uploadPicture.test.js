@@ -1,14 +1,11 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { signInDevice } from '../testing/app';
+import { device } from '../testing/device';
 import { installFakeApi } from '../testing/fakeApi';
+import { uplink } from '../testing/uplink';
 import { client } from './client';
 import { pickPicture, uploadPicture } from './uploadPicture';
 
-// As on a phone, React Native's FormData is in place before axios loads and takes note of it.
-jest.mock('axios', () => {
-  global.FormData = require('react-native/Libraries/Network/FormData').default;
-  return jest.requireActual('axios');
-});
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
   launchImageLibraryAsync: jest.fn(async () => ({ canceled: true, assets: null })),
@@ -21,20 +18,46 @@ test('the picker is asked to convert HEIC on both phones, and may be cancelled',
   expect(options.quality).toBeLessThan(1);
 });
 
-test("a phone's file goes out as a named, typed part of React Native's own form", async () => {
-  await signInDevice(installFakeApi(), { role: 'editor' });
-  client.defaults.adapter = jest.fn(async () => ({ status: 201, data: { imageKey: 'abc' } }));
+describe("through React Native's own request and form", () => {
+  const photo = { uri: 'file:///cache/photo.jpg', fileSize: 1.6e6 };
 
-  expect(await uploadPicture({ uri: 'file:///cache/photo.jpg' })).toBe('abc');
-  const [{ url, data }] = client.defaults.adapter.mock.lastCall;
-  expect(url).toBe('/media');
-  expect(data.getParts()).toMatchObject([
-    {
-      uri: 'file:///cache/photo.jpg',
-      headers: {
-        'content-disposition': expect.stringContaining('filename="picture"'),
-        'content-type': 'application/octet-stream',
-      },
-    },
-  ]);
+  /** Resolves to the key or the failure, with the seconds that it took. */
+  async function upload(picked, kbitPerSec) {
+    launchImageLibraryAsync.mockResolvedValueOnce({ canceled: false, assets: [picked] });
+    Object.assign(uplink, { kbitPerSec, reply: { imageKey: 'abc' } });
+    const startedAt = Date.now();
+    const outcome = uploadPicture(await pickPicture())
+      .catch((error) => error)
+      .then((result) => ({ result, seconds: (Date.now() - startedAt) / 1000 }));
+    await jest.advanceTimersByTimeAsync(200000);
+    return outcome;
+  }
+
+  beforeEach(async () => {
+    await signInDevice(installFakeApi(), { role: 'editor' });
+    client.defaults.adapter = 'xhr';
+    device.files.set(photo.uri, 'x'.repeat(photo.fileSize));
+    jest.useFakeTimers();
+  });
+
+  test('a 1.6 MB photo arrives at 750 kbit/s, as a named file', async () => {
+    const { result, seconds } = await upload(photo, 750);
+    expect(result).toBe('abc');
+    expect(seconds).toBeGreaterThan(15);
+    expect(uplink.lastRequest).toMatchObject({
+      url: expect.stringMatching(/\/media$/),
+      headers: { authorization: expect.stringMatching(/^Bearer /) },
+      parts: [{ fieldName: 'file', uri: photo.uri, name: 'picture' }],
+    });
+  });
+
+  test("it arrives when the picker doesn't give its size", async () => {
+    expect((await upload({ ...photo, fileSize: null }, 750)).result).toBe('abc');
+  });
+
+  test('a stalled upload ends as a time-out', async () => {
+    const { result, seconds } = await upload(photo, 1);
+    expect(result.code).toBe('timeout');
+    expect(seconds).toBeLessThan(70);
+  });
 });
