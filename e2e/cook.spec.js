@@ -1,4 +1,4 @@
-import { button, recipeCard, text } from './support/actions.js';
+import { button, doubleTap, recipeCard, text } from './support/actions.js';
 import { storedOn } from './support/device.js';
 import { publishDinner } from './support/recipes.js';
 import { expect, test } from './support/test.js';
@@ -56,6 +56,15 @@ test('leaving with a timer running asks first', async ({ page }) => {
   await button(page, 'Back').click();
   await button(page, 'Leave').click();
   await expect(button(page, 'Add to week')).toBeVisible();
+});
+
+test('a double tap neither stops a new timer nor skips the last step', async ({ page }) => {
+  await doubleTap(page, button(page, 'Start the timer for step 1'));
+  await button(page, 'Reset the timer for step 1').click();
+  await button(page, 'Next').click();
+  await doubleTap(page, button(page, 'Next'));
+  await button(page, 'Previous').click();
+  await expect(text(page, 'Simmer it in the stock.')).toBeInViewport();
 });
 
 test('a restart keeps the step and its timers, until the cook finishes', async ({ page }) => {

@@ -1,5 +1,5 @@
 import { recipeFields } from '../server/testing/fixtures.js';
-import { button, field, openTab, recipeCard, text } from './support/actions.js';
+import { button, doubleTap, field, notice, openTab, recipeCard, text } from './support/actions.js';
 import { choose, expect, fill, pickFile, save, sidewaysPhoto, test } from './support/editor.js';
 
 test('Check 2: Publishing', async ({ page, editor, cook, openApp, openEditor }) => {
@@ -90,6 +90,7 @@ test('publishing lists all that is missing, and an empty draft saves once', asyn
     'Choose a chef',
     'Add at least one ingredient',
     'Add at least one step',
+    'Add the preparation or cooking time',
   ]);
 
   await button(page, 'Keep editing').click();
@@ -98,6 +99,26 @@ test('publishing lists all that is missing, and an empty draft saves once', asyn
   await save(page);
   await button(page, 'Back').click();
   await expect(recipeCard(page, 'Untitled recipe')).toHaveCount(1);
+});
+
+test('a recipe without times stays a draft', async ({ page, editDraft }) => {
+  const { stored } = await editDraft();
+  await fill(page, { 'Prep (min)': '', 'Cooking (min)': '0' });
+  await button(page, 'Publish').click();
+  await expect(text(page, 'Add the preparation or cooking time')).toBeVisible();
+  expect((await stored()).status).toBe('draft');
+});
+
+test('two rows removed in a row can both be undone', async ({ page, editDraft }) => {
+  const steps = [{ text: 'Rinse' }, { text: 'Wait' }, { text: 'Boil' }];
+  const { stored } = await editDraft({ steps });
+  await doubleTap(page, button(page, 'Remove step 1'));
+  await expect(field(page, 'Step 1 instructions')).toHaveValue('Wait');
+  await button(page, 'Remove step 1').click();
+  for (const row of ['Rinse', 'Wait'])
+    await button(notice(page, `"${row}" removed`), 'Undo').click();
+  await save(page);
+  expect(await stored()).toMatchObject({ steps, ingredients: [{ stepRefs: [1] }] });
 });
 
 test('a mistake is named beside its field', async ({ page, editDraft }) => {

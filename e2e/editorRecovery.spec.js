@@ -1,8 +1,20 @@
 import sharp from 'sharp';
 import { button, field, openTab, recipeCard, text } from './support/actions.js';
-import { expect, fill, pickFile, save, sidewaysPhoto, test } from './support/editor.js';
+import { expect, fill, heavyPhoto, pickFile, save, sidewaysPhoto, test } from './support/editor.js';
+import { cutOff, loseReplies } from './support/faults.js';
 
-const loseReply = (route) => route.fetch().then(() => route.abort());
+/** Lets the next change to `path` arrive, then drops its reply and every call after it. */
+async function dropOutAfter(page, path) {
+  let dropped = false;
+  const handle = (route) => {
+    if (dropped) return route.abort();
+    const request = route.request();
+    dropped = request.method() !== 'GET' && request.url().endsWith(path);
+    return dropped ? route.fetch().then(() => route.abort()) : route.fallback();
+  };
+  await page.route('**/*', handle);
+  return () => page.unroute('**/*', handle);
+}
 
 test('a picture survives a failed upload, and other files are refused', async ({
   page,
@@ -30,48 +42,141 @@ test('a picture survives a failed upload, and other files are refused', async ({
   expect(await sharp(served).metadata()).toMatchObject({ width: 600, height: 800 });
 });
 
+test('a 1.6 MB photo uploads at 750 kbit/s', async ({ page, editDraft }) => {
+  await editDraft();
+  const photo = await heavyPhoto();
+  expect(photo.buffer.length).toBeGreaterThan(1.55e6);
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Network.enable');
+  await browser.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 150,
+    downloadThroughput: -1,
+    uploadThroughput: 750000 / 8,
+  });
+  await pickFile(page, photo);
+  await expect(button(page, 'Change picture')).toBeVisible({ timeout: 45000 });
+});
+
 test('a failed save keeps the form, and Retry finishes it', async ({ page, editDraft }) => {
   const { path, stored } = await editDraft();
   await fill(page, { Title: 'Better rice' });
-  await page.route(`**${path}`, (route) => route.abort(), { times: 1 });
+  const mend = await cutOff(page, `**${path}`);
   await button(page, 'Save').click();
   await expect(text(page, /Can't reach the server/)).toBeVisible();
   await expect(field(page, 'Title')).toHaveValue('Better rice');
+  await mend();
   await save(page, 'Retry');
   expect(await stored()).toMatchObject({ title: 'Better rice', status: 'draft' });
 });
 
-test('a retry after a lost reply is no conflict', async ({ page, editDraft }) => {
+test('one lost reply goes unnoticed', async ({ page, editDraft }) => {
   const { path, stored } = await editDraft();
   await fill(page, { Title: 'Better rice' });
-  await page.route(`**${path}`, loseReply, { times: 1 });
+  await loseReplies(page, 'PUT', `**${path}`, 1);
+  await loseReplies(page, 'POST', `**${path}/publish`, 1);
   await button(page, 'Publish').click();
-  await button(page, 'Retry').click();
   await expect(button(page, /^Better rice, .*Published/)).toBeVisible();
   expect((await stored()).status).toBe('published');
+});
+
+const OUTCOMES = [
+  ['Save', '', 'Saved', 'draft'],
+  ['Publish', '', 'Saved, but not published yet', 'draft'],
+  ['Publish', '/publish', 'Better rice is published', 'published'],
+];
+
+for (const [action, call, outcome, status] of OUTCOMES) {
+  test(`${action} that loses the connection ends with "${outcome}"`, async ({
+    page,
+    editDraft,
+  }) => {
+    const { path, stored } = await editDraft();
+    await fill(page, { Title: 'Better rice' });
+    const reconnect = await dropOutAfter(page, path + call);
+    await button(page, action).click();
+    await expect(text(page, 'That may not have gone through')).toBeVisible();
+    await reconnect();
+    await expect(text(page, outcome)).toBeVisible();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+
+    await fill(page, { Title: 'Best rice' });
+    await save(page);
+    expect(await stored()).toMatchObject({ title: 'Best rice', status });
+  });
+}
+
+test.describe("when the server can't be asked what happened", () => {
+  async function failUnseen(page, action, method, path) {
+    await page.route(/\/(recipes|chefs)\/[^/]+$/, (route) =>
+      route.request().method() === 'GET' ? route.abort() : route.fallback(),
+    );
+    const mend = await loseReplies(page, method, `**${path}`);
+    await button(page, action).click();
+    await button(page, 'Keep editing').click();
+    await mend();
+  }
+
+  test("a form's own lost save is no conflict", async ({ page, editDraft }) => {
+    const { path, stored } = await editDraft();
+    await fill(page, { Title: 'Better rice' });
+    await failUnseen(page, 'Save', 'PUT', path);
+    await fill(page, { Title: 'Best rice' });
+    await save(page);
+    expect((await stored()).title).toBe('Best rice');
+  });
+
+  test('a save after a lost Publish says first that it would go live', async ({
+    page,
+    editDraft,
+  }) => {
+    const { path, stored } = await editDraft();
+    await failUnseen(page, 'Publish', 'POST', `${path}/publish`);
+    await fill(page, { Title: 'Half-finished' });
+    await button(page, 'Save').click();
+    await expect(text(page, /^This recipe is now published/)).toBeVisible();
+    expect((await stored()).title).toBe('Plain rice');
+    await button(page, 'Keep editing').click();
+    await save(page);
+    expect(await stored()).toMatchObject({ title: 'Half-finished', status: 'published' });
+  });
+
+  test('a chef changed after a lost first save is one chef', async ({
+    page,
+    editor,
+    openEditor,
+  }) => {
+    await openEditor('Chefs');
+    await button(page, 'New chef').click();
+    await fill(page, { Name: 'Ada' });
+    await failUnseen(page, 'Save', 'POST', '/chefs');
+    await fill(page, { Name: 'Ada Plum' });
+    await save(page);
+    expect((await editor.get('/chefs')).body.items).toMatchObject([{ displayName: 'Ada Plum' }]);
+  });
 });
 
 test('a first save whose reply is lost makes one recipe', async ({ page, editor, openEditor }) => {
   await openEditor('Recipes');
   await button(page, 'New recipe').click();
   await fill(page, { Title: 'Rice' });
-  await page.route('**/recipes', loseReply, { times: 1 });
+  const mend = await loseReplies(page, 'POST', '**/recipes');
   await button(page, 'Save').click();
   await expect(button(page, 'Retry')).toBeVisible();
+  await mend();
   await save(page, 'Retry');
   expect((await editor.get('/recipes?status=all')).body.items).toMatchObject([{ title: 'Rice' }]);
 });
 
-test('a chef changed after a lost first save is one chef', async ({ page, editor, openEditor }) => {
-  await openEditor('Chefs');
-  await button(page, 'New chef').click();
-  await fill(page, { Name: 'Ada' });
-  await page.route('**/chefs', loseReply, { times: 1 });
-  await button(page, 'Save').click();
-  await button(page, 'Keep editing').click();
-  await fill(page, { Name: 'Ada Plum' });
-  await save(page);
-  expect((await editor.get('/chefs')).body.items).toMatchObject([{ displayName: 'Ada Plum' }]);
+test('Back during a failing Publish still shows the error', async ({ page, editDraft }) => {
+  const { path } = await editDraft();
+  await page.route(`**${path}/publish`, async (route) => {
+    await button(page, 'Back').click();
+    await expect(button(page, 'New recipe')).toBeVisible();
+    await route.fulfill({ status: 422, json: { code: 'not_publishable', message: 'Add a title' } });
+  });
+  await button(page, 'Publish').click();
+  await expect(text(page, "The recipe wasn't published. Add a title")).toBeVisible();
 });
 
 test('what is typed during a save stays unsaved', async ({ page, editDraft }) => {
@@ -127,6 +232,21 @@ test("an edit over someone's newer edit is refused", async ({ page, editor, edit
   await collide('Theirs again', 'Mine again');
   await save(page, 'Replace theirs with mine');
   expect((await stored()).title).toBe('Mine again');
+});
+
+test('replacing a version that has been published says that it goes live', async ({
+  page,
+  editor,
+  editDraft,
+}) => {
+  const { path, stored } = await editDraft();
+  await editor.put(path, { ...(await stored()), title: 'Theirs' });
+  await editor.post(`${path}/publish`);
+  await fill(page, { Title: 'Mine' });
+  await button(page, 'Save').click();
+  await expect(text(page, /cooks will see it straight away/)).toBeVisible();
+  await save(page, 'Replace theirs and publish mine');
+  expect(await stored()).toMatchObject({ title: 'Mine', status: 'published' });
 });
 
 test("withdrawing doesn't hide a conflict", async ({ page, server, editor, openEditor }) => {

@@ -47,9 +47,11 @@ export const editorApi = serverApi
 export const {
   useChefsQuery,
   useChefToEditQuery,
+  useLazyChefToEditQuery,
   useSaveChefMutation,
   useDeleteChefMutation,
   useRecipeToEditQuery,
+  useLazyRecipeToEditQuery,
   useSaveRecipeMutation,
   usePublishRecipeMutation,
   useWithdrawRecipeMutation,

@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 import { writeCache } from './deviceCache';
+import { followSessionEnds } from './sessionEnd';
 import { USER_SLICES } from './userSlices';
 
 export const WRITE_DELAY_MS = 250;
@@ -32,10 +33,12 @@ export function persist(store) {
     else flush();
   });
   const appState = AppState.addEventListener('change', (next) => next !== 'active' && flush());
+  const stopFollowing = followSessionEnds(store);
 
   return () => {
     clearTimeout(timer);
     unsubscribe();
     appState.remove();
+    stopFollowing();
   };
 }

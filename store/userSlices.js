@@ -6,6 +6,7 @@ import { meSlice } from './me';
 import { selectKeptRecipes } from './offlineRecipes';
 import { isWithin, keptDays, planSlice, selectPlanLoaded, selectSavedEntries } from './plan';
 import { recipesSlice } from './recipes';
+import { unsavedFormsSlice } from './unsavedForms';
 
 const selectKeptPlan = createSelector([selectSavedEntries, selectPlanLoaded], (entries, loaded) => {
   const days = keptDays();
@@ -24,4 +25,5 @@ export const USER_SLICES = [
   { slice: planSlice, stored: selectKeptPlan },
   { slice: basketsSlice, stored: selectKeptBaskets },
   { slice: cookingSlice },
+  { slice: unsavedFormsSlice },
 ];

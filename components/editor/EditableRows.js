@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, radius, shadows, space, type } from '../../styles/theme';
@@ -7,14 +8,19 @@ import { announce } from '../feedback/announce';
 import { notify } from '../feedback/notices';
 import SectionBar from '../layout/SectionBar';
 import { capitalise } from '../recipe/recipeText';
+import { createGaps } from './gaps';
+
+const MAX_WORDS_LENGTH = 24;
 
 /**
  * The form's list `name` as numbered cards that can be added, moved and removed. `Fields` draws
  * one row, given the form's `control`, the row's `path` and its `title`, such as "Step 2".
+ * `summarise(row)` gives the words that a removed row is known by.
  */
-export default function EditableRows({ form, name, noun, max, newRow, Fields }) {
+export default function EditableRows({ form, name, noun, max, newRow, summarise, Fields }) {
   const { control, getValues } = form;
   const { fields: rows, append, insert, remove, swap } = useFieldArray({ control, name });
+  const [gaps] = useState(createGaps);
 
   function move(from, to) {
     swap(from, to);
@@ -22,11 +28,14 @@ export default function EditableRows({ form, name, noun, max, newRow, Fields }) 
   }
 
   function removeWithUndo(index, title) {
-    const removed = getValues(`${name}.${index}`);
+    const row = getValues(`${name}.${index}`);
+    const gap = gaps.open(index);
     remove(index);
-    const undo = () =>
-      insert(Math.min(index, getValues(name).length), removed, { shouldFocus: false });
-    notify(`${title} removed`, { action: { label: 'Undo', onPress: undo } });
+    const undo = () => insert(gaps.close(gap), row, { shouldFocus: false });
+    // The next row takes this one's number, so two notices are told apart by their words.
+    const words = summarise(row).trim();
+    const shown = words.length > MAX_WORDS_LENGTH ? `${words.slice(0, MAX_WORDS_LENGTH)}…` : words;
+    notify(`${shown ? `"${shown}"` : title} removed`, { action: { label: 'Undo', onPress: undo } });
   }
 
   return (

@@ -5,15 +5,21 @@ import { isConflict } from './useRecordForm';
 
 const KEEP_EDITING = 'Keep editing';
 
-/** What a form from useRecordForm asks about: a conflict, a failed save and unsaved changes. */
-export default function FormDialogs({ editing }) {
+/**
+ * What a form from useRecordForm asks about: a conflict, a failed save and unsaved changes.
+ * `mayGoLive()` checks the form before it replaces a version that cooks see.
+ */
+export default function FormDialogs({ editing, mayGoLive }) {
   const { error, reset } = editing.saving;
   if (isConflict(error)) {
+    const goesLive = editing.overwritingGoesLive;
+    const warning = goesLive ? ' If you keep yours, cooks will see it straight away.' : '';
+    const overwrite = () => (!goesLive || mayGoLive() ? editing.overwriteTheirs() : reset());
     return (
       <ConfirmDialog
         visible
         title="Not saved"
-        message={`${error.message}. Only one version can be kept.`}
+        message={`${error.message}. Only one version can be kept.${warning}`}
         cancelLabel={KEEP_EDITING}
         onDismiss={reset}
       >
@@ -24,8 +30,8 @@ export default function FormDialogs({ editing }) {
         />
         <PillButton
           variant="danger"
-          label="Replace theirs with mine"
-          onPress={editing.overwriteTheirs}
+          label={goesLive ? 'Replace theirs and publish mine' : 'Replace theirs with mine'}
+          onPress={overwrite}
         />
       </ConfirmDialog>
     );
@@ -35,7 +41,7 @@ export default function FormDialogs({ editing }) {
     return (
       <ConfirmDialog
         visible
-        title="That didn't go through"
+        title={error.unconfirmed ? 'That may not have gone through' : "That didn't go through"}
         message="Everything you typed is still here."
         error={error.message}
         cancelLabel={KEEP_EDITING}

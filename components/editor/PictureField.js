@@ -22,7 +22,7 @@ export default function PictureField({ control, upload, icon }) {
   }
 
   async function choose() {
-    const picture = await pickPicture().catch(() => notify(UNREADABLE, { tone: 'error' }));
+    const picture = await pickPicture().catch(() => void notify(UNREADABLE, { tone: 'error' }));
     if (!picture) return;
     setPicked(picture);
     send(picture);

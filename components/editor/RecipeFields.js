@@ -11,7 +11,7 @@ import { formStyles } from './formStyles';
 /** What a recipe is, ahead of its ingredients and steps. */
 export default function RecipeFields({ control, recipe }) {
   const { field: servings } = useController({ control, name: 'baseServings' });
-  const minutes = { control, inputMode: 'numeric', placeholder: '0', style: formStyles.half };
+  const minutes = { control, inputMode: 'numeric', style: formStyles.half };
 
   return (
     <>

@@ -1,5 +1,6 @@
 // Between a Recipe and the form's values. In the form, numbers are text, and an ingredient points
 // at its steps by their `key`, so that references follow a step wherever it moves.
+import { nanoid } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { DIETS } from '../../core/recipes.js';
 import {
@@ -14,10 +15,9 @@ import { formatTypedNumber, parseTypedNumber } from './typedNumber';
 const NUTRIENTS = Object.keys(nutritionSchema.shape);
 const byNutrient = (valueOf) => Object.fromEntries(NUTRIENTS.map((key) => [key, valueOf(key)]));
 
-let stepsAdded = 0;
 const savedStepKey = (order) => `saved-${order}`;
 
-export const newStep = () => ({ key: `added-${++stepsAdded}`, text: '', timerMin: '' });
+export const newStep = () => ({ key: nanoid(), text: '', timerMin: '' });
 
 export const newIngredient = () => ({
   name: '',
@@ -129,6 +129,11 @@ export const recipeValuesSchema = recipeSchema
 export function missingFrom(values) {
   const ingredients = values.ingredients.map(({ name }) => ({ name, stepRefs: [] }));
   const missing = publishProblems({ ...values, ingredients });
+  // The API takes a recipe without times, but in the form they are far more likely forgotten.
+  const hasTime = [values.prepMin, values.cookMin].some(
+    (typed) => (parseTypedNumber(typed) ?? 0) !== 0,
+  );
+  if (!hasTime) missing.push('Add the preparation or cooking time');
   if (missing.length === 0) return [];
 
   const mistakes = recipeValuesSchema.safeParse(values).error?.issues ?? [];

@@ -77,6 +77,7 @@ test('publishing names what is missing together with what is wrong', () => {
     'Add a title',
     'Choose a chef',
     'Add at least one step',
+    'Add the preparation or cooking time',
     'Give each ingredient a name',
     'Ingredient quantity must be more than 0',
   ]);

@@ -1,5 +1,5 @@
 import { useFocusEffect, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
 
 // Set while a form with unsaved changes is in view.
@@ -19,8 +19,9 @@ const askBrowser = (event) => event.preventDefault();
 /**
  * Asks before a screen with `unsaved` changes is left. `question` holds the dialog's props, and
  * `close()` goes back after the next render, when a save that has just finished counts.
+ * `onLeft` is called when the user leaves, but not when the app or the session closes the screen.
  */
-export function useLeaveGuard(unsaved) {
+export function useLeaveGuard(unsaved, onLeft) {
   const navigation = useNavigation();
   const [exit, setExit] = useState(null);
   const guarding = unsaved && !exit?.discarding;
@@ -29,6 +30,10 @@ export function useLeaveGuard(unsaved) {
   usePreventRemove(guarding, ({ data }) =>
     setExit({ asking: true, go: () => navigation.dispatch(data.action) }),
   );
+
+  useEffect(() => {
+    if (!guarding) return navigation.addListener('beforeRemove', onLeft);
+  }, [guarding, navigation, onLeft]);
 
   useFocusEffect(
     useCallback(() => {
@@ -53,8 +58,12 @@ export function useLeaveGuard(unsaved) {
     return () => window.removeEventListener('beforeunload', askBrowser);
   }, [guarding]);
 
+  const discard = useEffectEvent(onLeft);
   useEffect(() => {
-    if (exit && !exit.asking) exit.go();
+    if (!exit || exit.asking) return;
+    // An action that was held back once passes the listeners by.
+    if (exit.discarding) discard();
+    exit.go();
   }, [exit]);
 
   return {

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
 import { recipeFields } from '../../server/testing/fixtures.js';
 import { button, field, openTab, recipeCard } from './actions.js';
@@ -57,6 +58,17 @@ export async function pickFile(page, file, name = 'Add picture') {
   ]);
   await chooser.setFiles(file);
 }
+
+/** A photo of about 1.6 MB. Noise, which doesn't compress, gives it that size. */
+export const heavyPhoto = async () => ({
+  name: 'photo.jpg',
+  mimeType: 'image/jpeg',
+  buffer: await sharp(randomBytes(1700 * 1200 * 3), {
+    raw: { width: 1700, height: 1200, channels: 3 },
+  })
+    .jpeg({ quality: 88 })
+    .toBuffer(),
+});
 
 /** A portrait photo as a phone stores it: on its side, with a tag that says so. */
 export const sidewaysPhoto = async () => ({

@@ -1,11 +1,10 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import PillButton from '../../components/controls/PillButton';
 import TextField from '../../components/controls/TextField';
 import ConfirmedButton from '../../components/editor/ConfirmedButton';
 import FormDialogs from '../../components/editor/FormDialogs';
 import { formStyles } from '../../components/editor/formStyles';
 import PictureField from '../../components/editor/PictureField';
-import RecordLoader from '../../components/editor/RecordLoader';
+import RecordLoader, { useFormStart } from '../../components/editor/RecordLoader';
 import { useRecordForm } from '../../components/editor/useRecordForm';
 import { notify } from '../../components/feedback/notices';
 import Screen from '../../components/layout/Screen';
@@ -13,20 +12,25 @@ import { chefSchema } from '../../core/validation/recipe.js';
 import {
   useChefToEditQuery,
   useDeleteChefMutation,
+  useLazyChefToEditQuery,
   useSaveChefMutation,
 } from '../../store/editorApi';
 
 const NEW_CHEF = { displayName: '', bio: '', imageKey: null };
 const toValues = ({ displayName, bio, imageKey }) => ({ displayName, bio, imageKey });
 
-function Form({ initial }) {
+function Form({ initial, unsaved }) {
+  const [readChef] = useLazyChefToEditQuery();
   const [saveChef] = useSaveChefMutation();
   const [deleteChef] = useDeleteChefMutation();
   const editing = useRecordForm({
+    kind: 'chef',
     initial,
+    unsaved,
     toValues,
     schema: chefSchema,
     send: (fields) => saveChef(fields).unwrap(),
+    read: (id) => readChef(id).unwrap(),
   });
   const { form, record, saving, upload, guard } = editing;
 
@@ -76,6 +80,7 @@ function Form({ initial }) {
 }
 
 export default function ChefForm({ route }) {
-  const query = useChefToEditQuery(route.params?.chefId ?? skipToken);
-  return <RecordLoader query={query} blank={NEW_CHEF} Form={Form} />;
+  const { unsaved, idToFetch } = useFormStart('chef', route.params?.chefId);
+  const query = useChefToEditQuery(idToFetch);
+  return <RecordLoader unsaved={unsaved} query={query} blank={NEW_CHEF} Form={Form} />;
 }

@@ -3,6 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import PillButton from '../../components/controls/PillButton';
 import Touchable from '../../components/controls/Touchable';
 import ListStates from '../../components/editor/ListStates';
+import UnsavedBanners from '../../components/editor/UnsavedBanners';
 import { useRefresh } from '../../components/hooks/useRefresh';
 import Icon from '../../components/layout/Icon';
 import Screen from '../../components/layout/Screen';
@@ -44,6 +45,7 @@ export default function Chefs({ navigation }) {
         <PillButton icon="plus" label="New chef" onPress={() => open()} style={styles.fill} />
       }
     >
+      <UnsavedBanners kind="chef" onOpen={open} />
       <ListStates query={query} items={query.data} empty={NO_CHEFS}>
         <FlashList
           data={query.data}

@@ -4,6 +4,7 @@ import ChipRow from '../../components/controls/ChipRow';
 import PillButton from '../../components/controls/PillButton';
 import SearchField from '../../components/controls/SearchField';
 import ListStates from '../../components/editor/ListStates';
+import UnsavedBanners from '../../components/editor/UnsavedBanners';
 import Loading from '../../components/feedback/Loading';
 import { useDebounced } from '../../components/hooks/useDebounced';
 import { useRefresh } from '../../components/hooks/useRefresh';
@@ -64,6 +65,7 @@ export default function EditorRecipes({ navigation }) {
           onChange={(selected) => setStatus(selected.at(-1) ?? 'all')}
         />
       </View>
+      <UnsavedBanners kind="recipe" onOpen={open} />
       <ListStates
         query={query}
         items={recipes}

@@ -1,4 +1,3 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import PillButton from '../../components/controls/PillButton';
 import ConfirmedButton from '../../components/editor/ConfirmedButton';
@@ -17,7 +16,7 @@ import {
   recipeValuesSchema,
   toRecipeValues,
 } from '../../components/editor/recipeValues';
-import RecordLoader from '../../components/editor/RecordLoader';
+import RecordLoader, { useFormStart } from '../../components/editor/RecordLoader';
 import StepFields from '../../components/editor/StepFields';
 import { useRecordForm } from '../../components/editor/useRecordForm';
 import Banner from '../../components/feedback/Banner';
@@ -27,6 +26,7 @@ import { notify } from '../../components/feedback/notices';
 import Screen from '../../components/layout/Screen';
 import { MAX_INGREDIENTS, MAX_STEPS } from '../../core/validation/recipe.js';
 import {
+  useLazyRecipeToEditQuery,
   usePublishRecipeMutation,
   useRecipeToEditQuery,
   useSaveRecipeMutation,
@@ -44,23 +44,34 @@ const INGREDIENTS = {
   noun: 'ingredient',
   max: MAX_INGREDIENTS,
   newRow: newIngredient,
+  summarise: ({ name }) => name,
   Fields: IngredientFields,
 };
-const STEPS = { name: 'steps', noun: 'step', max: MAX_STEPS, newRow: newStep, Fields: StepFields };
+const STEPS = {
+  name: 'steps',
+  noun: 'step',
+  max: MAX_STEPS,
+  newRow: newStep,
+  summarise: ({ text }) => text,
+  Fields: StepFields,
+};
 
-function Form({ initial }) {
+function Form({ initial, unsaved }) {
+  const [readRecipe] = useLazyRecipeToEditQuery();
   const [saveRecipe] = useSaveRecipeMutation();
   const [publishRecipe] = usePublishRecipeMutation();
   const [withdrawRecipe] = useWithdrawRecipeMutation();
   const editing = useRecordForm({
+    kind: 'recipe',
     initial,
+    unsaved,
     toValues: toRecipeValues,
     schema: recipeValuesSchema,
     send: (fields) => saveRecipe(fields).unwrap(),
+    read: (id) => readRecipe(id).unwrap(),
   });
-  const { form, record, saving, upload, guard } = editing;
+  const { form, record, saving, upload, guard, publishes } = editing;
   const [missing, setMissing] = useState([]);
-  const [publishing, setPublishing] = useState(false);
   const published = record.status === 'published';
 
   function isComplete() {
@@ -71,19 +82,20 @@ function Form({ initial }) {
 
   function save() {
     if (published && !isComplete()) return;
-    setPublishing(false);
     editing.save(() => notify('Saved'));
   }
 
   // Saving first means that what goes out is what the editor sees.
   function publish() {
     if (!isComplete()) return;
-    setPublishing(true);
-    editing.save(async ({ id, title }) => {
-      editing.takeStatus(await publishRecipe(id).unwrap());
-      notify(`${title} is published`);
-      guard.close();
-    });
+    editing.save(
+      async ({ id, title }) => {
+        editing.takeStatus(await publishRecipe(id).unwrap());
+        notify(`${title} is published`);
+        guard.close();
+      },
+      { publishes: true },
+    );
   }
 
   async function withdraw() {
@@ -113,10 +125,10 @@ function Form({ initial }) {
         label="Save"
         variant={published ? 'primary' : 'outline'}
         onPress={save}
-        {...button(saving.busy && !publishing)}
+        {...button(saving.busy && !publishes)}
       />
       {!published && (
-        <PillButton label="Publish" onPress={publish} {...button(saving.busy && publishing)} />
+        <PillButton label="Publish" onPress={publish} {...button(saving.busy && publishes)} />
       )}
     </>
   );
@@ -129,7 +141,7 @@ function Form({ initial }) {
       <EditableRows form={form} {...INGREDIENTS} />
       <EditableRows form={form} {...STEPS} />
       <NutritionFields form={form} />
-      <FormDialogs editing={editing} />
+      <FormDialogs editing={editing} mayGoLive={isComplete} />
       <ConfirmDialog
         visible={missing.length > 0}
         title={published ? 'A published recipe needs more' : 'Not ready to publish'}
@@ -145,6 +157,7 @@ function Form({ initial }) {
 }
 
 export default function RecipeForm({ route }) {
-  const query = useRecipeToEditQuery(route.params?.recipeId ?? skipToken);
-  return <RecordLoader query={query} blank={NEW_RECIPE} Form={Form} />;
+  const { unsaved, idToFetch } = useFormStart('recipe', route.params?.recipeId);
+  const query = useRecipeToEditQuery(idToFetch);
+  return <RecordLoader unsaved={unsaved} query={query} blank={NEW_RECIPE} Form={Form} />;
 }
