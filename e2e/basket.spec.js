@@ -1,3 +1,4 @@
+import { findProduct } from '../server/testing/week.js';
 import { button, openTab, text } from './support/actions.js';
 import { cutOffApi, storedOn } from './support/device.js';
 import {
@@ -91,6 +92,16 @@ test('a refused swap rolls back and says why', async ({ page, shop }) => {
   release();
   await expect(text(page, /^That change was undone. That product isn't available/)).toBeVisible();
   await expectTotal(page, '£34.50');
+});
+
+test('Swap on an extra finds the same thing for less', async ({ page, shop, cook }) => {
+  const { id } = await shop.build();
+  const { productId } = await findProduct(cook, 'onions 1kg');
+  await cook.post(`/baskets/${id}/lines`, { productId });
+  await shop.open('Basket');
+  await lineAction(page, 'Swap', 'Onions 1kg');
+  await button(page, /^Value Onions.*2 × £0.45.*£0.90\/kg.*−£0.30/).click();
+  await expectTotal(page, '£0.90');
 });
 
 test('searching manually fills a line that was not found, and adds no extra', async ({

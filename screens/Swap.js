@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { packText, PRICE_VARIES, rangeText } from '../components/basket/basketText';
@@ -15,8 +16,9 @@ import { usePrices } from '../components/spend/usePrices';
 import { needFinder } from '../core/basket/lines.js';
 import { formatPence } from '../core/money.js';
 import { costOf } from '../core/spend/bill.js';
-import { alternativesFor } from '../core/spend/swaps.js';
+import { alternativesFor, alternativesForExtra } from '../core/spend/swaps.js';
 import { unitPriceText } from '../core/unitPrice.js';
+import { useEquivalentsQuery } from '../store/basket/savings';
 import { selectDraft, selectLine, selectPrices } from '../store/basket/selectors';
 import { space, type } from '../styles/theme';
 
@@ -48,19 +50,52 @@ function Alternatives({ title, options, draft, onChoose }) {
   );
 }
 
+function Choices({ options, ...props }) {
+  if (options.length === 0)
+    return <Text style={type.body}>This supermarket has nothing else that is right for it.</Text>;
+  return (
+    <>
+      <Alternatives
+        title="Alternatives"
+        options={options.filter((one) => !one.difference)}
+        {...props}
+      />
+      <Alternatives
+        title="Not quite the same"
+        options={options.filter((one) => one.difference)}
+        {...props}
+      />
+    </>
+  );
+}
+
+function ChoicesForNeed({ line, draft, onChoose }) {
+  const prices = useSelector(selectPrices);
+  const loading = usePrices();
+  const isPriced =
+    prices?.retailerId === draft.retailerId &&
+    needFinder(draft.needs)(line).every(({ term }) => prices.shelves[term]);
+  if (!isPriced) return <PricesMissing prices={loading} />;
+  return (
+    <Choices options={alternativesFor(draft, line, prices.shelves)} {...{ draft, onChoose }} />
+  );
+}
+
+function ChoicesForExtra({ line, draft, onChoose }) {
+  // The line's product changes as this screen closes, which is no reason to look again.
+  const [productId] = useState(line.productId);
+  const { data, error, refetch } = useEquivalentsQuery(productId);
+  if (!data) return <PricesMissing prices={{ error, retry: refetch }} />;
+  return <Choices options={alternativesForExtra(draft, line, data)} {...{ draft, onChoose }} />;
+}
+
 export default function Swap({ navigation, route }) {
   const { lineId } = route.params;
   const draft = useSelector(selectDraft);
   const line = useSelector((state) => selectLine(state, lineId));
-  const prices = useSelector(selectPrices);
-  const loading = usePrices();
   const edit = useDraftEdit();
   if (!line) return <NoDraft />;
-
-  const isPriced =
-    prices?.retailerId === draft.retailerId &&
-    needFinder(draft.needs)(line).every(({ term }) => prices.shelves[term]);
-  const options = isPriced ? alternativesFor(draft, line, prices.shelves) : [];
+  const ChoicesFor = line.kind === 'need' ? ChoicesForNeed : ChoicesForExtra;
 
   function onChoose({ edit: swap, product }) {
     if (edit([swap], { done: `Swapped to ${product.productName}` })) navigation.goBack();
@@ -78,20 +113,7 @@ export default function Swap({ navigation, route }) {
         label="Search for something else"
         onPress={() => navigation.navigate('ProductSearch', { lineId })}
       />
-      {!isPriced && <PricesMissing prices={loading} />}
-      {isPriced && options.length === 0 && (
-        <Text style={type.body}>This supermarket has nothing else that is right for it.</Text>
-      )}
-      <Alternatives
-        title="Alternatives"
-        options={options.filter((one) => !one.difference)}
-        {...{ draft, onChoose }}
-      />
-      <Alternatives
-        title="Not quite the same"
-        options={options.filter((one) => one.difference)}
-        {...{ draft, onChoose }}
-      />
+      <ChoicesFor {...{ line, draft, onChoose }} />
     </Screen>
   );
 }
