@@ -30,6 +30,8 @@ const WORDINGS = new Map([
   ['<liquid>', 'liquid'],
   ['<solid>', 'not liquid'],
 ]);
+// A whole turbot is further from a fillet than a fillet of cod is.
+const DISTANCES = new Map(Object.entries({ frozen: 2.5, whole: 3.5 }));
 const KEEPS_LONGER = new Set(['dried', 'tinned', 'jar', '<cupboard>']);
 
 /** Words as a shopper writes them: "lowfat" is "lower fat". */
@@ -40,7 +42,7 @@ export function alsoSays(word, want) {
   if (want.said.includes('frozen') && word.startsWith('<'))
     return { text: 'not frozen', distance: 3 };
   if (!KEEPS_LONGER.has(word) || want.ruleFor('<cupboard>') !== 'near') {
-    return { text: inPlainWords([word]), distance: word === 'frozen' ? 2.5 : 3 };
+    return { text: inPlainWords([word]), distance: DISTANCES.get(word) ?? 3 };
   }
   const isDried =
     word === 'dried' || (word !== 'tinned' && want.known.rules.get('dried') === 'near');
