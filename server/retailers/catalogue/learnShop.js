@@ -4,6 +4,7 @@ import { readName } from '../matching/readName.js';
 import { spellName } from '../matching/spellName.js';
 import { wordsOf } from '../matching/vocabulary/lists.js';
 import { FLAVOURED_GOODS } from '../matching/vocabulary/things.js';
+import { learnValueRanges } from './learnValueRanges.js';
 import { learnWords } from './learnWords.js';
 
 const FLAVOURED = new Set(wordsOf(FLAVOURED_GOODS));
@@ -54,14 +55,14 @@ function markMaker(readings) {
 }
 
 /**
- * Learns a shop's labels, filler words and makers from its own catalogue, and gives each product
+ * Learns a shop's labels, ranges, fillers and makers from its own catalogue, and gives each product
  * the `reading` of its name that follows. If Zorba's other products are yoghurts, so is "Zorba Mango".
- * Returns what it learned of words.
+ * Returns what it learned.
  */
 export function learnShop(products) {
   const lessons = learnWords(products.map(({ productName }) => spellName(productName).tokens));
   for (const product of products) product.reading = readName(product.productName, lessons);
   const readings = products.map(({ reading }) => reading);
   for (const [maker, made] of groupBy(readings, makerOf)) if (maker) markMaker(made);
-  return lessons;
+  return { ...lessons, valueRanges: learnValueRanges(products) };
 }

@@ -74,3 +74,20 @@ test('a word that ends names is a thing', () => {
   const shelf = range('Morrisons', 'Olive Oil Zorbo 200g, Cheese Zorbo 200g, Large Zorbo 300g');
   assert.deepEqual(beforeAndAfter('olive oil', shelf), ['near', 'wrong']);
 });
+
+test('a label that undercuts the usual one is a value range, which good quality rules out', () => {
+  const goods = ['Flour', 'Sugar', 'Oats', 'Butter', 'Jam', 'Dark Chocolate'];
+  const priced = (label, unitPricePence, some) =>
+    some.map((good) => ({ productName: `${label} ${good}`, packSize: '500g', unitPricePence }));
+  const shelf = [
+    ...priced('Morrisons', 100, [...goods, 'Rice']),
+    ...priced('Morrisons Pennyworth', 60, goods),
+    ...priced('Morrisons Gilded', 200, goods),
+  ];
+  assert.deepEqual(learnShop(shelf).valueRanges, ['morrison pennyworth']);
+  const cheap = shelf.filter(({ productName }) =>
+    productName.endsWith('Pennyworth Dark Chocolate'),
+  );
+  assert.equal(verdictsOn('dark chocolate', cheap)[0].verdict, 'right');
+  assert.equal(verdictsOn('good-quality dark chocolate', cheap)[0].difference, 'value range');
+});

@@ -14,7 +14,7 @@ const kindOf = (words) => identify(words).food?.kind;
 function completedByLast(choice, last) {
   if (last.length < 2 || choice.at(-1) === last.at(-1)) return choice;
   // "Fresh or frozen soya beans"
-  if (choice.every(describes) && describes(last[0])) return [...choice, ...last.slice(1)];
+  if (choice.every(describes) && !isThing(last[0])) return [...choice, ...last.slice(1)];
   const listed = last
     .map((_, at) => [...choice, ...last.slice(at + 1)])
     .find((whole) => {

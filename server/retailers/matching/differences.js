@@ -19,6 +19,7 @@ const WORDINGS = new Map([
   ['birdeye', "bird's-eye"],
   ['concentrate', 'from concentrate'],
   ['jar', 'from a jar'],
+  ['<value>', 'value range'],
   ['<snacks>', 'sold as a snack'],
   ['<bakery>', 'from the bakery'],
   ['<chilled>', 'sold chilled'],
@@ -32,6 +33,7 @@ const WORDINGS = new Map([
 ]);
 // A whole turbot is further from a fillet than a fillet of cod is.
 const DISTANCES = new Map(Object.entries({ frozen: 2.5, whole: 3.5 }));
+const FOR_HEALTH = new Set(['lowsalt', 'lowsugar']);
 const KEEPS_LONGER = new Set(['dried', 'tinned', 'jar', '<cupboard>']);
 
 /** Words as a shopper writes them: "lowfat" is "lower fat". */
@@ -54,7 +56,7 @@ export function alsoSays(word, want) {
 /** The product lacks describing words of the term: "not white miso". */
 export const lacks = (words, want) => ({
   text: `not ${inPlainWords(want.said.filter((word) => words.includes(word) || want.name.includes(word)))}`,
-  distance: 1 + words.length,
+  distance: (words.some((word) => FOR_HEALTH.has(word)) ? 3 : 1) + words.length,
 });
 
 /** The product is another food that may do: "grana padano, not parmesan". */
@@ -73,6 +75,7 @@ export const unknownWords = (words, isAfterThing) => ({
 
 export const imitation = (diet) => ({ text: `${diet} alternative`, distance: 5 });
 export const otherPacking = (word) => ({ text: `not in ${word}`, distance: 1 });
+export const MIXED = { text: 'in a mix', distance: 3 };
 export const CUT_SHORT = { text: 'name cut short by the shop', distance: 4 };
 export const SMALL_PACK = { text: 'unusually small pack', distance: 3 };
 export const LARGE_PACK = { text: 'unusually large pack', distance: 3 };

@@ -52,7 +52,10 @@ function ruleForLeftover(at, isAfterThing, want, shown) {
 /** The `differences` that the name's other words and facts make, or the word `refused`. */
 export function weighLeftovers(phrase, end, want, shown) {
   const { words, parts, facts, aisles } = shown;
-  const differences = [];
+  // "Rocket & Baby Leaves" is not all rocket.
+  const isMixed =
+    words[end + 1] === 'and' && parts[end + 2] === 'main' && classOf(words[end + 2]) !== 'plain';
+  const differences = isMixed ? [differs.MIXED] : [];
   const unknown = [];
   for (let at = 0; at < words.length; at += 1) {
     if (phrase.includes(words[at]) && parts[at] !== 'with') continue;

@@ -67,7 +67,7 @@ export function describe(product, shopName) {
     implied,
     brandWords: isOwn ? [] : labelWords,
     brand: isOwn ? undefined : brandIn(product, labelWords),
-    range: product.range,
+    range: reading.facts.includes('<value>') ? 'value' : product.range,
     isFrozen: product.category ? aisleFacts(product.category).includes('frozen') : undefined,
   };
 }

@@ -153,6 +153,8 @@ describe('verdictsOn', () => {
     ['dried mint', 'Morrisons Dried Mint 16g', 'Zorba Mint Collection 200g @ Food Cupboard'],
     ['butter', 'Zorba Salted Butter 250g', 'Zorba Plant Based Butter 200g'],
     ['worcestershire sauce', 'Zorba Worcester Sauce 150ml', 'Zorba Vegan Worcester Sauce 150ml'],
+    ['rocket', 'Morrisons Wild Rocket 60g', 'Morrisons Rocket & Baby Leaves 80g'],
+    ['cornichons', 'Zorba Mini Cornichons 340g', 'Zorba Pickled Gherkins 680g'],
     ['basil', 'Morrisons Basil 30g', 'Zorba Dried Basil 14g'],
     ['crème fraîche', 'Zorba Creme Fraiche 300ml', 'Zorba Half Fat Crème Fraîche 300ml'],
     ['basmati rice', 'Zorba Basmati Rice 1kg', 'Zorba Basmati Rice 250g'],

@@ -9,23 +9,22 @@ import {
   KINDS_OF_FOOD,
   OPPOSITES,
   PREFERENCES,
+  VARIANT,
 } from './vocabulary/descriptions.js';
 import { wordsOf, wordTable } from './vocabulary/lists.js';
 import { DRINKS, NOT_FOOD } from './vocabulary/things.js';
 import { classOf, isThing } from './words.js';
 
-const [CUISINE, DIET, HOME_MADE, PREFERRED, DRINK, HOUSEHOLD] = [
-  CUISINES,
-  DIETS,
-  DONE_AT_HOME,
-  PREFERENCES,
-  DRINKS,
-  NOT_FOOD,
-].map((list) => new Set(wordsOf(list)));
+const VARIETY = new Set(wordsOf(VARIANT));
+const CUISINE = new Set(wordsOf(CUISINES));
+const DIET = new Set(wordsOf(DIETS));
+const HOME_MADE = new Set(wordsOf(DONE_AT_HOME));
+const PREFERRED = new Set(wordsOf(PREFERENCES));
+const DRINK = new Set(wordsOf(DRINKS));
+const HOUSEHOLD = new Set(wordsOf(NOT_FOOD));
 const BRINGS = wordTable(COMES_WITH);
 const OPPOSED = wordTable(OPPOSITES);
 
-const tells = (word) => classOf(word) !== 'plain' && !isHandling(word);
 const changesIt = (word) => classOf(word) === 'changed';
 const unlisted = (rules) => ({ usually: [], rules: new Map(Object.entries(rules)) });
 // Nothing is known of an unlisted food's aisle or packaging, and still less of any other thing's.
@@ -54,8 +53,8 @@ function fateOf(word, { food, name, others }) {
   if (PREFERRED.has(word) || (word === 'dried' && rule === 'near')) return 'wished';
   if (OPPOSED.has(word) || wordClass === 'plain' || (food && CUISINE.has(word))) return 'dropped';
   if (word === 'mince' && !animalIn(name)) return 'dropped';
-  // Of a thing that no list has, several telling words are its name.
-  if (!food && classOf(name[0]) === 'unknown' && others.filter(tells).length > 1) return 'needed';
+  // A word known only from other foods' names says which thing this is: "pickling juice".
+  if (!food && wordClass === 'variant' && !VARIETY.has(word)) return 'needed';
   if (wordClass === 'variant' || (food && HOME_MADE.has(word))) return 'wished';
   if (wordClass === 'thing' && (rule === 'allow' || food?.anyKind)) return 'wished';
   if (wordClass === 'changed' && rule === 'allow' && word !== 'smoked') return 'wished';

@@ -6,7 +6,7 @@
 export const SHOP_LABELS = `tesco, sainsbury, by sainsbury, js, asda, by asda, morrison, waitrose,
   waitrose and partner, aldi, lidl, ocado, iceland, co op, coop, m and s, mark and spencer, booth, spar,
   taste the difference, so organic, stamford street, hubbard foodstore, imperfectly tasty, j james,
-  j james and family, mary ann, be good to yourself, inspired to cook, extra special, smart price,
+  j james and family, mary ann, be good to yourself, inspired to cook, inspire to cook, extra special, smart price,
   just essential, grower selection, butcher selection, farm store, baker selection, cook by asda,
   the best, market street, the greengrocer, specially selected, everyday essential, nature pick,
   the pantry, the fishmonger, ready set cook, four season, duchy, duchy organic, no 1, cook ingredient,

@@ -34,7 +34,7 @@ export const PLAIN = `the a an and of de di du la le el by from on at per our my
   subtle bright colourful aroma distinctive velvety heavenly indulgent intense butcher fishmonger
   grower baker loosely serve serving count item unit vary handpicked sweetest mountain coastal
   island highland isle wight ecuador peru ghana china india spain italy greece france scotland
-  ireland britain england wales <chilled> <solid> <ownlabel> <otherbrand> <grocer> cheap bulk
+  ireland britain england wales <chilled> <solid> <ownlabel> <otherbrand> <grocer> <value> cheap bulk
   catering mega maxi punchy pungent fresher freshness glossy silky sharp mildest wholesome hearty
   nutritious moreish scrumptious flaky waxy floury naturals woodland rainforest alliance certified
   approved sustainable farmers imperfectly wonderful fabulous fantastic amazing beautifully gently
@@ -120,6 +120,7 @@ export const OPPOSITES = {
   skinless: 'skinon',
   skinon: 'skinless',
   fullfat: 'lowfat light',
+  quality: '<value>',
   fillet: 'whole',
   whole: 'fillet half piece',
   frozen: 'tinned <cupboard> <fresh>',

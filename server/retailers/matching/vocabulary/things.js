@@ -36,7 +36,7 @@ const SWEET_THINGS = `cake cupcake cheesecake shortcake teacake pancake crepe mu
   gelato sorbet lolly lollipop cone ice biscuit cookie shortbread digestive cracker crispbread
   oatcake breadstick pretzel popcorn puff cereal granola muesli porridge bran cluster pillow crunch
   bar button drop truffle praline fudge toffee caramel butterscotch nougat marzipan candy gum gummy
-  chew pastille bonbon sherbet liquorice marshmallow mallow humbug imperial brittle honeycomb
+  chew pastille bonbon sherbet liquorice marshmallow mallow humbug brittle honeycomb
   fondant icing frosting buttercream sprinkle decoration colouring colour gel creme delight surprise
   treat bakewell battenberg banoffee stollen panettone baklava halva mochi mincemeat biscoff ripple
   cup bunny coin shell star kvarg counter minstrel gingerbread millionaire churro madeleine rusk
