@@ -1,6 +1,6 @@
 import { button, notice, openTab, text } from './support/actions.js';
 import { holdBack } from './support/faults.js';
-import { expect, expectTotal, searchFor, spendBar, test } from './support/shop.js';
+import { expect, expectTotal, lineAction, searchFor, spendBar, test } from './support/shop.js';
 
 const bottomOf = ({ y, height }) => y + height;
 
@@ -17,7 +17,7 @@ test('each Undo has its own place, between the title and the spend bar, and keep
   await button(page, /^Toilet Roll /).click();
   await expectTotal(page, '£37.65');
 
-  const [milk, roll] = [notice(page, 'Milk 1l added'), notice(page, 'Toilet Roll added')];
+  const [milk, roll] = [notice(page, 'Milk 1l added'), notice(page, 'Toilet Roll 4 pack added')];
   const title = page.getByRole('heading', { name: 'Product search' });
   const boxes = await Promise.all(
     [title, roll, milk, spendBar(page)].map((one) => one.boundingBox()),
@@ -40,7 +40,7 @@ test('a notice shows on the screen that its action leads to, and on no other', a
 }) => {
   await shop.stewBasket();
   await shop.open('Basket');
-  await button(page, 'Swap: Onions').click();
+  await lineAction(page, 'Swap', 'Onions');
   await button(page, /^Value Onions/).click();
   await expect(button(page, 'Choose slot')).toBeVisible();
   await expect(notice(page, 'Swapped to Value Onions')).toBeVisible();

@@ -71,12 +71,14 @@ test('a stepper counts every tap, and quick taps on two controls both act', asyn
 });
 
 test('a keyboard is never taken for a double tap', async ({ page, shop }) => {
-  await shop.open('Week');
-  await button(page, 'Next week').focus();
-  await page.keyboard.press('Enter');
+  await shop.publish('Soup', { onion: 500 });
+  await shop.open('Home');
+  await button(page, 'Save Soup').focus();
   await page.keyboard.press('Enter');
   await page.keyboard.press('Space');
-  await expect(text(page, formatDay(addDays(WEEK, 21)))).toBeVisible();
+  await expect(button(page, 'Save Soup')).toBeVisible();
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'Unsave Soup')).toBeVisible();
 
   await page.getByRole('tab', { name: 'Settings' }).press('Enter');
   await expect(button(page, /^Sign out/)).toBeVisible();
