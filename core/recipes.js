@@ -16,11 +16,14 @@ export const CHIPS = [
 
 export const totalMinutes = (recipe) => recipe.prepMin + recipe.cookMin;
 
+/** Times that were left out are stored as 0. */
+export const hasTimes = (recipe) => totalMinutes(recipe) > 0;
+
 /** Whether a recipe belongs under a chip. Any other word is looked up among its tags. */
 export function matchesChip(recipe, chip) {
   switch (chip) {
     case 'quick':
-      return totalMinutes(recipe) <= QUICK_MINUTES;
+      return hasTimes(recipe) && totalMinutes(recipe) <= QUICK_MINUTES;
     case 'vegetarian':
       return recipe.tags.includes('vegetarian') || recipe.tags.includes('vegan');
     case 'cookbook':

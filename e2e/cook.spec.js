@@ -73,7 +73,6 @@ test('a restart keeps the step and its timers, until the cook finishes', async (
   await expect.poll(async () => (await storedOn(page)).text).toContain('"index":1');
   await page.clock.setFixedTime(minutesLater(3));
   await page.reload();
-  await startCooking(page);
   await expect(text(page, 'Simmer it in the stock.')).toBeInViewport();
   await expect(page.getByRole('timer')).toHaveText(['1:30', '7:00']);
 

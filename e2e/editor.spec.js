@@ -109,6 +109,20 @@ test('a recipe without times stays a draft', async ({ page, editDraft }) => {
   expect((await stored()).status).toBe('draft');
 });
 
+test('a recipe published through the API without times is not Quick', async ({
+  page,
+  server,
+  cook,
+  openApp,
+}) => {
+  await server.publishRecipe({ prepMin: undefined, cookMin: undefined });
+  expect((await cook.get('/recipes?tag=quick')).body.items).toEqual([]);
+  await openApp(cook);
+  await recipeCard(page, 'Plain rice').click();
+  await expect(button(page, 'Cook')).toBeVisible();
+  await expect(page.getByText(/\b0\smin/)).toHaveCount(0);
+});
+
 test('two rows removed in a row can both be undone', async ({ page, editDraft }) => {
   const steps = [{ text: 'Rinse' }, { text: 'Wait' }, { text: 'Boil' }];
   const { stored } = await editDraft({ steps });

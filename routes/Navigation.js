@@ -1,17 +1,18 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { dismissNotice, screenChanged } from '../components/feedback/notices';
 import { onResume } from '../components/hooks/useRefresh';
 import { useResumedLinking } from '../components/supermarket/useLinking';
 import SignIn from '../screens/SignIn';
 import { syncAccount } from '../store/account';
+import { selectCookingToResume } from '../store/cooking';
 import { selectSession } from '../store/session';
 import { navigationTheme } from '../styles/theme';
 import RootStack from './RootStack';
 
-const SETUP_OVER_HOME = { index: 1, routes: [{ name: 'Tabs' }, { name: 'SupermarketSetup' }] };
+const overHome = (route) => ({ index: 1, routes: [{ name: 'Tabs' }, route] });
 
 // Screens have no addresses of their own. Linking is on only for the browser's Back button.
 const LINKING = {
@@ -23,7 +24,18 @@ const LINKING = {
 
 const DOCUMENT_TITLE = { formatter: () => 'Recipe Grocery' };
 
-function SignedIn({ offerSetup }) {
+/** Home, under Supermarket Setup after a sign-in, or under the cooking that a restart cut short. */
+function openingScreens(state) {
+  if (selectSession(state).offerSetup) return overHome({ name: 'SupermarketSetup' });
+  const cooking = selectCookingToResume(state);
+  if (!cooking) return undefined;
+  const params = { recipeId: cooking.recipe.id, servings: cooking.servings };
+  return overHome({ name: 'CookMode', params });
+}
+
+function SignedIn() {
+  const store = useStore();
+  const [initialState] = useState(() => openingScreens(store.getState()));
   const dispatch = useDispatch();
   const navigation = useNavigationContainerRef();
   const screenKey = useRef(null);
@@ -53,7 +65,7 @@ function SignedIn({ offerSetup }) {
       theme={navigationTheme}
       linking={LINKING}
       documentTitle={DOCUMENT_TITLE}
-      initialState={offerSetup ? SETUP_OVER_HOME : undefined}
+      initialState={initialState}
     >
       <RootStack />
     </NavigationContainer>
@@ -61,7 +73,7 @@ function SignedIn({ offerSetup }) {
 }
 
 export default function Navigation() {
-  const { status, offerSetup } = useSelector(selectSession);
+  const { status } = useSelector(selectSession);
   if (status === 'starting') return null;
-  return status === 'signedIn' ? <SignedIn offerSetup={offerSetup} /> : <SignIn />;
+  return status === 'signedIn' ? <SignedIn /> : <SignIn />;
 }

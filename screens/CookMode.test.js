@@ -83,9 +83,7 @@ describe('with the screen locked', () => {
     expect(notifications.pending()).toHaveLength(1);
 
     render(<App />);
-    await press(/^Plain rice, /);
-    await press('Cook');
-    expect(screen.getByText('Step 2 of 2')).toBeVisible();
+    expect(await screen.findByText('Step 2 of 2')).toBeVisible();
     expect(screen.getByText(/^(9:00|8:5\d)$/)).toBeVisible();
     expect(notifications.pending()).toHaveLength(1);
 

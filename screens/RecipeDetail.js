@@ -14,7 +14,7 @@ import RecipeHeading from '../components/recipe/RecipeHeading';
 import { formatMinutes, NO_LONGER_AVAILABLE } from '../components/recipe/recipeText';
 import RecipeUnavailable from '../components/recipe/RecipeUnavailable';
 import StepList from '../components/recipe/StepList';
-import { totalMinutes } from '../core/recipes.js';
+import { hasTimes, totalMinutes } from '../core/recipes.js';
 import { MAX_SERVINGS, MIN_SERVINGS } from '../core/validation/plan.js';
 import { selectDefaultServings } from '../store/me';
 import { colors, space, type } from '../styles/theme';
@@ -96,8 +96,12 @@ export default function RecipeDetail({ navigation, route }) {
         <SectionBar title="Steps" style={styles.section} />
         <StepList steps={recipe.steps} />
 
-        <SectionBar title="Time" style={styles.section} />
-        <FactTable rows={timesOf(recipe)} />
+        {hasTimes(recipe) && (
+          <>
+            <SectionBar title="Time" style={styles.section} />
+            <FactTable rows={timesOf(recipe)} />
+          </>
+        )}
 
         {recipe.nutritionPerServing && (
           <>

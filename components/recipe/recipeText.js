@@ -1,4 +1,4 @@
-import { matchesChip, totalMinutes } from '../../core/recipes.js';
+import { hasTimes, matchesChip, totalMinutes } from '../../core/recipes.js';
 
 export const NO_LONGER_AVAILABLE = 'No longer available';
 export const NOT_ON_DEVICE = 'Not on this device yet';
@@ -14,7 +14,9 @@ const onOneLine = (words) => words.replaceAll(' ', '\u00a0');
 
 /** The chef and the total time, as a card's subtitle. */
 export const byline = (recipe) =>
-  [recipe.chefName, onOneLine(formatMinutes(totalMinutes(recipe)))].filter(Boolean).join(' · ');
+  [recipe.chefName, hasTimes(recipe) && onOneLine(formatMinutes(totalMinutes(recipe)))]
+    .filter(Boolean)
+    .join(' · ');
 
 export const capitalise = (word) => word.charAt(0).toUpperCase() + word.slice(1);
 

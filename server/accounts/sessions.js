@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { ACCOUNT_DELETED } from '../../core/accountDeleted.js';
 import { owned } from '../database/owned.js';
 import { minutesFromNow, now } from '../time.js';
 
@@ -11,7 +12,7 @@ const END_REASONS = {
   addressProven:
     'You were signed out because a code sent to your e-mail address was used on another device. The old password no longer works.',
   idle: `You were signed out because this device wasn't used for ${IDLE_DAYS} days.`,
-  deleted: 'You were signed out because this account has been deleted.',
+  deleted: ACCOUNT_DELETED,
   unknown: 'Your session has ended. Please sign in again.',
 };
 
