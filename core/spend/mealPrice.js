@@ -1,11 +1,11 @@
 import { buildContents } from '../basket/build.js';
-import { linesOf, needFinder } from '../basket/lines.js';
+import { linesOf } from '../basket/lines.js';
 import { mealsToShopFor } from '../basket/needs.js';
 import { openBasketOf } from '../basket/week.js';
 import { unique } from '../lists.js';
 import { sumOf } from '../money.js';
 import { remembering } from '../remember.js';
-import { billOf, NO_DELIVERY_TERMS, unpricedLines } from './bill.js';
+import { billOf, NO_DELIVERY_TERMS } from './bill.js';
 import { clustersOf } from './mealPriceClusters.js';
 import {
   asksOf,
@@ -17,7 +17,7 @@ import {
   sharedKeyOf,
   withIngredients,
 } from './mealPricePieces.js';
-import { costOfAdding } from './meals.js';
+import { costOfAdding, unpricedCountOf } from './meals.js';
 import { estimateWeek } from './summary.js';
 
 // Building the whole week again for every recipe is too slow for a catalogue. Most ingredients have
@@ -36,11 +36,9 @@ const dayIn = ({ meals, household }) =>
 function groceriesOf(week) {
   const contents = buildContents(week);
   const { lines } = linesOf(contents);
-  const needsOf = needFinder(contents.needs);
-  const isForNewMeal = (need) => need.uses.some((use) => use.entryId === NEW_MEAL_ID);
   return {
     pence: billOf(lines, null, NO_DELIVERY_TERMS).groceriesPence,
-    unpricedCount: unpricedLines(lines).filter((line) => needsOf(line).some(isForNewMeal)).length,
+    unpricedCount: unpricedCountOf({ ...contents, lines }, NEW_MEAL_ID),
   };
 }
 
