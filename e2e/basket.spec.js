@@ -59,7 +59,7 @@ test("the reply to a tap brings another device's change with it", async ({ page,
   await expectTotal(page, '£20.25');
 });
 
-test('an edit whose reply is lost rolls back, and Retry does not make it twice', async ({
+test('an edit whose replies are all lost says so, and Retry does not make it twice', async ({
   page,
   shop,
 }) => {
@@ -67,9 +67,10 @@ test('an edit whose reply is lost rolls back, and Retry does not make it twice',
   await shop.open('Basket');
   await button(page, 'Add groceries').click();
   await searchFor(page, 'loo roll');
-  await page.route('**/edits', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.route('**/edits', (route) => route.fetch().then(() => route.abort()));
   await button(page, /^Toilet Roll/).click();
   await expect(text(page, /^That change may not have been saved/)).toBeVisible();
+  await page.unroute('**/edits');
   const retried = page.waitForResponse('**/edits');
   await button(page, 'Retry').click();
   await retried;
@@ -77,7 +78,7 @@ test('an edit whose reply is lost rolls back, and Retry does not make it twice',
   expect((await shop.baskets())[0].totalPence).toBe(3650);
 });
 
-test('a refused swap rolls back and says why', async ({ page, shop }) => {
+test('a refused swap rolls back and says why', async ({ page, shop, cook }) => {
   await shop.stewBasket();
   await shop.open('Basket');
   await lineAction(page, 'Swap', 'Onions');
@@ -88,7 +89,7 @@ test('a refused swap rolls back and says why', async ({ page, shop }) => {
   await value.click();
   await expectTotal(page, '£34.20');
 
-  shop.intercept('products', async () => []);
+  shop.runOut((await findProduct(cook, 'value onions')).productId);
   release();
   await expect(text(page, /^That change was undone. That product isn't available/)).toBeVisible();
   await expectTotal(page, '£34.50');

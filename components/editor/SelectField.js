@@ -1,30 +1,12 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, Text, View } from 'react-native';
-import { colors, radius, space, TOUCH, type } from '../../styles/theme';
+import { colors, radius, space, type } from '../../styles/theme';
+import CheckRow from '../controls/CheckRow';
 import Touchable from '../controls/Touchable';
 import ConfirmDialog from '../feedback/ConfirmDialog';
 import Icon from '../layout/Icon';
 import { formStyles } from './formStyles';
-
-const MARKS = {
-  radio: { on: 'radiobox-marked', off: 'radiobox-blank' },
-  checkbox: { on: 'checkbox-marked', off: 'checkbox-blank-outline' },
-};
-
-function Option({ role, label, checked, onPress }) {
-  return (
-    <Touchable role={role} aria-checked={checked} onPress={onPress} style={styles.option}>
-      <Icon
-        name={MARKS[role][checked ? 'on' : 'off']}
-        color={checked ? colors.deepGreen : colors.muted}
-      />
-      <Text numberOfLines={3} style={styles.value}>
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
 
 /**
  * Opens `options` (`{value, label, short?}`) in a dialog. A field that holds a list takes several.
@@ -78,7 +60,7 @@ export default function SelectField({
       >
         <View role={several ? 'group' : 'radiogroup'} aria-label={title}>
           {options.map((option) => (
-            <Option
+            <CheckRow
               key={option.value}
               role={several ? 'checkbox' : 'radio'}
               label={option.label}
@@ -106,5 +88,4 @@ const styles = StyleSheet.create({
   },
   value: { ...type.body, flex: 1, paddingVertical: space.xs },
   placeholder: { color: colors.muted },
-  option: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: space.md },
 });

@@ -14,8 +14,9 @@ import RowControls from '../controls/RowControls';
 import Stepper from '../controls/Stepper';
 import Touchable from '../controls/Touchable';
 import { useFocusedSelector } from '../hooks/useFocusedSelector';
+import { useOnline } from '../hooks/useOnline';
 import RecipeImage from '../recipe/RecipeImage';
-import { NO_LONGER_AVAILABLE } from '../recipe/recipeText';
+import { NO_LONGER_AVAILABLE, NOT_ON_DEVICE } from '../recipe/recipeText';
 import DayLabel from './DayLabel';
 import { usePlanEdit } from './usePlanEdit';
 
@@ -24,8 +25,9 @@ function useOpen({ recipe, servings }) {
   return (screen) => () => navigation.navigate(screen, { recipeId: recipe.id, servings });
 }
 
-function detailOf(meal, perServingPence) {
+function detailOf(meal, perServingPence, isUnreadable) {
   if (!isAvailable(meal)) return NO_LONGER_AVAILABLE;
+  if (isUnreadable) return NOT_ON_DEVICE;
   return meal.leftOut ? 'Left out of the basket' : servingsText(meal.servings, perServingPence);
 }
 
@@ -35,7 +37,8 @@ function Card({ meal }) {
   const { title, chefName, imageKey } = meal.recipe;
   const { pence, perServingPence } =
     useFocusedSelector((state) => selectMealShares(state).get(meal.id), shallowEqual) ?? {};
-  const detail = detailOf(meal, perServingPence);
+  const online = useOnline();
+  const detail = detailOf(meal, perServingPence, !online && !meal.recipe.ingredients);
   const share = pence > 0 ? formatPence(pence) : '';
   return (
     <Touchable
