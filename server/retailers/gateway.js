@@ -4,13 +4,12 @@ import { ApiError } from '../errors.js';
 const CALL_TIMEOUT_MS = 3000;
 
 /** The asynchronous half of the partner interface, described in docs/partners.md. */
-export const PARTNER_CALLS = [
+export const REQUIRED_CALLS = [
   'startSignIn',
   'finishSignIn',
   'revoke',
   'candidates',
   'products',
-  'productsNamed',
   'search',
   'slots',
   'holdSlot',
@@ -18,11 +17,10 @@ export const PARTNER_CALLS = [
   'releaseHold',
   'placeOrder',
   'findOrder',
-  'cancelOrder',
 ];
 
-/** What stands in for a call that an adapter leaves out. */
-const WHEN_ABSENT = { productsNamed: async () => [], cancelOrder: async () => null };
+/** The calls that an adapter may leave out, each with what then stands in for it. */
+const OPTIONAL_CALLS = { productsNamed: async () => [], cancelOrder: async () => null };
 
 const REFUSALS = {
   link_failed: [400, "This supermarket can't be linked right now"],
@@ -62,11 +60,11 @@ export function guard(adapter, timeoutMs = CALL_TIMEOUT_MS, deadline = Infinity)
     within: (timeouts) =>
       guard(adapter, timeoutMs, Math.min(deadline, Date.now() + timeouts * timeoutMs)),
   };
-  for (const name of PARTNER_CALLS) {
+  for (const name of [...REQUIRED_CALLS, ...Object.keys(OPTIONAL_CALLS)]) {
     partner[name] = async (argument) => {
       const allowedMs = Math.min(timeoutMs, deadline - Date.now());
       try {
-        const call = adapter[name]?.bind(adapter) ?? WHEN_ABSENT[name];
+        const call = adapter[name]?.bind(adapter) ?? OPTIONAL_CALLS[name];
         return await withTimeout(allowedMs, (signal) => call(argument, { signal }));
       } catch (error) {
         throw error instanceof PartnerRefusal ? refusalError(error.code) : outage(adapter, error);

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { it } from 'node:test';
-import { sumOf } from '../../core/money.js';
-import { PARTNER_CALLS } from '../retailers/gateway.js';
+import { billOf } from '../../core/spend/bill.js';
+import { REQUIRED_CALLS } from '../retailers/gateway.js';
 import { rightProducts } from '../retailers/matching/rightProducts.js';
 
 const WEEK_MS = 7 * 24 * 3_600_000;
@@ -25,7 +25,7 @@ export function partnerContract(getRig) {
     for (const field of ['id', 'name', 'description']) assert.match(partner[field], /\S/);
     assert.equal(typeof partner.standIn, 'boolean');
     assert.equal(partner.serves(postcode), true);
-    for (const call of PARTNER_CALLS) assert.equal(typeof partner.adapter[call], 'function', call);
+    for (const call of REQUIRED_CALLS) assert.equal(typeof partner.adapter[call], 'function', call);
   });
 
   check('returns the state with a code that works once', async ({ partner, signIn }) => {
@@ -128,6 +128,15 @@ export function partnerContract(getRig) {
     assert.equal(again.status, 'pending');
   });
 
+  check('cancels a pending order for good, if it can cancel at all', async (rig) => {
+    const { order } = await rig.attempt();
+    const { checkoutUrl } = await rig.partner.placeOrder(order);
+    const cancelled = await rig.partner.cancelOrder(order.attemptId);
+    await rig.decide(checkoutUrl, 'confirm');
+    const { status } = await rig.partner.findOrder(order.attemptId);
+    assert.equal(status, cancelled ? 'cancelled' : 'confirmed');
+  });
+
   check("lapses a checkout with its hold, after which it can't be confirmed", async (rig) => {
     const { order, shopperId } = await rig.attempt();
     const { checkoutUrl } = await rig.partner.placeOrder(order);
@@ -158,7 +167,7 @@ function stepsFor({ partner, postcode, newShopperId, allow }) {
     const { shopperId, token, slot } = await hold();
     const products = await partner.search({ query: 'onion', limit: 2 });
     const lines = products.map((product) => ({ ...product, qty: 2 }));
-    const totalPence = sumOf(lines, (line) => line.unitPricePence * line.qty) + slot.pricePence;
+    const { totalPence } = billOf(lines, slot, partner.deliveryTerms);
     const order = { token, attemptId: randomUUID(), lines, holdRef: slot.holdRef, totalPence };
     return { shopperId, order };
   }
