@@ -26,6 +26,7 @@ const STAGES = {
         ? nodeTests(['server'], paths)
         : console.log('Skipped, because TEST_DATABASE_URL is not set.'),
   ],
+  scripts: ['Scripts, icons and native settings', (paths) => nodeTests(['scripts'], paths)],
   app: ['App under the iOS and Android presets', (args) => runTool('jest', args)],
   e2e: [
     'App in a browser',
