@@ -2,7 +2,8 @@ import Constants from 'expo-constants';
 
 const DEFAULT_PORT = 3000;
 
-// In development the API runs on the computer that serves the JavaScript bundle.
+// `npm run phone` sets EXPO_PUBLIC_API_URL. Without it, only Expo Go tells the app which computer
+// serves its JavaScript.
 const developmentHost = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? 'localhost';
 
 export const API_URL =

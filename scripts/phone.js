@@ -1,30 +1,28 @@
-import { networkInterfaces } from 'node:os';
+import { phoneAddress } from './lib/phoneAddress.js';
 import { runScript } from './lib/runScript.js';
 import { progress, runTool } from './lib/run.js';
-
-// On this port the app finds the API by itself, on the computer that serves its JavaScript.
-const PORT_THE_APP_ASSUMES = 3000;
-
-const networkAddress = () =>
-  Object.values(networkInterfaces())
-    .flat()
-    .find(({ family, internal }) => family === 'IPv4' && !internal)?.address ?? 'localhost';
 
 await runScript(async () => {
   progress('Starting the API, open to this network…');
   const { serve } = await import('../server/commands/serve.js');
+  // Expo's QR code gets its address from the same library, so a phone reaches both or neither.
+  const { lanNetwork } = await import('lan-network');
+  const host = process.env.HOST || '0.0.0.0';
   const { port, stop } = await serve({
     forTrying: true,
     forExpoGo: true,
-    env: { ...process.env, HOST: process.env.HOST || '0.0.0.0' },
+    env: { ...process.env, HOST: host },
   });
 
-  const env = { EXPO_NO_TELEMETRY: '1' };
-  if (port !== PORT_THE_APP_ASSUMES && !process.env.EXPO_PUBLIC_API_URL) {
-    env.EXPO_PUBLIC_API_URL = `http://${networkAddress()}:${port}`;
-    console.log(`The app will call the API at ${env.EXPO_PUBLIC_API_URL}`);
-  }
+  try {
+    const apiUrl =
+      process.env.EXPO_PUBLIC_API_URL || (await phoneAddress({ host, port }, lanNetwork));
+    console.log(`The app will call the API at ${apiUrl}`);
 
-  progress("Starting Expo's development server. Scan its code with a phone on this network…");
-  await runTool('expo', ['start', ...process.argv.slice(2)], { env }).finally(stop);
+    progress("Starting Expo's development server. Scan its code with a phone on this network…");
+    const env = { EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_URL: apiUrl };
+    await runTool('expo', ['start', ...process.argv.slice(2)], { env });
+  } finally {
+    await stop();
+  }
 });

@@ -1,0 +1,20 @@
+import { StartupError } from '../../server/errors.js';
+
+const EVERY_INTERFACE = ['0.0.0.0', '::'];
+
+/**
+ * The address that a phone calls for an API that listens on `host` and `port`. `findNetwork`
+ * resolves to this computer's place on its network, as lan-network gives it.
+ */
+export async function phoneAddress({ host, port }, findNetwork) {
+  if (!EVERY_INTERFACE.includes(host)) {
+    return `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
+  }
+  const network = await findNetwork().catch(() => null);
+  if (!network || network.internal) {
+    throw new StartupError(
+      'This computer is on no network that a phone could join. Connect it, or set EXPO_PUBLIC_API_URL.',
+    );
+  }
+  return `http://${network.address}:${port}`;
+}
