@@ -14,7 +14,8 @@ const MOST_MINUTES_LONGER = 15;
 const DINNERS_PER_MEAL = 3;
 // These bound the work on a crowded week and a large catalogue.
 const MOST_MEALS = 14;
-const SHORTLIST = 30;
+const MOST_PRICED_PER_MEAL = 30;
+const SHORTLIST = 8;
 
 /** The week after some changes of meal. */
 export const weekAfter = (week, changes) => ({
@@ -79,7 +80,7 @@ function shortlister(week, figures, pause) {
     return known.get(key);
   }
   return async (recipes, servings) => {
-    if (recipes.length <= SHORTLIST) return recipes;
+    if (recipes.length <= MOST_PRICED_PER_MEAL) return recipes;
     const best = await cheapestOf(recipes, SHORTLIST, (one) => priceOnce(one, servings), pause);
     return best.map(({ recipe }) => recipe);
   };
