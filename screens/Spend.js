@@ -18,7 +18,7 @@ import { space } from '../styles/theme';
 /** Where the draft's total goes (or, from Week Plan, the estimate's), and how to get back under. */
 export default function Spend({ route }) {
   const estimated = Boolean(route.params?.estimated);
-  const { weekStart } = useWeek();
+  const { weekStart, refresh } = useWeek();
   const prices = usePrices();
   const figures = useFocusedSelector(estimated ? selectEstimate : selectBasketFigures);
   // Savings are on the total in view, and the Basket's stays behind the plan until it is rebuilt.
@@ -46,7 +46,7 @@ export default function Spend({ route }) {
       <ScrollView ref={scroller} contentContainerStyle={styles.content}>
         {!estimated && <StaleBanner />}
         <TakenSavings savings={savings} />
-        <WayBack {...{ weekStart, keepStale, figures, savings }} />
+        <WayBack {...{ weekStart, keepStale, figures, savings }} refreshWeek={refresh} />
         <Breakdown figures={figures} />
       </ScrollView>
     </Screen>

@@ -16,16 +16,21 @@ import { onResume } from '../hooks/useRefresh';
 import PricesMissing from '../spend/PricesMissing';
 import SavingOffers from './SavingOffers';
 
-function Offers({ weekStart, keepStale, figures, savings }) {
+function Offers({ weekStart, keepStale, figures, savings, refreshWeek }) {
   const online = useOnline();
   const focused = useIsFocused();
   const revision = useFocusedSelector(selectOffersRevision);
   const wanted = online && focused && revision !== null && savings.waiting.length === 0;
-  const { data, error, isFetching, refetch } = useSavingOffersQuery(
+  const { data, currentData, error, isFetching, refetch } = useSavingOffersQuery(
     wanted ? { weekStart, keepStale, revision } : skipToken,
     { refetchOnMountOrArgChange: true },
   );
   useEffect(() => (wanted ? onResume(refetch) : undefined), [wanted, refetch]);
+  // Working out the offers may have shown the server new prices, or a change from another device.
+  const isBehind = wanted && currentData && currentData.totalPence !== figures.totalPence;
+  useEffect(() => {
+    if (isBehind) refreshWeek();
+  }, [isBehind, refreshWeek]);
 
   if (!online || error || !data?.fix) {
     return <PricesMissing prices={{ error: isFetching ? undefined : error, retry: refetch }} />;

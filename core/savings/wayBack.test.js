@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { termsOf } from '../basket/needs.js';
 import { sumOf } from '../money.js';
 import { estimateWeek, summarise } from '../spend/summary.js';
-import { deliveryTerms, SEED, shops, tapper, taps, weeks } from '../testing/arbitraries.js';
+import { deliveryTerms, SEED, shops, tapper, taps, TERMS, weeks } from '../testing/arbitraries.js';
 import {
   build,
   edit,
@@ -197,7 +197,8 @@ function afterTaking(steps, { draft, meals, recipes, stock }) {
     const recipe = recipes.find(({ id }) => id === step.recipe?.id);
     return recipe ? { ...one, id: `new ${recipe.id}`, recipe } : [];
   });
-  const rebuilt = build(changed, stock, [draft], draft.deliveryTerms);
+  const rebuilds = steps.some((step) => step.meal);
+  const rebuilt = rebuilds ? build(changed, stock, [draft], draft.deliveryTerms) : draft;
   const edited = edit(rebuilt, ...steps.flatMap((step) => step.edit ?? []));
   return summarise(edited, steps.find((step) => step.slot)?.slot ?? draft.slot, 0);
 }
@@ -221,7 +222,12 @@ test('every saving, and the fix, changes the total by exactly what it says', asy
         (now, tap) => edit(now, ...editsFor(tap, now)),
         build(meals, stock, [], terms),
       );
-      const draft = more.hasSlot ? holding(tapped, 400) : tapped;
+      const hinted = edit({
+        ...tapped,
+        needs: tapped.needs.map((need, at) => ({ ...need, probablyHave: at % 2 === 0 })),
+        extras: tapped.extras.map((extra) => ({ ...extra, rightFor: TERMS })),
+      });
+      const draft = more.hasSlot ? holding(hinted, 400) : hinted;
       const limitPence = Math.floor((deliveredPence(draft) * more.percent) / 100);
       const { offers, fix } = await wayBackFor({
         ...{ meals, stock, terms, recipes, limitPence, baskets: [draft], slots: [slotAt(100)] },
@@ -245,9 +251,10 @@ test('every saving, and the fix, changes the total by exactly what it says', asy
       assert.equal(limitPence - deliveredPence(fixed), fix.leftPence);
       assert.equal(fixed.meals.length, meals.length);
       // An empty fix is what makes the app say that there is nothing cheaper.
-      if (fix.steps.length === 0) assert.ok(offers.every(({ kind }) => kind.startsWith('drop')));
+      const swaps = offers.filter((step) => step.edit?.product || step.slot || step.recipe);
+      if (fix.steps.length === 0) assert.deepEqual(swaps, []);
     },
   );
   await fc.assert(property, { seed: SEED, numRuns: 500 });
-  assert.equal(seen.size, 7, [...seen].join());
+  assert.equal(seen.size, 9, [...seen].join());
 });

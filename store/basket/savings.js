@@ -38,7 +38,7 @@ export const selectOffersRevision = createSelector(
   [selectDraft, selectMeals, selectLimit, draftEdits.select, planEdits.select],
   (draft, meals, limitPence, ...unanswered) => {
     if (unanswered.flat().length > 0) return null;
-    const plan = meals.map(({ id, date, servings }) => [id, date, servings]);
+    const plan = meals.map(({ id, date, servings, leftOut }) => [id, date, servings, leftOut]);
     return [draft?.version, draft?.slot?.id, limitPence, plan].join();
   },
 );
@@ -82,8 +82,9 @@ const change = (weekStart, request, isMade) => async (dispatch) => {
     });
   } catch (error) {
     const taken = await askServer(dispatch, weekStart);
-    if (!taken) throw error;
-    if (!(isTemporary(error) && isMade(taken))) throw { ...error, unconfirmed: false };
+    if (taken && isTemporary(error) && isMade(taken)) return;
+    // A call that ran out of time may still be under way.
+    throw taken && error.code !== 'timeout' ? { ...error, unconfirmed: false } : error;
   }
 };
 
