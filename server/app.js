@@ -1,4 +1,3 @@
-import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
@@ -8,6 +7,7 @@ import accountRoutes from './accounts/routes.js';
 import { registerTokens } from './accounts/tokens.js';
 import basketRoutes from './baskets/routes.js';
 import { notFound } from './errors.js';
+import { compressReplies } from './http/compression.js';
 import { replyToUnreadableHttp, replyWithError } from './http/errorReplies.js';
 import { reportHealth } from './http/health.js';
 import { MAX_BODY_BYTES, limitInput } from './http/inputLimits.js';
@@ -53,8 +53,7 @@ export async function buildApp({ db, config }) {
 
   takeTurns(app);
   await secureResponses(app);
-  // Only replies: a compressed request could unpack to far more than the limit on its size.
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await compressReplies(app);
   await app.register(rateLimit, { global: false });
   await registerTokens(app);
   guardRoutes(app);
