@@ -2,12 +2,14 @@ import moment from 'moment';
 
 // Plan dates are calendar days, so all arithmetic is done in UTC, where no day is 23 or 25 hours.
 const FORMAT = 'YYYY-MM-DD';
-const day = (date) => moment.utc(date, FORMAT, true);
+// A date alone parses as UTC, and several times faster this way than by moment's formats.
+const day = (date) => moment.utc(Date.parse(date));
 
 /** The day on this device's own calendar. */
 export const today = (now = new Date()) => moment(now).format(FORMAT);
 
-export const isCalendarDate = (text) => typeof text === 'string' && day(text).isValid();
+export const isCalendarDate = (text) =>
+  typeof text === 'string' && moment.utc(text, FORMAT, true).isValid();
 
 export const addDays = (date, count) => day(date).add(count, 'days').format(FORMAT);
 
