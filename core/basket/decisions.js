@@ -59,6 +59,14 @@ export function mapDecisions(decisions, change) {
   );
 }
 
+/** Decisions with some `changed` ones in their places, less the fields and decisions that are empty. */
+export function withDecisions(decisions, changed) {
+  const kept = mapDecisions(changed, (decision) => decision);
+  const all = { ...decisions, ...kept };
+  for (const id of Object.keys(changed)) if (!kept[id]) delete all[id];
+  return all;
+}
+
 export const withoutProducts = (decisions) =>
   mapDecisions(decisions, ({ product, countedProduct, ...decision }) => decision);
 

@@ -1,4 +1,4 @@
-import { asideFor, decisionOn, isPutAside, mapDecisions, productFor } from './decisions.js';
+import { asideFor, decisionOn, isPutAside, productFor, withDecisions } from './decisions.js';
 import { EditRefused } from './editRefused.js';
 import { addExtra, changeExtra } from './extras.js';
 import { handQuantityOf } from './handQuantity.js';
@@ -43,7 +43,7 @@ function decide(needs, { decisions, meals, extras }, edit) {
     if (!isPutAside(decision)) decision.asideFor = null;
     return [need.id, decision];
   });
-  return mapDecisions({ ...decisions, ...Object.fromEntries(changed) }, (decision) => decision);
+  return withDecisions(decisions, Object.fromEntries(changed));
 }
 
 function changeItems(contents, edit) {

@@ -23,9 +23,11 @@ const withinLimit = (term) =>
 /** What a recipe asks the shop for: `{term, name, quantity, unit, pantry}`. */
 export const partsOf = (recipe) =>
   recipe.ingredients.flatMap((ingredient) =>
-    shoppingParts(ingredient).map((part) => ({
-      ...part,
-      term: withinLimit(part.term),
+    shoppingParts(ingredient).map(({ term, name, quantity, unit }) => ({
+      term: withinLimit(term),
+      name,
+      quantity,
+      unit,
       pantry: ingredient.pantry,
     })),
   );

@@ -6,22 +6,28 @@ import { isAvailable, mealsToShopFor, partsOf } from './needs.js';
 
 /** A short number that changes when what a recipe needs does, and not with its title or steps. */
 function shoppingKeyOf(recipe) {
-  const parts = partsOf(recipe).map(({ name, ...part }) => JSON.stringify(part));
+  const parts = partsOf(recipe).map(
+    (part) => `${part.term} ${part.quantity} ${part.unit} ${part.pantry}`,
+  );
   const text = [recipe.baseServings, strictestDiet(recipe.tags), ...parts.sort()].join();
   let key = 0;
   for (const letter of text) key = (key * 257 + letter.codePointAt(0)) % 2147483647;
   return key;
 }
 
-export const plannedMealOf = ({ id, date, servings, recipe }) => ({
+export const mealFactsOf = ({ id, date, servings, recipe }) => ({
   entryId: id,
   recipeId: recipe.id,
   title: recipe.title,
   date,
   servings,
   diet: strictestDiet(recipe.tags),
-  recipeUpdatedAt: recipe.updatedAt,
-  shoppingKey: shoppingKeyOf(recipe),
+});
+
+export const plannedMealOf = (meal) => ({
+  ...mealFactsOf(meal),
+  recipeUpdatedAt: meal.recipe.updatedAt,
+  shoppingKey: shoppingKeyOf(meal.recipe),
 });
 
 export const withdrawnTitles = (meals) =>

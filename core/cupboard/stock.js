@@ -1,5 +1,5 @@
 import { needIdOf, needsOf } from '../basket/needs.js';
-import { mealsById, plannedMealOf } from '../basket/plannedMeals.js';
+import { mealFactsOf, mealsById } from '../basket/plannedMeals.js';
 import { subtractSupplies, supplyFrom } from '../basket/supplies.js';
 import { addDays } from '../calendar.js';
 import { NOISE } from '../packs.js';
@@ -88,7 +88,7 @@ export function afterBasket(stock, basket) {
 export function afterMeals(stock, meals, shelves, terms) {
   if (meals.length === 0 || stock.supplies.length === 0) return stock;
   const needs = needsOf(meals).filter(({ term }) => !terms || terms.includes(term));
-  const context = { mealsById: mealsById(meals.map(plannedMealOf)), shelves, fromCupboard: true };
+  const context = { mealsById: mealsById(meals.map(mealFactsOf)), shelves, fromCupboard: true };
   return { ...stock, supplies: subtractSupplies(needs, stock.supplies, context).supplies };
 }
 

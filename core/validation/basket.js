@@ -4,7 +4,7 @@ import { MAX_TERM_LENGTH } from '../basket/needs.js';
 import { wholeNumber } from './fields.js';
 import { dateSchema } from './plan.js';
 
-const MAX_EDITS = 500;
+export const MAX_EDITS = 500;
 export const MAX_PRICE_LOOKUPS = 200;
 
 export const weekSchema = z.object({ weekStart: dateSchema });

@@ -5,6 +5,9 @@ import { idSchema, wholeNumber } from './fields.js';
 export const MIN_SERVINGS = 1;
 export const MAX_SERVINGS = 12;
 export const MAX_ENTRIES_PER_WEEK = 200;
+/** Over all of a week's meals, and then with each thing counted once. */
+export const MAX_INGREDIENTS_PER_WEEK = 3000;
+export const MAX_NEEDS_PER_WEEK = 850;
 
 export const servingsSchema = wholeNumber('Servings', MIN_SERVINGS, MAX_SERVINGS);
 

@@ -1,10 +1,12 @@
 import { buildContents } from '../../core/basket/build.js';
 import { withoutProducts } from '../../core/basket/decisions.js';
-import { weekTerms } from '../../core/basket/needs.js';
+import { mealsToShopFor, weekTerms } from '../../core/basket/needs.js';
 import { isOrdered, openBasketOf } from '../../core/basket/week.js';
 import { slotKeptBy } from '../../core/spend/summary.js';
 import { lockUser } from '../database/transactions.js';
 import { loadHousehold } from '../household/household.js';
+import { giveWay } from '../http/turns.js';
+import { assertShoppable } from '../plans/weekLimits.js';
 import { loadWeekMeals } from '../plans/weekMeals.js';
 import { assertWeekStart } from '../plans/weeks.js';
 import { releaseHold } from '../slots/holds.js';
@@ -40,7 +42,9 @@ export async function draftFrom(app, partner, draft, records, meals) {
   const base = draft.contents ? await broughtTo(app, partner, draft) : draft;
   const household = await loadHousehold(app, { ...draft, records, meals }, partner);
   const prices = await pricesFrom(partner, weekTerms(meals));
+  await giveWay();
   const built = buildContents({ meals, draft: base.contents, household, prices });
+  await giveWay();
   return {
     ...base,
     retailerId: partner.id,
@@ -70,9 +74,13 @@ export function buildBasket(app, user, partner, weekStart) {
   return retrying(async () => {
     const records = await findWeekBaskets(app.db, user.id, weekStart);
     const meals = await loadWeekMeals(app.db, user.id, weekStart);
+    await giveWay();
+    // Planning keeps a week within its limits, but an editor or a new first day can take it past them.
+    assertShoppable(mealsToShopFor(meals));
     const before = openBasketOf(records) ?? newBasket(user.id, weekStart);
     const record = await saveDraft(app.db, await draftFrom(app, partner, before, records, meals));
     if (!record.slot) await releaseHold(app, before);
+    await giveWay();
     return { record, meals };
   });
 }

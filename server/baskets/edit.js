@@ -2,6 +2,7 @@ import { EditRefused } from '../../core/basket/editRefused.js';
 import { applyEdits } from '../../core/basket/edits.js';
 import { linesOf } from '../../core/basket/lines.js';
 import { ApiError, notFound } from '../errors.js';
+import { giveWay } from '../http/turns.js';
 import { linkedPartner } from '../retailers/links.js';
 import { productsFor } from '../retailers/shelves.js';
 import { assertPricedBy } from '../slots/reserve.js';
@@ -22,9 +23,15 @@ async function withProducts(partner, edits) {
   });
 }
 
-function applied(contents, edits) {
+/** A draft's contents after edits that have their products. */
+export async function applied(before, edits) {
+  let contents = before;
   try {
-    return applyEdits(contents, edits);
+    for (const edit of edits) {
+      await giveWay();
+      contents = applyEdits(contents, [edit]);
+    }
+    return contents;
   } catch (error) {
     if (!(error instanceof EditRefused)) throw error;
     throw new ApiError(error.code === 'not_found' ? 404 : 422, error.code, error.message);
@@ -36,7 +43,7 @@ async function edited(app, user, record, edits) {
     return applied(record.contents, await withProducts(null, edits));
   const { partner } = await linkedPartner(app, user);
   assertPricedBy(partner, record);
-  const contents = applied(record.contents, await withProducts(partner, edits));
+  const contents = await applied(record.contents, await withProducts(partner, edits));
   return { ...contents, extras: await withRightFor(partner, contents) };
 }
 

@@ -5,16 +5,18 @@ import { currentLink } from '../retailers/links.js';
 import { releaseHold } from '../slots/holds.js';
 import { buildBasket } from './build.js';
 import { regroupWeeks } from './regroup.js';
-import { findBasket, findOpenBaskets, retrying, saveBasket, withoutSlot } from './store.js';
+import { findBasket, listOpenBaskets, retrying, saveBasket, withoutSlot } from './store.js';
 
 /** Rebuilds the current drafts that `needsIt(draft, partner)`. Any that is missed shows as out of date. */
 async function rebuildDrafts(app, user, needsIt) {
   const link = await currentLink(app, user);
   if (!link) return;
   const partner = app.partners.get(link.retailerId).within(2);
-  for (const draft of await findOpenBaskets(app.db, user.id)) {
+  for (const draft of await listOpenBaskets(app.db, user.id)) {
     if (draft.weekStart < addDays(today(), -7) || !needsIt(draft, partner)) continue;
-    await buildBasket(app, user, partner, draft.weekStart).catch(ignoreOutage);
+    await buildBasket(app, user, partner, draft.weekStart).catch((error) => {
+      if (error.code !== 'week_full') ignoreOutage(error);
+    });
   }
 }
 
@@ -42,11 +44,11 @@ export async function followWeekStart(app, { id }, save) {
 
 /** Gives up the slots of all the user's drafts, telling them why. */
 export async function dropSlots(app, user, notice) {
-  const holding = (await findOpenBaskets(app.db, user.id)).filter(({ slot }) => slot);
+  const holding = (await listOpenBaskets(app.db, user.id)).filter(({ slot }) => slot);
   for (const { id } of holding) {
     await retrying(async () => {
       const record = await findBasket(app.db, user.id, id);
-      if (!record.open) return;
+      if (!record.open || !record.slot) return;
       await saveBasket(app.db, withoutSlot(record, notice));
       await releaseHold(app, record);
     });

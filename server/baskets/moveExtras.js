@@ -1,6 +1,6 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { originalOf } from '../../core/basket/extras.js';
 import { packRatio, qtyInOtherPacks } from '../../core/basket/handQuantity.js';
+import { giveWay } from '../http/turns.js';
 import { currentProducts } from '../retailers/currentProducts.js';
 import { equivalentsOf } from '../retailers/equivalents.js';
 
@@ -28,7 +28,7 @@ export async function productAt(app, partner, { retailerId, product: chosen, qty
       ? (await currentProducts(partner, [chosen])).get(chosen.productId)
       : await counterpartOf(chosen, app.partners.get(retailerId)?.name ?? retailerId, partner);
   // Finding a counterpart is work, and a list can have 200 of them.
-  await nextTurn();
+  await giveWay();
   return product ? { product, qty: qtyInOtherPacks(qty, chosen, product) } : null;
 }
 

@@ -1,6 +1,7 @@
 import { linesOf } from '../../core/basket/lines.js';
 import { planChangeOf } from '../../core/basket/plannedMeals.js';
 import { billOf } from '../../core/spend/bill.js';
+import { giveWay } from '../http/turns.js';
 import { loadWeekMeals } from '../plans/weekMeals.js';
 
 /** A basket's slot. Its price includes any small-basket charge, and `basePence` is the price without. */
@@ -40,6 +41,7 @@ export function basketJson(record, meals) {
 
 export async function presentBasket(db, record) {
   const meals = record.open ? await loadWeekMeals(db, record.userId, record.weekStart) : [];
+  await giveWay();
   return basketJson(record, meals);
 }
 

@@ -1,6 +1,7 @@
 import { openBasketOf } from '../../core/basket/week.js';
 import { loadHousehold } from '../household/household.js';
 import { loadWeekMeals } from '../plans/weekMeals.js';
+import { giveWay } from '../http/turns.js';
 import { ignoreOutage } from '../retailers/gateway.js';
 import { currentLink } from '../retailers/links.js';
 import { withCurrentCupboard } from './cupboard.js';
@@ -8,10 +9,12 @@ import { repriced, withNote } from './prices.js';
 import { findWeekBaskets, retrying, saveBasket } from './store.js';
 
 async function upToDate(app, week, partner) {
+  await giveWay();
   const household = await loadHousehold(app, week, partner);
   const draft = openBasketOf(week.records);
   if (!partner || draft?.retailerId !== partner.id) return { ...week, household };
 
+  await giveWay();
   const priced = withNote(await repriced(partner, draft));
   const current = withNote(await withCurrentCupboard(partner, priced, household));
   const saved = current === draft ? draft : await saveBasket(app.db, current);

@@ -4,6 +4,7 @@ import { freeze } from '../../core/basket/sent.js';
 import { addDays, weekStartOf } from '../../core/calendar.js';
 import { groupBy } from '../../core/lists.js';
 import { londonDate } from '../../core/london.js';
+import { remembering } from '../../core/remember.js';
 import { owned } from '../database/owned.js';
 import { findOpenBaskets, newBasket, saveBasket, withContents } from './store.js';
 
@@ -93,7 +94,7 @@ function joined(kept, other) {
  * Answers with those that were given up, whose slots the caller must release.
  */
 export async function regroupWeeks(trx, userId, weekStartsOn) {
-  const weekOf = (date) => weekStartOf(date, weekStartsOn);
+  const weekOf = remembering((date) => weekStartOf(date, weekStartsOn), Infinity);
   await moveOrders(trx, userId, weekOf);
 
   const parts = (await findOpenBaskets(trx, userId)).flatMap((draft) => partsOf(draft, weekOf));

@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { termKey } from '../../core/terms.js';
+import { giveWay } from '../http/turns.js';
 import { verdictsOn } from '../retailers/matching/verdicts.js';
 
 const rightIds = new LRUCache({ max: 2000, ttl: 5 * 60_000 });
@@ -8,6 +9,7 @@ const rightIds = new LRUCache({ max: 2000, ttl: 5 * 60_000 });
 async function rightIdsFor(partner, term) {
   const key = `${partner.id} ${term}`;
   if (!rightIds.has(key)) {
+    await giveWay();
     const judged = verdictsOn(term, await partner.candidates(term));
     const right = judged.filter(({ verdict }) => verdict === 'right');
     rightIds.set(key, new Set(right.map(({ product }) => product.productId)));
@@ -17,14 +19,14 @@ async function rightIdsFor(partner, term) {
 
 /** A draft's extras, each with the terms of its needs that it is `rightFor`. */
 export async function withRightFor(partner, { needs, extras }) {
+  const termWords = needs.map(({ term }) => ({ term, words: term.split(' ') }));
   const noted = [];
   for (const { rightFor: _, ...extra } of extras) {
-    const words = new Set(termKey(extra.product?.productName ?? '').split(' '));
+    await giveWay();
+    const named = new Set(termKey(extra.product?.productName ?? '').split(' '));
     const rightFor = [];
     // Only a term that shares a word with the product is worth judging.
-    for (const { term } of needs.filter((need) =>
-      need.term.split(' ').some((word) => words.has(word)),
-    )) {
+    for (const { term } of termWords.filter(({ words }) => words.some((word) => named.has(word)))) {
       if ((await rightIdsFor(partner, term)).has(extra.product.productId)) rightFor.push(term);
     }
     noted.push(rightFor.length > 0 ? { ...extra, rightFor } : extra);

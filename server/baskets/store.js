@@ -4,6 +4,7 @@ import { isOrdered } from '../../core/basket/week.js';
 import { cupboardNotesOf } from '../../core/cupboard/stock.js';
 import { owned } from '../database/owned.js';
 import { ApiError, notFound } from '../errors.js';
+import { mapInTurns } from '../http/turns.js';
 import { now } from '../time.js';
 
 const MAX_ATTEMPTS = 40;
@@ -73,12 +74,20 @@ export async function findWeekBaskets(db, userId, weekStart) {
     .where((eb) => eb.or([eb('open', '=', 1), eb('status', '<>', 'failed')]))
     .orderBy('createdAt')
     .execute();
-  return rows.map(fromRow);
+  return mapInTurns(rows, fromRow);
 }
 
 export async function findOpenBaskets(db, userId) {
   return (await selectBaskets(db, userId).where('open', '=', 1).execute()).map(fromRow);
 }
+
+/** Where the user's drafts are, without reading them. Unsent ones pile up over the years. */
+export const listOpenBaskets = (db, userId) =>
+  owned(db, 'baskets', userId)
+    .select()
+    .select(['id', 'retailerId', 'weekStart', 'slot'])
+    .where('open', '=', 1)
+    .execute();
 
 export const newBasket = (userId, weekStart) => ({
   id: randomUUID(),

@@ -1,7 +1,8 @@
 import { addDays } from '../../core/calendar.js';
 import { compareText } from '../../core/lists.js';
 import { owned } from '../database/owned.js';
-import { loadMealsIn, loadMealsRemovedLate } from '../plans/weekMeals.js';
+import { loadMealsIn } from '../plans/entries.js';
+import { loadMealsRemovedLate } from '../plans/weekMeals.js';
 
 // Days are `{from, to}`, both included.
 

@@ -1,7 +1,7 @@
 import { isOrdered } from '../../core/basket/week.js';
 import { addDays, daysOfWeek } from '../../core/calendar.js';
 import { afterBasket, afterChoices, afterRunningOut } from '../../core/cupboard/stock.js';
-import { loadMealsIn } from '../plans/weekMeals.js';
+import { loadMealsIn } from '../plans/entries.js';
 import { currentProducts } from '../retailers/currentProducts.js';
 import { inCalendarOrder, loadBasketHistory, loadEatenMeals } from './history.js';
 import { afterCooking } from './mealsUsing.js';

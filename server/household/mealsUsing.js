@@ -1,6 +1,7 @@
 import { termsOf } from '../../core/basket/needs.js';
 import { afterMeals } from '../../core/cupboard/stock.js';
 import { unique } from '../../core/lists.js';
+import { giveWay } from '../http/turns.js';
 import { shelvesFor } from '../retailers/shelves.js';
 
 /**
@@ -17,5 +18,6 @@ export async function afterCooking(stock, meals, partnerOf, terms) {
   const shelves = Object.fromEntries(
     wanted.map((term) => [term, ofEach.flatMap((some) => some[term] ?? [])]),
   );
+  await giveWay();
   return afterMeals(stock, meals, shelves, terms);
 }

@@ -1,7 +1,7 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { addDays } from '../../core/calendar.js';
 import { afterBasket, NO_STOCK, onMorningOf } from '../../core/cupboard/stock.js';
 import { owned } from '../database/owned.js';
+import { giveWay } from '../http/turns.js';
 import { historyKeyOf, loadBasketHistory, loadMealsCooked } from './history.js';
 import { afterCooking } from './mealsUsing.js';
 
@@ -59,7 +59,7 @@ async function replayed(db, userId, earlier, date, partnerOf) {
     const meals = await loadMealsCooked(db, userId, { from, to: addDays(next, -1) });
     stock = onMorningOf(await afterCooking(stock, meals, partnerOf), next);
     from = next;
-    await nextTurn();
+    await giveWay();
   }
   return stock;
 }

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { daysOfWeek, weekStartOf } from '../../core/calendar.js';
-import { MAX_ENTRIES_PER_WEEK } from '../../core/validation/plan.js';
 import { owned } from '../database/owned.js';
 import { inTransaction, lockUser } from '../database/transactions.js';
 import { ApiError, notFound } from '../errors.js';
+import { mapInTurns } from '../http/turns.js';
 import { findPublishedRecipe } from '../recipes/recipes.js';
 import { selectSummary, toSummary } from '../recipes/rows.js';
 import { now } from '../time.js';
+import { assertPlannable } from './weekLimits.js';
 
 const entriesOf = (db, userId) => owned(db, 'planEntries', userId);
 
@@ -46,6 +47,17 @@ export const toEntry = (row, toRecipe = toSummary) => ({
   recipe: toRecipe(row),
 });
 
+// A meal is an entry whose recipe has its ingredients. The steps can be most of a recipe's size.
+export const selectMeals = (entries) => selectSummary(entries).select('recipes.ingredients');
+
+export const toMeal = (row) =>
+  toEntry(row, () => ({ ...toSummary(row), ingredients: JSON.parse(row.ingredients) }));
+
+/** The meals of some days in order, those of withdrawn recipes included. */
+export async function loadMealsIn(db, userId, days) {
+  return mapInTurns(await inDays(selectMeals(selectEntries(db, userId)), days).execute(), toMeal);
+}
+
 async function findEntry(db, userId, id) {
   const row = await selectSummary(selectEntries(db, userId))
     .where('planEntries.id', '=', id)
@@ -55,12 +67,7 @@ async function findEntry(db, userId, id) {
 
 async function assertWeekNotOverfull(trx, { id, weekStartsOn }, date) {
   const week = daysOfWeek(weekStartOf(date, weekStartsOn));
-  const { count } = await inDays(stillPlanned(entriesOf(trx, id).select()), week)
-    .select((eb) => eb.fn.countAll().as('count'))
-    .executeTakeFirst();
-  if (count > MAX_ENTRIES_PER_WEEK) {
-    throw new ApiError(422, 'week_full', `A week can hold at most ${MAX_ENTRIES_PER_WEEK} meals`);
-  }
+  assertPlannable(await loadMealsIn(trx, id, week));
 }
 
 /** The entry that an Idempotency-Key first made, if it was for the same meal and is still planned. */
