@@ -40,7 +40,3 @@ export function toFailure(error) {
 
 /** Whether the same call could succeed later, as opposed to having been refused. */
 export const isTemporary = ({ status }) => !status || status === 429 || status >= 500;
-
-/** What became of `subject`, a change that failed, and why. */
-export const failedChangeText = ({ unconfirmed, message }, subject = 'That change') =>
-  `${subject} ${unconfirmed ? 'may not have been' : "wasn't"} saved. ${message}`;

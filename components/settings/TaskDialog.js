@@ -1,8 +1,9 @@
-import { failedChangeText, isTemporary } from '../../api/errors';
+import { isTemporary } from '../../api/errors';
 import ConfirmDialog from '../feedback/ConfirmDialog';
 import { useTask } from '../hooks/useTask';
 
-const taskErrorText = (error) => (error.unconfirmed ? failedChangeText(error) : error.message);
+const taskErrorText = ({ unconfirmed, message }) =>
+  unconfirmed ? `That change may not have been saved. ${message}` : message;
 
 /**
  * A dialog, shown while mounted, whose confirm button runs `task`. It closes once that has

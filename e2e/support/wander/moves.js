@@ -33,16 +33,18 @@ export function movesFor({ page, cook, dinners, groceries, ledger, below }) {
       .toPass({ timeout: PATIENCE_MS, intervals: [0] })
       .catch(giveUp);
 
-  async function tap(target) {
+  /** Half of all taps are double, and so is each that adds or removes something. */
+  async function tap(target, { twice = below(2) === 0 } = {}) {
     await reach(target);
-    await (below(2) === 0 ? doubleTap(page, target, 120 + below(181)) : target.click());
+    await (twice ? doubleTap(page, target, 120 + below(181)) : target.click());
   }
   const press = (name) => tap(button(page, name));
+  const pressTwice = (name) => tap(button(page, name), { twice: true });
 
   async function pressAny(buttons) {
     await reach(buttons.first());
     const label = await buttons.nth(below(await buttons.count())).getAttribute('aria-label');
-    await press(label);
+    await pressTwice(label);
     return label;
   }
 
@@ -75,14 +77,14 @@ export function movesFor({ page, cook, dinners, groceries, ledger, below }) {
     async 'remove a meal'() {
       await open('Week');
       const title = pick(ledger.meals);
-      await press(`Remove: ${title}`);
+      await pressTwice(`Remove: ${title}`);
       await intend({ meals: without(ledger.meals, title) });
     },
 
     async 'remove a meal and undo it at once'() {
       await open('Week');
       const title = pick(ledger.meals);
-      await press(`Remove: ${title}`);
+      await pressTwice(`Remove: ${title}`);
       const undone = await attempt(() => tap(button(notice(page, `${title} removed`), 'Undo')));
       const removed = { meals: without(ledger.meals, title) };
       await (undone ? intend({}, removed) : intend(removed));
@@ -105,7 +107,7 @@ export function movesFor({ page, cook, dinners, groceries, ledger, below }) {
       await press('Add groceries');
       await reach(page.getByRole('searchbox', { name: 'Search products' }));
       await searchFor(page, name);
-      await press(new RegExp(`^${name}, `));
+      await pressTwice(new RegExp(`^${name}, `));
       await intend({ extras: [...ledger.extras, name] });
       await press('Back');
     },
@@ -114,7 +116,7 @@ export function movesFor({ page, cook, dinners, groceries, ledger, below }) {
       await open('Basket');
       const more = await pressAny(button(page, new RegExp(`^More: (${groceries.join('|')})`)));
       const name = more.replace('More: ', '');
-      await press(`Remove: ${name}`);
+      await pressTwice(`Remove: ${name}`);
       await intend({ extras: without(ledger.extras, name) });
     },
 
@@ -149,7 +151,7 @@ export function movesFor({ page, cook, dinners, groceries, ledger, below }) {
       await press(/^(Choose slot|Check out)$/);
       const free = page.getByTestId(/^slot-/).and(page.getByRole('button', { disabled: false }));
       if (needsSlot) await tap(free.nth(below(4)));
-      await press(/^(Send basket|Keep this basket and send)$/);
+      await pressTwice(/^(Send basket|Keep this basket and send)$/);
       const { baskets } = await intend({ orders: ledger.orders + 1 });
 
       const sent = baskets.find(({ status }) => status === 'submitted');
