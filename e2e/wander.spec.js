@@ -79,7 +79,15 @@ for (const seed of SEEDS) {
     const ledger = await createLedger(() => storedWeek(cook, server), connection);
     const below = seeded(seed);
     const names = groceries.map(({ name }) => name);
-    const { moves, open } = movesFor({ page, cook, dinners, groceries: names, ledger, below });
+    const { moves, open } = movesFor({
+      page,
+      cook,
+      dinners,
+      groceries: names,
+      connection,
+      ledger,
+      below,
+    });
 
     const route = routeOf(moves, below);
     let finished = 0;

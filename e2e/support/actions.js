@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import { expect } from '@playwright/test';
-import { atTappingPace } from './pace.js';
+import { atTappingPace, untilReadyToTap } from './pace.js';
 
 export const button = (page, name) =>
   page.getByRole('button', { name, exact: typeof name === 'string' });
@@ -32,6 +32,7 @@ export async function scrollTo(page, target, timeout) {
  * own time, as a finger's does, so a busy machine can't stretch the gap.
  */
 export async function doubleTap(page, target, gapMs = 200) {
+  await untilReadyToTap(page);
   await target.click({ trial: true });
   const { x, y, width, height } = await target.boundingBox();
   await tapInTurn(page, Array(2).fill({ x: x + width / 2, y: y + height / 2 }), gapMs);

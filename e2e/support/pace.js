@@ -6,10 +6,14 @@ const LONGER_THAN_A_DOUBLE_TAP_MS = 410;
 const lastTaps = new WeakMap();
 let paced = false;
 
-/** Runs `tap` once the last tap on the page is too old to make a double tap with it. */
-export async function atTappingPace(page, tap) {
+/** Waits until the last tap on the page is too old to make a double tap with the next. */
+export function untilReadyToTap(page) {
   const readyAt = (lastTaps.get(page) ?? 0) + LONGER_THAN_A_DOUBLE_TAP_MS;
-  await setTimeout(Math.max(0, readyAt - Date.now()));
+  return setTimeout(Math.max(0, readyAt - Date.now()));
+}
+
+export async function atTappingPace(page, tap) {
+  await untilReadyToTap(page);
   await tap();
   lastTaps.set(page, Date.now());
 }

@@ -20,7 +20,7 @@ export const attempt = (move) =>
 
 const without = (names, name) => names.filter((other) => other !== name);
 
-export function movesFor({ page, cook, dinners, groceries, ledger, below }) {
+export function movesFor({ page, cook, dinners, groceries, connection, ledger, below }) {
   const { intend } = ledger;
   const pick = (list) => list[below(list.length || 1)];
   const question = button(page.getByRole('dialog'), 'Not now');
@@ -39,10 +39,16 @@ export function movesFor({ page, cook, dinners, groceries, ledger, below }) {
     await (twice ? doubleTap(page, target, 120 + below(181)) : target.click());
   }
   const press = (name) => tap(button(page, name));
-  const pressTwice = (name) => tap(button(page, name), { twice: true });
+
+  // A late reply can move the button between the aim and the tap, which the ledger couldn't follow.
+  async function pressTwice(name) {
+    await connection.quiet();
+    await tap(button(page, name), { twice: true });
+  }
 
   async function pressAny(buttons) {
     await reach(buttons.first());
+    await connection.quiet();
     const label = await buttons.nth(below(await buttons.count())).getAttribute('aria-label');
     await pressTwice(label);
     return label;
