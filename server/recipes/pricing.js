@@ -4,7 +4,6 @@ import { mealPricer } from '../../core/spend/mealPrice.js';
 import { asksOf } from '../../core/spend/mealPricePieces.js';
 import { weekPenceOf } from '../../core/spend/standing.js';
 import { estimateWeek } from '../../core/spend/summary.js';
-import { basketJson } from '../baskets/present.js';
 import { pricesFrom } from '../baskets/prices.js';
 import { readWeek } from '../baskets/readWeek.js';
 import { assertWeekStart } from '../plans/weeks.js';
@@ -38,7 +37,11 @@ export async function weekPricedWith(app, user, weekStart, recipes) {
   return {
     meals,
     household,
-    baskets: records.map((record) => basketJson(record, meals)),
+    baskets: records.map(({ contents, sent, ...record }) => ({
+      ...record,
+      ...contents,
+      totalPence: sent?.bill.totalPence,
+    })),
     prices: await pricesForRecipes(partner, [...planned, ...recipes].filter(isPublished)),
   };
 }

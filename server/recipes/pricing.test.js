@@ -4,7 +4,8 @@ import { addDays } from '../../core/calendar.js';
 import { assertRefused } from '../testing/assertions.js';
 import { bodyOf } from '../testing/client.js';
 import { startTestServer } from '../testing/server.js';
-import { checkOut, linkRetailer, signUpShopper } from '../testing/shopper.js';
+import { checkOut, linkRetailer, signUpShopper, withSlot } from '../testing/shopper.js';
+import { switchesFor } from '../testing/switches.js';
 import { buildWeek, byWeight, NEXT_WEEK, planMeal, stocked } from '../testing/week.js';
 
 const shop = [
@@ -98,4 +99,15 @@ test('prices need a link, a week and sensible servings', async () => {
   ]) {
     assertRefused(await ask(user, query), 400, 'invalid_input', message);
   }
+});
+
+test('a small-basket charge counts once, and a meal that ends it adds that much less', async (t) => {
+  const { setSmallBasket } = switchesFor(server, 'shop');
+  setSmallBasket({ underPence: 700, chargePence: 300 });
+  t.after(() => setSmallBasket(null));
+  const user = await signUpShopper(server);
+  await planMeal(user, pilaf);
+  const { totalPence } = await withSlot(user, await buildWeek(user));
+  const { weekPence, items } = bodyOf(await ask(user, { ids: chilli.id }));
+  assert.deepEqual([weekPence, items[0].addsPence], [totalPence, 450 - 300]);
 });

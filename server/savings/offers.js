@@ -26,12 +26,6 @@ function turnTaker() {
   };
 }
 
-/** Core adds any small-basket charge itself, so it takes a slot's own price. */
-const withPlainSlot = ({ slot, ...basket }) => ({
-  ...basket,
-  slot: slot && { ...slot, pricePence: slot.basePence },
-});
-
 async function equivalentsFor(partner, figures, pause) {
   const dearest = boughtExtras(figures)
     .sort((a, b) => costOf(b) - costOf(a))
@@ -61,8 +55,7 @@ const slotsFor = (app, user, { partner, link }) =>
 export async function offersFor(app, user, { weekStart, keepStale }) {
   const shop = await linkedPartner(app, user);
   const recipes = await publishedRecipes(app.db);
-  const priced = await weekPricedWith(app, user, weekStart, recipes);
-  const week = { ...priced, baskets: priced.baskets.map(withPlainSlot) };
+  const week = await weekPricedWith(app, user, weekStart, recipes);
   assertNoUnfinishedCheckout(week.baskets);
   const draft = openBasketOf(week.baskets);
   if (draft) assertPricedBy(shop.partner, draft);
