@@ -1,6 +1,7 @@
 import { findProduct } from '../server/testing/week.js';
 import { button, openTab, text } from './support/actions.js';
 import { cutOffApi, storedOn } from './support/device.js';
+import { loseReplies } from './support/faults.js';
 import {
   addMilk,
   AMBER,
@@ -67,10 +68,10 @@ test('an edit whose replies are all lost says so, and Retry does not make it twi
   await shop.open('Basket');
   await button(page, 'Add groceries').click();
   await searchFor(page, 'loo roll');
-  await page.route('**/edits', (route) => route.fetch().then(() => route.abort()));
+  const mend = await loseReplies(page, 'POST', '**/edits');
   await button(page, /^Toilet Roll/).click();
   await expect(text(page, /^That change may not have been saved/)).toBeVisible();
-  await page.unroute('**/edits');
+  await mend();
   const retried = page.waitForResponse('**/edits');
   await button(page, 'Retry').click();
   await retried;

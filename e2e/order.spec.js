@@ -1,6 +1,7 @@
 import { formatPence } from '../core/money.js';
 import { reserve, slotsOf, submit, withSlot } from '../server/testing/shopper.js';
 import { button, openTab, text } from './support/actions.js';
+import { loseReplies } from './support/faults.js';
 import { addMilk, AMBER, checkoutFrom, expect, expectTotal, test } from './support/shop.js';
 
 const slotRow = (page, slot) => page.getByTestId(`slot-${slot.id}`);
@@ -78,7 +79,12 @@ test('an order is found again after a restart, resumed, and retried once cancell
 
   await expect(text(page, 'Order failed')).toBeVisible();
   await button(page, 'Retry').click();
-  await expect(text(page, /^Your order from/)).toBeVisible();
+  await expect(text(page, 'The checkout was cancelled.')).toBeVisible();
+  await button(await checkoutFrom(page, 'Retry'), 'Confirm').click();
+  await expect(text(page, 'Order confirmed')).toBeVisible();
+  await openTab(page, 'Week');
+  await expect(text(page, /^Order confirmed: /).first()).toBeVisible();
+  await expect(text(page, 'Order failed')).toHaveCount(0);
 });
 
 test('adding to an unfinished checkout offers to take it back, for one delivery', async ({
@@ -117,6 +123,14 @@ test('a slot that another device moved is shown before anything is sent', async 
   );
   await button(page, 'Send basket').click();
   await expect(text(page, /^Your delivery slot is now/)).toBeVisible();
+});
+
+test('an order whose every reply is lost is found, and shown', async ({ page, shop, cook }) => {
+  await withSlot(cook, await shop.stewBasket());
+  await openHandoff(page, shop);
+  await loseReplies(page, 'POST', '**/submit');
+  await button(page, 'Send basket').click();
+  await expect(button(page, 'Resume checkout')).toBeVisible();
 });
 
 test('a supermarket that accepts and never answers still ends in one order', async ({

@@ -4,7 +4,6 @@ import { useDispatch, useSelector } from 'react-redux';
 import { counted } from '../components/basket/basketText';
 import PillButton from '../components/controls/PillButton';
 import Stepper from '../components/controls/Stepper';
-import { notify } from '../components/feedback/notices';
 import { useAnnouncement } from '../components/hooks/useAnnouncement';
 import { useOnline } from '../components/hooks/useOnline';
 import Screen from '../components/layout/Screen';
@@ -79,16 +78,15 @@ export default function AddToWeek({ navigation, route: { params } }) {
   function addOn(date) {
     if (added.current) return;
     added.current = true;
-    plan.add({ recipe, date, servings });
+    const meal = { recipe, date, servings };
+    const done = `Added to ${formatDay(date)}`;
     const showWeek = () => navigation.popTo('Tabs', { screen: 'WeekTab' });
     if (soughtDate) {
-      notify(`Added to ${formatDay(date)}`);
+      plan.add(meal, { done });
       return showWeek();
     }
     const question = hasOrder ? ". This week's order is already sent. Rebuild the basket?" : '';
-    notify(`Added to ${formatDay(date)}${question}`, {
-      action: { label: 'View week', onPress: showWeek },
-    });
+    plan.add(meal, { done: done + question, action: { label: 'View week', onPress: showWeek } });
     navigation.goBack();
   }
 

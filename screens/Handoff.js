@@ -7,7 +7,6 @@ import HandoffChanges from '../components/basket/HandoffChanges';
 import LateMeals from '../components/basket/LateMeals';
 import NoDraft from '../components/basket/NoDraft';
 import { openCheckout } from '../components/basket/openCheckout';
-import OrderBanners from '../components/basket/OrderBanners';
 import SameSlotOrders from '../components/basket/SameSlotOrders';
 import ShopNotes from '../components/basket/ShopNotes';
 import StaleBanner from '../components/basket/StaleBanner';
@@ -23,7 +22,7 @@ import { londonTime } from '../core/london.js';
 import { boughtLines, unpricedLines } from '../core/spend/bill.js';
 import { daysTooEarly, mealsWaiting } from '../core/spend/delivery.js';
 import { submitBasket } from '../store/basket/actions';
-import { selectDraft, selectIsStale } from '../store/basket/selectors';
+import { selectDraft, selectIsStale, selectOrders } from '../store/basket/selectors';
 import { selectLink } from '../store/me';
 import { space, type } from '../styles/theme';
 
@@ -62,13 +61,16 @@ export default function Handoff({ navigation }) {
   const fail = useShopFailure();
   const [changes, setChanges] = useState(null);
 
+  const showOrder = (orderId) =>
+    navigation.reset({
+      index: 1,
+      routes: [{ name: 'Basket' }, { name: 'Order', params: { orderId } }],
+    });
+
   const send = useTask(async () => {
     try {
       const { orderId, checkoutUrl } = await dispatch(submitBasket(draft, stale));
-      navigation.reset({
-        index: 1,
-        routes: [{ name: 'Basket' }, { name: 'Order', params: { orderId } }],
-      });
+      showOrder(orderId);
       if (checkoutUrl) openCheckout(checkoutUrl);
     } catch (error) {
       refresh();
@@ -85,15 +87,17 @@ export default function Handoff({ navigation }) {
   });
   useEffect(() => navigation.addListener('blur', () => forget()), [navigation]);
 
-  // When the reply to a submit is lost, the order turns up here as the week is read again.
-  if (!draft) {
-    return (
-      <Screen scroll>
-        <OrderBanners />
-        <NoDraft />
-      </Screen>
-    );
-  }
+  // When every reply to a submit is lost, its order turns up as the week is read again.
+  const [basketId] = useState(draft?.id);
+  const sentId = useSelector(
+    (state) => selectOrders(state).find(({ id }) => id === basketId)?.orderId,
+  );
+  const showSent = useEffectEvent(() => navigation.isFocused() && showOrder(sentId));
+  useEffect(() => {
+    if (sentId) showSent();
+  }, [sentId]);
+
+  if (!draft) return <NoDraft />;
 
   function nextStep() {
     if (!draft.slot) {

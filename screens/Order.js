@@ -62,11 +62,13 @@ export default function Order({ navigation, route }) {
   const { order, error, refetch } = useOrder(orderId);
   const held = useSelector((state) => selectOrderedBasket(state, orderId));
   const dispatch = useDispatch();
-  const inBasketTab = (screen) =>
+  // This order is then over, and mustn't be what the user finds on coming back to its tab.
+  function inBasketTab(screen) {
+    navigation.popToTop();
     navigation.navigate('BasketTab', { screen, pop: true, initial: false });
+  }
   const takeBack = useTask(async () => {
     await dispatch(takeBackOrder(orderId));
-    navigation.popToTop();
     inBasketTab('Basket');
   });
   const basket = order?.basket ?? (held?.open ? null : held);

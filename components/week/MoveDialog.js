@@ -3,7 +3,6 @@ import { useSelector } from 'react-redux';
 import { formatDay } from '../../core/calendar.js';
 import { selectWeekStart } from '../../store/basket/selectors';
 import ConfirmDialog from '../feedback/ConfirmDialog';
-import { notify } from '../feedback/notices';
 import DayPicker from './DayPicker';
 import { usePlanEdit } from './usePlanEdit';
 import WeekSwitcher from './WeekSwitcher';
@@ -15,11 +14,10 @@ export default function MoveDialog({ meal, onDismiss }) {
   const plan = usePlanEdit();
 
   function moveTo(date) {
-    plan.change(meal, { date });
-    onDismiss();
-    if (weekStart === viewed) return;
+    const done = weekStart !== viewed && `${meal.recipe.title} moved to ${formatDay(date)}`;
     const action = { label: 'Undo', onPress: () => plan.change(meal, { date: meal.date }) };
-    notify(`${meal.recipe.title} moved to ${formatDay(date)}`, { action });
+    plan.change(meal, { date }, { done, action });
+    onDismiss();
   }
 
   return (

@@ -26,7 +26,7 @@ export default function RepeatOffer({ weekStart }) {
       date: addDays(date, 7),
       key: nanoid(),
     }));
-    meals.forEach(plan.add);
+    for (const meal of meals) plan.add(meal);
     const undo = () =>
       meals.forEach(({ key }) => dispatch(removePlanEntry(key)).catch(notifyError));
     notify(`${counted(meals.length, 'meal')} planned`, {

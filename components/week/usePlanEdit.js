@@ -23,7 +23,7 @@ export function usePlanEdit() {
   return {
     /** The options are `done`, a notice to show unless it is rolled back, and its `action`. */
     add: (meal, options) => attempt(addPlanEntry(meal), options),
-    change: (meal, fields) => attempt(changePlanEntry(meal.id, fields)),
+    change: (meal, fields, options) => attempt(changePlanEntry(meal.id, fields), options),
     remove(meal) {
       const action = { label: 'Undo', onPress: () => attempt(restorePlanEntry(meal.id)) };
       attempt(removePlanEntry(meal.id), { done: `${meal.recipe.title} removed`, action });
