@@ -48,6 +48,7 @@ function takeSpare(want, supply) {
 function withShortfalls(need, wants) {
   const uses = need.uses.map((use) => {
     const { amounts } = wants.get(use);
+    if (amounts === shortfallOf(use)) return use;
     return subtractAmounts(use.amounts, amounts).length > 0 ? { ...use, shortfall: amounts } : use;
   });
   if (!uses.some((use) => use.shortfall)) return need;

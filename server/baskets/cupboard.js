@@ -1,4 +1,5 @@
 import { withCupboard } from '../../core/basket/build.js';
+import { giveWay } from '../http/turns.js';
 import { shelvesFor } from '../retailers/shelves.js';
 import { withContents } from './store.js';
 
@@ -15,7 +16,9 @@ export async function withCurrentCupboard(partner, record, household) {
         before.needs.map(({ term }) => term),
       )
     : {};
+  await giveWay();
   const after = withCupboard(before, household, shelves);
+  await giveWay();
   const differing = before.needs.filter(
     (need, index) => need.probablyHave !== after.needs[index].probablyHave,
   );

@@ -25,6 +25,8 @@ function openFile(dataDir) {
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
   file.pragma('secure_delete = ON');
+  // 4 MB in place of 16: the system keeps its own copy of these pages.
+  file.pragma('cache_size = -4000');
 
   // Kysely prepares each query afresh, which costs more than running most of them.
   const statements = new LRUCache({ max: 500, memoMethod: (sql) => file.prepare(sql) });

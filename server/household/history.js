@@ -1,6 +1,7 @@
 import { addDays } from '../../core/calendar.js';
 import { compareText } from '../../core/lists.js';
 import { owned } from '../database/owned.js';
+import { mapInTurns } from '../http/turns.js';
 import { loadMealsIn } from '../plans/entries.js';
 import { loadMealsRemovedLate } from '../plans/weekMeals.js';
 
@@ -27,7 +28,7 @@ export async function loadBasketHistory(db, userId, { from, to }) {
     .orderBy('firstDay')
     .orderBy('createdAt')
     .execute();
-  return rows.map((row) => ({
+  return mapInTurns(rows, (row) => ({
     ...row,
     purchases: JSON.parse(row.purchases),
     cupboardNotes: JSON.parse(row.cupboardNotes),

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sumOf } from '../../core/money.js';
 import { boughtLines } from '../../core/spend/bill.js';
 import { owned } from '../database/owned.js';
 import { ApiError, notFound } from '../errors.js';
@@ -6,6 +7,8 @@ import { minutesFromNow, now } from '../time.js';
 
 // Reading a week reads all of its orders.
 const MAX_ORDERS_PER_WEEK = 14;
+// Each lists the whole week's lines, so a huge week takes fewer. This is about 4,000 lines.
+const MAX_SENT_CHARACTERS_PER_WEEK = 2_500_000;
 // No shop offers slots further ahead than this.
 const BOOKING_DAYS = 28;
 const UNSETTLED = ['unknown', 'pending'];
@@ -78,12 +81,17 @@ export function newOrder(user, basket) {
 export async function assertRoomForOrder(db, { userId, weekStart }) {
   const live = await owned(db, 'orders', userId)
     .select()
-    .select('id')
-    .where('weekStart', '=', weekStart)
-    .where('status', '<>', 'cancelled')
+    .innerJoin('baskets', 'baskets.id', 'orders.basketId')
+    .select((eb) => eb.fn('length', ['sent']).as('size'))
+    .where('orders.weekStart', '=', weekStart)
+    .where('orders.status', '<>', 'cancelled')
     .execute();
-  if (live.length < MAX_ORDERS_PER_WEEK) return;
-  throw new ApiError(422, 'too_many', `A week can have at most ${MAX_ORDERS_PER_WEEK} orders`);
+  if (live.length >= MAX_ORDERS_PER_WEEK) {
+    throw new ApiError(422, 'too_many', `A week can have at most ${MAX_ORDERS_PER_WEEK} orders`);
+  }
+  if (sumOf(live, ({ size }) => size) > MAX_SENT_CHARACTERS_PER_WEEK) {
+    throw new ApiError(422, 'too_many', "This week's orders have too many lines to add another");
+  }
 }
 
 export async function insertOrder(db, order) {

@@ -3,14 +3,15 @@ import { after, test } from 'node:test';
 import { assertRefused } from '../testing/assertions.js';
 import { bodyOf } from '../testing/client.js';
 import { startTestServer } from '../testing/server.js';
-import { signUpShopper } from '../testing/shopper.js';
-import { buildWeek, byWeight, NEXT_WEEK, planMeal, stocked } from '../testing/week.js';
+import { checkOut, signUpShopper, submit, withSlot } from '../testing/shopper.js';
+import { buildWeek, byWeight, findProduct, NEXT_WEEK, planMeal, stocked } from '../testing/week.js';
 
 const server = await startTestServer({ catalogues: { shop: [stocked('Rice', '1kg', 120)] } });
 after(server.close);
 
 const hundredThings = (kind) =>
   byWeight(Object.fromEntries(Array.from({ length: 100 }, (_, at) => [`${kind} no${at}`, 10])));
+const recipeOf = (kind) => server.publishRecipe({ ingredients: hundredThings(`kind${kind}`) });
 const planAgain = (cook, { id }) =>
   cook.post('/plan-entries', { recipeId: id, date: NEXT_WEEK, servings: 4 });
 
@@ -30,9 +31,21 @@ test('a week takes 3,000 ingredients and no more', async () => {
 
 test('a week takes no more than 850 different ingredients', async () => {
   const cook = await server.signUp();
-  const recipeOf = (kind) => server.publishRecipe({ ingredients: hundredThings(`kind${kind}`) });
   for (const kind of [1, 2, 3, 4, 5, 6, 7, 8]) await planMeal(cook, await recipeOf(kind));
   assertRefused(await planAgain(cook, await recipeOf(9)), 422, 'week_full', /850 different/);
+});
+
+test('a huge week takes only a few orders, and keeps the draft that it refuses', async () => {
+  const cook = await signUpShopper(server);
+  for (const kind of [1, 2, 3, 4, 5, 6, 7, 8]) await planMeal(cook, await recipeOf(kind));
+  const { productId } = await findProduct(cook, 'rice');
+  const withRice = async () =>
+    bodyOf(await cook.post(`/baskets/${(await buildWeek(cook)).id}/lines`, { productId }));
+  for (let count = 0; count < 6; count += 1) await checkOut(cook, await withRice());
+
+  const draft = await withSlot(cook, await withRice());
+  assertRefused(await submit(cook, draft), 422, 'too_many', /too many lines/);
+  assert.deepEqual(bodyOf(await cook.get(`/baskets/${draft.id}`)), draft);
 });
 
 test('a week that a recipe has outgrown still opens, and builds once a meal is left out', async () => {
