@@ -5,7 +5,12 @@ import { inTransaction, lockUser } from '../database/transactions.js';
 import { ApiError, notFound } from '../errors.js';
 import { mapInTurns } from '../http/turns.js';
 import { findPublishedRecipe } from '../recipes/recipes.js';
-import { selectSummary, toSummary } from '../recipes/rows.js';
+import {
+  selectSummary,
+  selectWithIngredients,
+  toRecipeWithIngredients,
+  toSummary,
+} from '../recipes/rows.js';
 import { now } from '../time.js';
 import { assertPlannable } from './weekLimits.js';
 
@@ -47,15 +52,14 @@ export const toEntry = (row, toRecipe = toSummary) => ({
   recipe: toRecipe(row),
 });
 
-// A meal is an entry whose recipe has its ingredients. The steps can be most of a recipe's size.
-export const selectMeals = (entries) => selectSummary(entries).select('recipes.ingredients');
-
-export const toMeal = (row) =>
-  toEntry(row, () => ({ ...toSummary(row), ingredients: JSON.parse(row.ingredients) }));
+export const toMeal = (row) => toEntry(row, toRecipeWithIngredients);
 
 /** The meals of some days in order, those of withdrawn recipes included. */
 export async function loadMealsIn(db, userId, days) {
-  return mapInTurns(await inDays(selectMeals(selectEntries(db, userId)), days).execute(), toMeal);
+  return mapInTurns(
+    await inDays(selectWithIngredients(selectEntries(db, userId)), days).execute(),
+    toMeal,
+  );
 }
 
 async function findEntry(db, userId, id) {

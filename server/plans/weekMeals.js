@@ -1,14 +1,15 @@
 import { daysOfWeek } from '../../core/calendar.js';
 import { londonDate } from '../../core/london.js';
 import { MAX_ENTRIES_PER_WEEK } from '../../core/validation/plan.js';
-import { inDays, loadMealsIn, selectEveryEntry, selectMeals, toMeal } from './entries.js';
+import { selectWithIngredients } from '../recipes/rows.js';
+import { inDays, loadMealsIn, selectEveryEntry, toMeal } from './entries.js';
 
 export const loadWeekMeals = (db, userId, weekStart) =>
   loadMealsIn(db, userId, daysOfWeek(weekStart));
 
 /** The meals of up to a week that were removed after their day. One added after it is `plannedLate`. */
 export async function loadMealsRemovedLate(db, userId, days) {
-  const rows = await inDays(selectMeals(selectEveryEntry(db, userId)), days)
+  const rows = await inDays(selectWithIngredients(selectEveryEntry(db, userId)), days)
     .select('removedAt')
     .whereRef('removedAt', '>', 'date')
     .limit(MAX_ENTRIES_PER_WEEK)

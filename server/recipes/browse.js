@@ -15,11 +15,14 @@ const costRankOf = ({ addsPence, unpricedCount }) =>
 function hitsFor(entries, { tag, ids, q }) {
   const wanted = ids && new Set(ids);
   const rankOf = rankerFor(q, entries);
-  return entries
-    .filter(({ recipe }) => !wanted || wanted.has(recipe.id))
-    .filter(({ recipe }) => tag.every((chip) => matchesChip(recipe, chip)))
-    .map((entry) => ({ entry, rank: rankOf(entry.searchText) }))
-    .filter(({ rank }) => rank !== null);
+  const hits = [];
+  for (const entry of entries) {
+    const { recipe, searchText } = entry;
+    if (wanted && !wanted.has(recipe.id)) continue;
+    const rank = tag.every((chip) => matchesChip(recipe, chip)) ? rankOf(searchText) : null;
+    if (rank !== null) hits.push({ entry, rank });
+  }
+  return hits;
 }
 
 /** The sort is stable, so equal ranks stay in title order. */

@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isAvailable } from '../../core/basket/needs.js';
 import { mealPricer } from '../../core/spend/mealPrice.js';
 import { asksOf } from '../../core/spend/mealPricePieces.js';
@@ -6,16 +5,16 @@ import { weekPenceOf } from '../../core/spend/standing.js';
 import { estimateWeek } from '../../core/spend/summary.js';
 import { pricesFrom } from '../baskets/prices.js';
 import { readWeek } from '../baskets/readWeek.js';
+import { giveWay, mapInTurns } from '../http/turns.js';
 import { assertWeekStart } from '../plans/weeks.js';
 import { linkedPartner } from '../retailers/links.js';
-import { mapInTurns } from './inTurns.js';
 import { indexedRecipes } from './recipeIndex.js';
 
 const NO_PRICE = Object.freeze({ addsPence: null, unpricedCount: null });
 
 const isPublished = (recipe) => isAvailable({ recipe });
 
-/** The published recipes, whole and in title order. They are shared, so don't change them. */
+/** The published recipes, with their ingredients and in title order. They are shared, so don't change them. */
 export const publishedRecipes = async (db) =>
   (await indexedRecipes(db, 'published')).map(({ recipe }) => recipe);
 
@@ -52,8 +51,9 @@ export async function weekPricedWith(app, user, weekStart, recipes) {
  */
 export async function priceRecipes(app, user, weekStart, recipes, servings) {
   const week = await weekPricedWith(app, user, weekStart, recipes);
+  await giveWay();
   const estimate = estimateWeek(week);
-  await nextTurn();
+  await giveWay();
   const priceOf = mealPricer(week, estimate);
   const prices = await mapInTurns(
     recipes,

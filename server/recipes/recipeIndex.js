@@ -1,12 +1,12 @@
 import { groupBy } from '../../core/lists.js';
 import { foldText } from '../../core/terms.js';
-import { mapInTurns } from './inTurns.js';
-import { selectWhole, toRecipe } from './rows.js';
+import { mapInTurns } from '../http/turns.js';
+import { selectWithIngredients, toRecipeWithIngredients } from './rows.js';
 import { searchTextOf } from './search.js';
 
 function toEntry(row) {
-  const recipe = toRecipe(row);
-  const { ingredients, steps, ...summary } = recipe;
+  const recipe = toRecipeWithIngredients(row);
+  const { ingredients, ...summary } = recipe;
   return {
     recipe,
     summary,
@@ -22,7 +22,7 @@ function createIndex(db) {
   let revision = 0;
 
   return async function current() {
-    const rows = await selectWhole(db.selectFrom('recipes'))
+    const rows = await selectWithIngredients(db.selectFrom('recipes'))
       .select('recipes.revision')
       .where('recipes.revision', '>', revision)
       .execute();

@@ -6,6 +6,7 @@ import { browseQuery } from './browseQuery.js';
 import chefRoutes from './chefRoutes.js';
 import { createOnce } from './createOnce.js';
 import favouriteRoutes from './favouriteRoutes.js';
+import { indexedRecipes } from './recipeIndex.js';
 import {
   createRecipe,
   findPublishedRecipe,
@@ -17,6 +18,9 @@ import {
 
 export default async function recipeRoutes(app) {
   const { db } = app;
+
+  // Otherwise each request that met a fresh server would load every recipe for itself.
+  await indexedRecipes(db, 'published');
 
   app.register(chefRoutes);
   app.register(favouriteRoutes);

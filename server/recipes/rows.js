@@ -20,9 +20,11 @@ export const selectSummary = (query) =>
     .leftJoin('chefs', 'chefs.id', 'recipes.chefId')
     .select([...SUMMARY_COLUMNS, 'chefs.displayName as chefName']);
 
+/** Adds what toRecipeWithIngredients needs. */
+export const selectWithIngredients = (query) => selectSummary(query).select('recipes.ingredients');
+
 /** Adds what toRecipe needs. */
-export const selectWhole = (query) =>
-  selectSummary(query).select(['recipes.ingredients', 'recipes.steps']);
+export const selectWhole = (query) => selectWithIngredients(query).select('recipes.steps');
 
 /** A Recipe without its ingredients and steps. */
 export const toSummary = (row) => ({
@@ -42,9 +44,14 @@ export const toSummary = (row) => ({
   updatedAt: row.updatedAt,
 });
 
-export const toRecipe = (row) => ({
+/** A Recipe without its steps, which can be most of its size and play no part in shopping. */
+export const toRecipeWithIngredients = (row) => ({
   ...toSummary(row),
   ingredients: JSON.parse(row.ingredients),
+});
+
+export const toRecipe = (row) => ({
+  ...toRecipeWithIngredients(row),
   steps: JSON.parse(row.steps),
 });
 
