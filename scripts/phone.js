@@ -1,12 +1,10 @@
-import { phoneAddress } from './lib/phoneAddress.js';
 import { runScript } from './lib/runScript.js';
 import { progress, runTool } from './lib/run.js';
 
 await runScript(async () => {
   progress('Starting the API, open to this network…');
   const { serve } = await import('../server/commands/serve.js');
-  // Expo's QR code gets its address from the same library, so a phone reaches both or neither.
-  const { lanNetwork } = await import('lan-network');
+  const { phoneAddress } = await import('./lib/phoneAddress.js');
   const host = process.env.HOST || '0.0.0.0';
   const { port, stop } = await serve({
     forTrying: true,
@@ -15,8 +13,7 @@ await runScript(async () => {
   });
 
   try {
-    const apiUrl =
-      process.env.EXPO_PUBLIC_API_URL || (await phoneAddress({ host, port }, lanNetwork));
+    const apiUrl = process.env.EXPO_PUBLIC_API_URL || (await phoneAddress({ host, port }));
     console.log(`The app will call the API at ${apiUrl}`);
 
     progress("Starting Expo's development server. Scan its code with a phone on this network…");

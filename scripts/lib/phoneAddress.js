@@ -1,12 +1,13 @@
+import { createRequire } from 'node:module';
 import { StartupError } from '../../server/errors.js';
+
+// Expo's QR code gets its address from this library too. It can only be required, not imported.
+const { lanNetwork } = createRequire(import.meta.url)('lan-network');
 
 const EVERY_INTERFACE = ['0.0.0.0', '::'];
 
-/**
- * The address that a phone calls for an API that listens on `host` and `port`. `findNetwork`
- * resolves to this computer's place on its network, as lan-network gives it.
- */
-export async function phoneAddress({ host, port }, findNetwork) {
+/** The address that a phone calls for an API that listens on `host` and `port`. */
+export async function phoneAddress({ host, port }, findNetwork = lanNetwork) {
   if (!EVERY_INTERFACE.includes(host)) {
     return `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
   }
