@@ -1,5 +1,6 @@
 import { searchPhrases } from '../matching/searchPhrases.js';
 import { verdictsOn } from '../matching/verdicts.js';
+import { learnLoosePrices } from './learnLoosePrices.js';
 import { learnShop } from './learnShop.js';
 import { productSearch } from './productSearch.js';
 import { readCatalogueFile } from './readCatalogueFile.js';
@@ -21,9 +22,11 @@ function warmUp(products, candidates) {
  * the matcher, and `search(query, limit)` is what a shopper sees in Product Search.
  */
 export async function loadCatalogue(file) {
-  const products = [...(await readCatalogueFile(file)).values()].map(inOrderableSteps);
+  const listed = [...(await readCatalogueFile(file)).values()];
+  learnShop(listed);
+  learnLoosePrices(listed);
+  const products = listed.map(inOrderableSteps);
   const byId = new Map(products.map((product) => [product.productId, product]));
-  learnShop(products);
   const index = indexWords(products);
   const candidates = (term) => [
     ...new Set(searchPhrases(term).flatMap((phrase) => index.withAll(phrase.split(' ')))),

@@ -1,5 +1,5 @@
+import { productKey } from '../../../core/counting/namedThing.js';
 import { BY_THE_KILO } from '../../../core/packSize.js';
-import { termKey } from '../../../core/terms.js';
 import { typicalWeight } from '../../../core/typicalWeights.js';
 
 const NOT_THE_THING = /\b(?:loose|counter|by weight|price)\b/gi;
@@ -13,7 +13,7 @@ const LIGHTEST_PIECE_GRAMS = 50;
  */
 export function inOrderableSteps(product) {
   if (!BY_THE_KILO.test(product.packSize)) return product;
-  const thing = termKey(product.productName.replace(BY_THE_KILO, '').replace(NOT_THE_THING, ''));
+  const thing = productKey(product.productName.replace(BY_THE_KILO, '').replace(NOT_THE_THING, ''));
   const piece = typicalWeight(thing);
   const grams = piece?.sold >= LIGHTEST_PIECE_GRAMS && !piece.container ? piece.sold : STEP_GRAMS;
   return {
