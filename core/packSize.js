@@ -39,7 +39,10 @@ const COUNTS = [
   { pattern: /\b(?:min(?:imum)?\.? )?(\d{1,4})[ -]?(?:per pack|packs?|pk|pcs?|pieces?|ct)\b/i },
   { pattern: /\b(?:pack|box|bag|tray) of (\d{1,4})\b/i },
   { pattern: /(?:\bx|×) ?(\d{1,4})\b(?![.,]\d|%)/i },
-  { pattern: /\b(?:min(?:imum)?|approx(?:imately)?|typically)[.:]? (\d{1,2})\b(?![.,]\d| ?%)/i },
+  {
+    pattern:
+      /\b(?:min(?:imum)?|approx(?:imately)?|typically)[.:]? (\d{1,2})\b(?![.,]\d| ?%|\.{3}|…)/i,
+  },
   { pattern: /(?:^| )(\d{1,3})(?:['’]?s| ?[x×])$/i },
   { pattern: /\bhalf (?:a )?dozen\b/i, count: 6 },
   { pattern: /\bdozen\b/i, count: 12 },

@@ -21,6 +21,11 @@ const CASES = {
     ['onion', '1750 g', '1kg', 2], ['milk', '300 ml', '1l', 1], ['rice', '900 g', '500g', 2],
     ['chopped tomatoes', '1700 g', '4 x 400g', 2],
   ],
+  'believes the cut-short size of a cut of meat, and the usual size of a whole joint': [
+    ['lamb neck fillet', '1000 g', '', 4, 'Lamb Neck Fillet (Approx. 26...', 600],
+    ['leg of lamb', '1800 g', 'Each', 1, 'Lamb Whole Leg Joint', 1570], ['leg of lamb', '1800 g', 'Each', null, 'Lamb Half Leg Joint', 800],
+    ['rings pineapple from a can', '2 piece', '227g', 1, 'Pineapple Slices in Juice'],
+  ],
   'never lets floating-point noise buy a pack': [
     ['yeast', `${4.03 * 1000} g`, '10g', 403], ['rice', Array(3).fill(`${(250 * 4) / 6} g`).join(' + '), '500g', 1],
     ['rice', '500.1 g', '500g', 2], ['salt', '0.001 pinch', '25kg', 1],

@@ -16,7 +16,7 @@ const LEAST_DEAR_BOTTLE = 500;
 const DEAR_BOTTLE_PENCE = 700;
 
 // "Steak 22...", "Cans 4x33...", "Wine 75c...": the shop's own list has cut the size short.
-const CUT_SHORT = /[a-z,)] (?:(\d{1,2})x)?([1-9]\d{0,2})(\.\d?)?([mc])?(?:\.{3}|…)$/i;
+const CUT_SHORT = /[a-z,.)] (?:(\d{1,2})x)?([1-9]\d{0,2})(\.\d?)?([mc])?(?:\.{3}|…)$/i;
 
 /** Whether a name's word for the thing, `noun`, is written as the singular. */
 const namesOne = (productName, noun) =>
@@ -74,7 +74,8 @@ export function assumedPack(product, { sold, density }) {
   const printed = packOf(product);
   if (printed) return mayBeByTheKilo(product, sold) ? { ...printed, isLeast: true } : printed;
   const cutShort = cutShortPack(product.productName);
-  if (cutShort) return { ...cutShort, isGuess: true };
+  // "Extract 38..." may be 38 ml, but no steak or fillet is sold in tens of grams.
+  if (cutShort) return { ...cutShort, isGuess: !cutsNamed(product.productName, sold) };
   if (isSoldSingly(product, sold)) return { count: 1 };
   return { grams: leastGrams(product, sold, density), isLeast: true };
 }

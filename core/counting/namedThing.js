@@ -8,7 +8,7 @@ const REMARK = / (?:in|(?:made (?:up )?)?(?:with|from)|without|including|on the 
 const DESCRIBES_AFTERWARDS =
   /(?: (?:\w+less|and|each|loose|single|pack|mix|medley|selection|class \d|minimum|min|large|medium|small|fresh|ripe|only|\d+))+$/;
 const PIECE_FIRST =
-  /^(clove|stick|stalk|sprig|rasher|slice|fillet|sheet|ball|bulb|head|bunch|handful|part|turn|knob|leg|shoulder|breast|rack|tin|can) (.+)/;
+  /^(clove|stick|stalk|sprig|rasher|slice|ring|fillet|sheet|ball|bulb|head|bunch|handful|part|turn|knob|leg|shoulder|breast|rack|tin|can) (.+)/;
 const HOW_MUCH_OF_IT = /\b(lamb|pork) (?:whole|half|boneless|butterflied) (leg|shoulder)/;
 const ONE_OF = /(\S+) of (?:an? |the )?(.+)/;
 
@@ -26,7 +26,7 @@ export function thingLast(key) {
 
 /** The key of what a product is, without its size and remarks: "Lettuce, Round" is "lettuce". */
 export function productKey(productName) {
-  const [main] = productName.replace(/\(.*?\)/g, '').split(/, | - /);
+  const [main] = productName.replace(/\(.*?(?:\)|$)/g, '').split(/, | - /);
   return thingLast(termKey(withoutSize(main)).replace(HOW_MUCH_OF_IT, '$1 $2'));
 }
 

@@ -26,6 +26,7 @@ const SMALLEST_SHARE_OF_USUAL = 0.6;
 const MAX_REMEMBERED = 5000;
 
 const A_PACK = /\b(?:pack|packet|jar|bottle|tub|bag|punnet|carton|box|pouch|bar) of\b/;
+const WHOLE_JOINT = /\bwhole (?:lamb )?(?:leg|shoulder)\b/;
 const BY_THE_TIN = /\b(?:tin|tinned|can|canned|anchovy|sardine)\b/;
 const AS_EATEN = /\b(?:drained|cooked|dried)\b/;
 
@@ -88,7 +89,9 @@ function weightIn(pack, facts) {
   const grams = (isByTheTin && pack.grams) || gramsIn(pack, facts);
   const isAnySize =
     pack.count === 1 && !contentsOf(pack) && unitPricePence > DEAREST_OF_A_USUAL_SIZE;
-  return isAnySize ? holding(grams * SMALLEST_SHARE_OF_USUAL, AT_LEAST) : holding(grams);
+  if (!isAnySize) return holding(grams);
+  const isWhole = WHOLE_JOINT.test(facts.name);
+  return holding(isWhole ? grams : grams * SMALLEST_SHARE_OF_USUAL, AT_LEAST);
 }
 
 function measureIn(pack, facts) {

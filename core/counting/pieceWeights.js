@@ -97,7 +97,8 @@ export const PORTIONS = {
   loaf: 800, noodle: 63,
   // Large vegetables and fruit
   cauliflower: 750, broccoli: 350, cabbage: 900, 'savoy cabbage': 700, 'sweetheart cabbage': 550,
-  'pointed cabbage': 550, 'hispi cabbage': 550, 'chinese leaf': 650, 'cavolo nero': 200, squash: 1000,
+  'pointed cabbage': 550, 'hispi cabbage': 550, 'chinese leaf': 650, 'chinese cabbage': 650,
+  'cavolo nero': 200, squash: 1000,
   pumpkin: 2000, marrow: 1200, swede: 750, celeriac: 750, kohlrabi: 350, mooli: 500, daikon: 500,
   yam: 600, fennel: 250, 'globe artichoke': 350, cucumber: 360, lettuce: 300, iceberg: 500,
   'iceberg lettuce': 500, gem: 100, 'gem lettuce': 100, radicchio: 200, mango: 350, papaya: 400,
