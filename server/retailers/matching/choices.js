@@ -1,11 +1,12 @@
 import { foodNamed } from './foods.js';
 import { identify } from './identify.js';
-import { classOf, isThing } from './words.js';
+import { classOf, isOutOfItsName, isThing } from './words.js';
 
 const MOST_CHOICES = 4;
-// "Or any other stock" and "or water" name nothing to look for.
-const IS_VAGUE =
-  /^(?:a )?(?:any|other|another|similar|equivalent)\b|^(?:(?:cold|hot|boiling) )?water(?: from|$)/;
+const WATER = /^(?:(?:cold|hot|boiling) )?water(?: from|$)/;
+const ANY_OTHER = /^(?:an? )?(?:(?:any|other|another|similar|equivalent)(?: |$))+/;
+// No label says whether one soft cheese is like another.
+const ANY_CHEESE = /^(?:hard |soft )?cheese$/;
 
 const describes = (word) => ['plain', 'variant', 'changed'].includes(classOf(word));
 const kindOf = (words) => identify(words).food?.kind;
@@ -13,15 +14,19 @@ const kindOf = (words) => identify(words).food?.kind;
 /** An earlier choice, made whole from the last: "prawn or seafood stock" asks for no prawns. */
 function completedByLast(choice, last) {
   if (last.length < 2 || choice.at(-1) === last.at(-1)) return choice;
-  // "Fresh or frozen soya beans"
-  if (choice.every(describes) && !isThing(last[0])) return [...choice, ...last.slice(1)];
-  const listed = last
-    .map((_, at) => [...choice, ...last.slice(at + 1)])
-    .find((whole) => {
+  // "Fresh or frozen soya beans", but not "caster or soft brown sugar".
+  const onlyDescribes = choice.every((word) => describes(word) && !isOutOfItsName(word, []));
+  if (onlyDescribes && !isThing(last[0])) return [...choice, ...last.slice(1)];
+  const wholes = last.slice(1).map((_, at) => [...choice, ...last.slice(at + 1)]);
+  const listed =
+    wholes.find((whole) => foodNamed(whole)) ??
+    wholes.find((whole) => {
       const { name, food } = identify(whole);
       return food && name.includes(choice.at(-1)) && name.includes(last.at(-1));
     });
   if (listed) return listed;
+  // "Lamb shoulder or beef shin", "vegetable oil or clarified butter"
+  if (choice.length > 1 && foodNamed(choice) && kindOf(last)) return choice;
   if (!choice.some(isThing)) return [...choice, last.at(-1)];
   // "Pancetta or streaky bacon" is whole already, and so is a food unlike the other's source:
   // "butter or olive oil". In doubt it is completed, since the last choice is still there to buy.
@@ -40,16 +45,35 @@ function completedByFirst(choice, first) {
   return isDried ? ['dried', ...choice] : choice;
 }
 
+/** A list that has lost its commas: "chicken veal or vegetable stock", "whisky rum or brandy". */
+function listedApart(first, last) {
+  if (first.length < 2 || identify(first).others.length < first.length - 1) return [first];
+  const kind = kindOf(last);
+  const isOfTheKind = (word) =>
+    [[word], [word, last.at(-1)]].some((name) => foodNamed(name)?.kind === kind);
+  return kind && first.every(isOfTheKind) ? first.map((word) => [word]) : [first];
+}
+
+/** What a later choice names: "or other dessert apples" does, "or water" and "or similar" don't. */
+function namedBy(choice) {
+  const text = choice.join(' ');
+  if (WATER.test(text)) return [];
+  if (!ANY_OTHER.test(text)) return [choice];
+  const words = text.replace(ANY_OTHER, '').split(' ');
+  const { food, name } = identify(words);
+  return food && !ANY_CHEESE.test(name.join(' ')) ? [words] : [];
+}
+
 /** The choices in a term's words, each made whole. */
 export function choicesOf(words) {
-  const choices = ` ${words.join(' ')} `
+  const [first, ...later] = ` ${words.join(' ')} `
     .split(' or ')
     .map((choice) => choice.split(' ').filter(Boolean))
     .filter((choice) => choice.length > 0)
     .slice(0, MOST_CHOICES);
-  return choices.flatMap((choice, at) => {
-    if (at > 0 && IS_VAGUE.test(choice.join(' '))) return [];
-    const whole = at < choices.length - 1 ? completedByLast(choice, choices.at(-1)) : choice;
-    return [at > 0 ? completedByFirst(whole, choices[0]) : whole];
-  });
+  if (later.length === 0) return first ? [first] : [];
+  const last = later.at(-1);
+  const earlier = [...listedApart(first, last), ...later.slice(0, -1).flatMap(namedBy)];
+  const wholes = [...earlier.map((choice) => completedByLast(choice, last)), ...namedBy(last)];
+  return wholes.map((whole, at) => (at > 0 ? completedByFirst(whole, first) : whole));
 }

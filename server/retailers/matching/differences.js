@@ -2,16 +2,26 @@
  * The ways in which a near product differs, each as `{text, distance}`: a few plain words for the
  * shopper, and how far it is from what was asked for.
  */
+import { singular } from '../../../core/terms.js';
 
 // Phrases that the standard spelling runs together.
 const RUN_TOGETHER =
   `self-raising, semi-skimmed, sun-dried, gluten-free, lactose-free, alcohol-free,
   free-range, corn-fed, grass-fed, extra virgin, cold-pressed, long-life, all-butter, bone-in, skin-on,
   in shell, ready to eat, ready-rolled, easy-cook, dry-cured, fast-action, butter bean, kidney bean,
-  sea bass, sea bream, five-spice, ice cream, bin bag, kitchen roll`.split(/,\s+/);
+  sea bass, sea bream, five-spice, ice cream, bin bag, kitchen roll, stir-fry, part-baked, sugar snap, guinea fowl`.split(
+    /,\s+/,
+  );
+
+// Words that lose their last letter as if they were plurals.
+const END_IN_S = 'maris calvados pois frais madras cassis pastis haggis physalis molasses brussels';
 
 const WORDINGS = new Map([
+  ...END_IN_S.split(' ').map((word) => [singular(word), word]),
   ...RUN_TOGETHER.map((phrase) => [phrase.replace(/\W/g, ''), phrase]),
+  ['raselhanout', 'ras el hanout'],
+  ['lambslettuce', "lamb's lettuce"],
+  ['corncob', 'corn on the cob'],
   ['lowfat', 'lower fat'],
   ['lowsalt', 'lower salt'],
   ['lowsugar', 'lower sugar'],
@@ -73,10 +83,15 @@ export const unknownWords = (words, isAfterThing) => ({
   distance: (isAfterThing ? 3.5 : 0.5) + words.length,
 });
 
+/** A small pack of a fruit that is also sold dried is the dried fruit, whatever its aisle. */
+export const smallPack = (want) =>
+  want.known.rules.get('dried') === 'near' && want.known.flavour
+    ? alsoSays('dried', want)
+    : { text: 'unusually small pack', distance: 3 };
+
 export const imitation = (diet) => ({ text: `${diet} alternative`, distance: 5 });
 export const otherPacking = (word) => ({ text: `not in ${word}`, distance: 1 });
 export const MIXED = { text: 'in a mix', distance: 3 };
 export const CUT_SHORT = { text: 'name cut short by the shop', distance: 4 };
-export const SMALL_PACK = { text: 'unusually small pack', distance: 3 };
 export const LARGE_PACK = { text: 'unusually large pack', distance: 3 };
 export const MAY_BE_A_FLAVOUR = { text: 'may be only a flavour', distance: 4.5 };

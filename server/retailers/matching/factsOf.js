@@ -6,8 +6,11 @@ import { AISLES } from './vocabulary/aisles.js';
 
 // Fresh herbs come in 20 g and up; anything lighter is dried.
 const MOST_GRAMS_OF_DRIED_HERB = 18;
+const UNFROZEN = ['<fresh>', '<chilled>', '<cupboard>'];
 
 const BOTTLE_OF_DRINK = /\b(?:35|70) ?cl\b/i;
+// "340g (150*)", or "205g (130..." where the shop has cut the name short.
+const DRAINED_WITHOUT_UNIT = /\dg \(\d+(?:\*|\.{3})/;
 
 const aisles = new LRUCache({
   max: 2000,
@@ -28,9 +31,10 @@ function read(product) {
   if (pack.millilitres) implied.add('<liquid>');
   if (pack.grams) implied.add('<solid>');
   if (BOTTLE_OF_DRINK.test(product.packSize)) implied.add('<drinks>');
-  if (pack.drainedGrams) implied.add('tinned');
+  if (pack.drainedGrams || DRAINED_WITHOUT_UNIT.test(product.productName)) implied.add('tinned');
   if (pack.grams <= MOST_GRAMS_OF_DRIED_HERB && !implied.has('<fresh>')) implied.add('<cupboard>');
   if (words.includes('fresh')) implied.delete('<cupboard>');
+  if (words.includes('frozen')) UNFROZEN.forEach((fact) => implied.delete(fact));
   const facts = [...implied];
   return {
     product,

@@ -42,13 +42,14 @@ function isBorneOut(word, { facts, says, pack }) {
 }
 
 /** English puts the thing itself last: "milk chocolate" is not "chocolate milk". */
-function hasSameHead(phrase, positions, { words, parts }) {
+function hasSameHead(phrase, positions, want, { words, parts }) {
   const things = positions.filter((at, index) => at >= 0 && classOf(phrase[index]) === 'thing');
   if (things.length === 0) return true;
   // "Cherry Tree Farm" sells no cherries, and "Wholegrain & Oat" is a loaf.
   if (things.every((at) => parts[at] === 'maker')) return false;
   const first = Math.min(...positions);
-  if (words[first - 1] === 'and' && things[0] === first) return false;
+  const isInAPair = words[first - 1] === 'and' && !want.known.usually.includes(words[first - 2]);
+  if (isInAPair && things[0] === first) return false;
   const named = things.filter((at) => parts[at] !== 'note');
   return named.length === 0 || Math.max(...named) === things.at(-1);
 }
@@ -62,7 +63,7 @@ function otherDifferences(want, shown) {
     want.imitation && differs.imitation(want.imitation),
     lacking.length > 0 && differs.lacks(lacking, want),
     isPackedOtherwise && differs.otherPacking(want.packedIn),
-    pack.size < want.sizes.least && !isBare(want, shown) && differs.SMALL_PACK,
+    pack.size < want.sizes.least && !isBare(want, shown) && differs.smallPack(want),
     pack.size / pack.count > want.sizes.most && !says('tinned') && differs.LARGE_PACK,
     mayBeAFlavour(want, shown) && differs.MAY_BE_A_FLAVOUR,
   ].filter(Boolean);
@@ -88,7 +89,7 @@ function judgeAs(phrase, want, shown) {
   const positions = phrase.map((word) => positionOf(word, shown));
   if (phrase.some((word, at) => positions[at] < 0 && !isBorneOut(word, shown)))
     return lacksTheWords(want);
-  if (!want.known.anyOrder && !hasSameHead(phrase, positions, shown)) {
+  if (!want.known.anyOrder && !hasSameHead(phrase, positions, want, shown)) {
     return wrong('its words name another thing in this order');
   }
   const { refused, differences } = weighLeftovers(phrase, Math.max(...positions), want, shown);

@@ -16,7 +16,10 @@ const USUAL_RULES = {
 };
 const PACKED_IN = new Set(wordsOf(PACKING));
 
-const ruleFor = (word, wordClass, want) => want.ruleFor(word) ?? USUAL_RULES[wordClass];
+// Among names of places and makers, a colour or a shape is one more name: "Yellow Tail".
+const isAName = (wordClass, want) => want.known.openNames && wordClass === 'variant';
+const ruleFor = (word, wordClass, want) =>
+  want.ruleFor(word) ?? (isAName(wordClass, want) ? 'allow' : USUAL_RULES[wordClass]);
 // The grapes and places that end the names of some wines are learned as things, but are only names.
 const classAt = (at, want, { words, classes }) =>
   want.known.openNames ? classOf(words[at]) : classes[at];

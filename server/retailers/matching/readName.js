@@ -3,12 +3,13 @@ import { spellName } from './spellName.js';
 import { BRAND_ENDINGS } from './vocabulary/brands.js';
 import { MADE_IN_THE_PLURAL, PRAISE } from './vocabulary/descriptions.js';
 import { wordsOf } from './vocabulary/lists.js';
-import { classOf, isThing } from './words.js';
+import { classOf, isOutOfItsName, isThing } from './words.js';
 
 const ENDS_A_BRAND = new Set(wordsOf(BRAND_ENDINGS));
 const JOINS_A_BRAND = new Set(wordsOf('and the de la le di of st'));
 const PRAISING = new Set(wordsOf(PRAISE));
 const LONGEST_BRAND = 4;
+const BRAND_WORDS = 2;
 const DASH = /\s[-–—|]\s/;
 
 // The part of a name that each of these words opens.
@@ -79,7 +80,10 @@ function isPraise(tokens, at, isUnknown) {
 export function readName(name, lessons = NO_LESSONS) {
   const spelled = spellName(name);
   const { tokens, respelled, isCutShort } = spelled;
-  const classHere = (word) => lessons.classes.get(word) ?? classOf(word);
+  // Brands borrow words from the names of foods: "Jack Daniel's" is no Monterey Jack.
+  const borrowed = tokens.slice(0, BRAND_WORDS).filter((word) => isOutOfItsName(word, tokens));
+  const classHere = (word) =>
+    borrowed.includes(word) ? 'unknown' : (lessons.classes.get(word) ?? classOf(word));
   const isUnknown = (word) => Boolean(word) && !OPENERS.has(word) && classHere(word) === 'unknown';
   const opening = openingOf(spelled, lessons, isUnknown);
   const words = [];

@@ -16,6 +16,7 @@ const MOST_WORDS = 20;
 const LEAN = /\b(?:[1-9]|10) ?%? fat\b/gi;
 const PERCENTAGE = /\b[1-9]\d? ?%? (?:fat|cocoa(?: solids?)?)\b/gi;
 const OPENS_A_REMARK = new Set(wordsOf('to in with from not without like'));
+const MADE_FROM_ONE_FOOD = new Set(wordsOf('puree pulp coulis compote mash crumb'));
 
 const DIET_WITHOUT = { meat: 'vegetarian', dairyOrEgg: 'vegan' };
 
@@ -35,15 +36,23 @@ function imitationsOf({ food, words }, remark) {
   return diet ? [{ ...wantOf(identify([diet, ...words]), remark), imitation: diet }] : [];
 }
 
+/** A purée or crumbs that the table doesn't list can be made at home, so the plain food is near. */
+function sourcesOf({ words }, remark) {
+  if (!MADE_FROM_ONE_FOOD.has(words.at(-1)) || words.length < 2) return [];
+  const source = identify(words.slice(0, -1));
+  return source.food ? [wantOf(source, remark, [...source.name, words.at(-1)])] : [];
+}
+
 /** The want for a meaning, then those for the foods that do as well, or nearly. */
 function withOtherFoods(meaning, remark) {
   const want = wantOf(meaning, remark);
-  if (want.known !== meaning.food) return [want];
+  if (want.known !== meaning.food) return [want, ...sourcesOf(meaning, remark)];
   const wantAs = (name, standsFor) => {
     // A phrase with no other row is judged by the wanted food's.
     const isAnother = ![undefined, meaning.food].includes(foodNamed(name));
     const food = isAnother ? foodNamed(name) : { ...meaning.food, only: [name], sold: [] };
-    const others = meaning.others.filter((word) => !name.includes(word));
+    const isSaid = (word) => name.includes(word) || meaning.food.usually.includes(word);
+    const others = meaning.others.filter((word) => !isSaid(word));
     return wantOf({ ...meaning, name, food, others }, remark, standsFor);
   };
   return [
@@ -54,13 +63,20 @@ function withOtherFoods(meaning, remark) {
   ];
 }
 
+/** "Peppers from a jar" are tinned peppers, and "bones from a chicken" are chicken bones. */
+function withOrigin(named, [from, ...origin]) {
+  if (from !== 'from' || origin.length === 0) return named;
+  const { food, name } = identify(origin);
+  if (food) return foodNamed(named) ? named : [...name, ...named];
+  return ['tinned', 'jar'].includes(origin.at(-1)) ? ['tinned', ...named] : named;
+}
+
 function wantsOfChoice(words) {
   const end = words.findIndex((word, at) => at > 0 && (isBreak(word) || OPENS_A_REMARK.has(word)));
   const named = thingFirst((end < 0 ? words : words.slice(0, end)).filter((w) => !isBreak(w)));
   if (named.length === 0) return [];
   const remark = end < 0 ? [] : words.slice(end);
-  const isFromATin = remark[0] === 'from' && ['tinned', 'jar'].includes(remark.at(-1));
-  const found = identify(isFromATin ? ['tinned', ...named] : named);
+  const found = identify(withOrigin(named, remark));
   const saysNoMore = (word) => isHandling(word) || classOf(word) === 'plain';
   if (found.name.join() === 'pepper' && found.others.every(saysNoMore)) {
     return PEPPERS.map((pepper) => wantOf(identify(pepper), remark));

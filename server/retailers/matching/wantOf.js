@@ -42,13 +42,15 @@ const UNLISTED_THING = unlisted({
  * What becomes of a describing word: a product must have it ('needed'), is near without it
  * ('wished'), or does as well without it ('dropped').
  */
-function fateOf(word, { food, name, others }) {
+function fateOf(word, { food, name, others, words }) {
   const wordClass = classOf(word);
   const rule = food?.rules.get(word);
   if (DIET.has(word)) return 'needed';
   if (food?.usually.includes(word) || isHandling(word)) return 'dropped';
   if (rule === 'refuse' && wordClass === 'variant') return 'needed';
-  if (food?.names.some((other) => other.at(-1) === word)) return 'dropped';
+  // A second name for the same food adds nothing: "rolled porridge oats".
+  const isSaid = (other) => other.at(-1) === word || other.every((one) => words.includes(one));
+  if (food?.names.some((other) => other.includes(word) && isSaid(other))) return 'dropped';
   if (word === 'fresh' && food?.rules.get('<fresh>') === 'near') return 'wished';
   if (PREFERRED.has(word) || (word === 'dried' && rule === 'near')) return 'wished';
   if (OPPOSED.has(word) || wordClass === 'plain' || (food && CUISINE.has(word))) return 'dropped';
@@ -84,7 +86,7 @@ function rulesOf(words, known, isChanged) {
   if (!known.names && words.some((word) => DRINK.has(word))) set('allow', ['<drinks>']);
   if (isChanged) set('allow', ['<cupboard>', '<chilled>', 'jar']);
   if (words.some((word) => classOf(word) === 'cut')) set('allow', ['joint', 'fillet']);
-  for (const word of words) {
+  for (const word of words.filter((one) => !known.usually.includes(one))) {
     set(
       'near',
       OPPOSED.get(word)?.filter((other) => !isRefused(other)),
@@ -123,7 +125,8 @@ function sizesOf(known, isChanged, others) {
 export function wantOf(meaning, remark, standsFor) {
   const { name, others } = meaning;
   const withFate = (fate) => others.filter((word) => fateOf(word, meaning) === fate);
-  const additions = remark[0] === 'with' ? remark.filter(isThing) : [];
+  const isAnAddition = (word) => isThing(word) && !meaning.food?.usually.includes(word);
+  const additions = remark[0] === 'with' ? remark.filter(isAnAddition) : [];
   // A brand may say the diet: "Quorn mince" is never beef.
   const diets = brandFacts(meaning.words).filter((fact) => DIET.has(fact));
   const needed = [...new Set([...diets, ...withFate('needed')])];
@@ -136,6 +139,7 @@ export function wantOf(meaning, remark, standsFor) {
   const words = [...described, ...brandFacts(described)];
   const isChanged = needed.some(changesIt);
   const rules = rulesOf(words, known, isChanged);
+  const ownWords = new Set(known.names?.flat().filter((word) => !changesIt(word)));
   return {
     name,
     title: [...needed, ...name].join(' '),
@@ -148,6 +152,8 @@ export function wantOf(meaning, remark, standsFor) {
     sizes: sizesOf(known, isChanged, others),
     packedIn: remark[0] === 'in' ? remark.findLast(isThing) : undefined,
     isVegan: words.includes('vegan'),
-    ruleFor: (word) => rules.get(word) ?? known.rules.get(word),
+    // A label may give two of the food's names: "Triple Sec Orange Liqueur".
+    ruleFor: (word) =>
+      rules.get(word) ?? known.rules.get(word) ?? (ownWords.has(word) ? 'allow' : undefined),
   };
 }

@@ -1,3 +1,4 @@
+import { groupBy } from '../../../core/lists.js';
 import { withoutSize } from '../../../core/packSize.js';
 import { remembering } from '../../../core/remember.js';
 import { foldText, singular } from '../../../core/terms.js';
@@ -50,18 +51,35 @@ export const isBreak = (word) => word === ',' || word === '(' || word === ')';
 
 const NAMES = FOODS.flatMap(({ names }) => names);
 
+const classesOf = (lists) =>
+  new Map(lists.flatMap(([wordClass, words]) => words.map((word) => [word, wordClass])));
+
 // Later lists win: "leaf" ends "bay leaf", but is no food of its own.
-const CLASSES = new Map(
-  [
+const ON_THEIR_OWN = classesOf([
+  ['thing', NAMES.filter((name) => name.length === 1).flat()],
+  ['thing', wordsOf(`${THINGS} ${MEAT_OR_FISH} ${DAIRY_OR_EGG}`)],
+  ['cut', wordsOf(CUTS)],
+  ['changed', wordsOf(CHANGED)],
+  ['variant', wordsOf(VARIANT)],
+  ['plain', wordsOf(PLAIN)],
+]);
+const CLASSES = new Map([
+  ...classesOf([
     ['variant', NAMES.flat()],
     ['thing', NAMES.map((name) => name.at(-1))],
-    ['thing', wordsOf(`${THINGS} ${MEAT_OR_FISH} ${DAIRY_OR_EGG}`)],
-    ['cut', wordsOf(CUTS)],
-    ['changed', wordsOf(CHANGED)],
-    ['variant', wordsOf(VARIANT)],
-    ['plain', wordsOf(PLAIN)],
-  ].flatMap(([wordClass, words]) => words.map((word) => [word, wordClass])),
+  ]),
+  ...ON_THEIR_OWN,
+]);
+const ONLY_IN_NAMES = groupBy(
+  NAMES.flatMap((name) => name.map((word) => ({ word, name }))).filter(
+    ({ word }) => !ON_THEIR_OWN.has(word),
+  ),
+  ({ word }) => word,
 );
+
+/** True of a word known only from a longer name that isn't among `words`: "Royal" without "Jersey". */
+export const isOutOfItsName = (word, words) =>
+  ONLY_IN_NAMES.get(word)?.every(({ name }) => name.some((one) => !words.includes(one))) ?? false;
 
 /** What a word does in a name: thing, cut, changed, variant, plain, number (or lone letter) or unknown. */
 export const classOf = (word) =>

@@ -46,6 +46,35 @@ const LINES = {
     '1 kg flatfish bones or fillet': 'not found',
     '500 g fresh or frozen spinach': '1 × Leaf Spinach 900g',
   },
+  'a list, or an "other", offers each thing that it names': {
+    '500 ml chicken veal or vegetable stock': '1 × Chicken Stock Cubes 10 x 10g',
+    '100 g Dovedale or similar blue cheese': '1 × Danish Blue Cheese 150g',
+    '100 g Kasseri or similar hard cheese': 'not found',
+    '3 piece Coxes or other dessert apples': '1 × Funsize Apples x6',
+    '700 g lamb shoulder or beef shin': '1 × Lamb Boneless Shoulder Joint 800g',
+    '100 g caster or soft brown sugar': '1 × Caster Sugar 1kg',
+  },
+  "a food's other names are no difference": {
+    '100 g rolled porridge oats': '1 × Porridge Oats 1kg',
+    '50 ml orange liqueur': '1 × Zorbier Triple Sec Orange Liqueur 35cl',
+    '200 g beef sirloin steak': '1 × Sirloin Steak 225g',
+    '200 g halibut steaks': '1 × Skinless Cod Fillets 250g (cod, not halibut)',
+    '200 g ready-rolled puff pastry': '1 × Puff Pastry Sheet 320g',
+  },
+  'a brand may borrow a word from a food': {
+    '300 g corned beef': '1 × Prince Quorble Corned Beef 340g',
+    '100 ml red wine': '1 × Yellow Heart Merlot 18.7cl',
+  },
+  'what can be made at home falls back on its food': {
+    '100 g carrot purée': '1 × Zappy Carrots 1kg (not carrot puree)',
+    '500 g bones from a chicken': '1 × Chicken Wings 1kg (chicken wing, not chicken bone)',
+  },
+  'a pack or an aisle tells the form': {
+    '100 g fresh cranberries': '1 × Cranberries 100g (dried, not fresh)',
+    '200 g frozen cherries': '1 × Frozen Sweet Cherries 300g',
+    '2 piece dried chillies': 'not found',
+    '150 g king prawns': '1 × Raw King Prawns 165g',
+  },
   'a product named after the thing is not the thing': {
     '6 kg goose': 'not found',
     '100 g goose fat': '1 × Goose Fat 320g',

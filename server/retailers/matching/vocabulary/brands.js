@@ -26,9 +26,10 @@ export const MISLEADING_BRANDS = `blue dragon, silver spoon, green giant, green 
   new york bakery, merchant gourmet, summer pride, ben original, uncle ben, lee kum kee, filippo berio,
   cornish sea salt co, the spice tailor, spice tailor, wild harvest, the fresh olive, mr organic,
   bird eye, sea isle, fresh and naked, santa maria, brown and polson, hw nevill, h w nevill, weight watcher,
-  salt of the earth, nut about nature, creative nature, bold bean, the garlic farm,
+  salt of the earth, nut about nature, creative nature, the garlic farm,
   isle of wight, the tomato stall, fish said fred, big fish, ocean spray, trade aid, cocoa loco,
-  little soap, red star, the collective, fish4ever, mighty fine, fine food, smoked food, cook italian`;
+  little soap, red star, the collective, fish4ever, mighty fine, fine food, smoked food, cook italian,
+  cocktail collection, maple crest, st ivel, date me, james white, cawston press`;
 
 /** Ranges whose name says what kind of product it is. */
 export const TELLING_BRANDS = {
@@ -39,7 +40,8 @@ export const TELLING_BRANDS = {
     juicy marble, almond breeze, meatless farm, tofoo, rude health, provamel, vegetarian butcher, taste and glory, vfc, oumph`,
   vegetarian: 'quorn, linda mccartney, cauldron',
   infant: `ella kitchen, hipp, cow and gate, organix, aptamil, kendamil, sma, kiddylicious, little dish,
-    heinz by nature, annabel karmel, little freddie, mamia, little angel, little one, nutmeg baby`,
+    heinz by nature, annabel karmel, little freddie, mamia, little angel, little one, nutmeg baby,
+    little yeo, peppa pig, paw patrol, bluey`,
   pet: `whiskas, felix, pedigree, sheba, applaws, encore, webbox, lily kitchen, wagg, harrington, purina,
     good boy, dreamies, cesar, winalot, iams, go cat, gourmet perle, gourmet gold, hilife, forthglade,
     pooch and mutt, kitten, puppy, cat, dog food, dog treat, for dog, adult dog, peckish, nature menu, pet munchy, thrive, vitacat, langham, coshida, burgess`,
@@ -48,10 +50,12 @@ export const TELLING_BRANDS = {
   gardening: 'mr fothergill, sutton, unwin, thompson and morgan',
   imitation: 'elmlea, flora, stork, clover, i cant believe, utterly butterly, benecol, frylight',
   jar: 'schwartz, bart, steenberg',
+  '<value>': 'ms molly',
   preserved: 'very lazy',
+  tinned: 'bold bean',
   alcoholfree: 'eisberg, nozeco, seedlip',
   flavour:
-    'malibu, boursin, activia, actimel, yazoo, frijj, nesquik, ryvita, kettle, tyrrell, popchip, propercorn, maggi so juicy',
+    'malibu, boursin, activia, actimel, yazoo, frijj, nesquik, ryvita, kettle, tyrrell, popchip, propercorn, maggi so juicy, chicken tonight, chocomel',
   confectionery: `haribo, rowntree, maynard, swizzel, kinder, cadbury creme, malteser, m and ms, aero,
     kitkat, kit kat, twix, snicker, wispa, twirl, polo, trebor, tic tac, walker, pringle, dorito,
     mr kipling, nakd, ferrero, reese, toblerone, lindor, oreo, muller, petit filou, pot noodle,

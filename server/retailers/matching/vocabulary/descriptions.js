@@ -47,7 +47,9 @@ export const PLAIN = `the a an and of de di du la le el by from on at per our my
   sumptuous satisfying comforting warming perfumed fragrantly juiciest tastiest creamiest
   crunchiest dreamy trusty humble proper honest decent robust intensely richly sweetly subtly
   exceptionally especially locally local native lakeland cumbrian gloucestershire herefordshire
-  sussex essex cotswold wiltshire ayrshire pembrokeshire clear runny pre sieved citrusy`;
+  sussex essex cotswold wiltshire ayrshire pembrokeshire clear runny pre sieved citrusy awesome
+  tremendous terrific marvellous splendid delightful delectable tasteful mouthwatering oakham fjord
+  anglesey passover ltd sifted fashioned product flavourful funsize blacktail`;
 
 /** On a label these may mean a flavour. In a term they only say where a food is from. */
 export const CUISINES = `indian chinese thai japanese korean mexican moroccan american asian
@@ -100,12 +102,13 @@ export const PREPARATION = `${PREPARED} cold warm lukewarm tepid boiling ice roo
   bought high top young soft dry clarified cleaned picked podded scaled gutted pinboned
   butterflied bottled homegrown normal ordinary approx additional thickish roasting leftover
   simmering warmed cooled style type quality micro heavily thoroughly well ladle part portion
-  rough tall marbled fully rubbed`;
+  rough tall marbled fully rubbed meaty deeply foraged woodfire dipping quantity tablespoon teaspoon
+  tbsp tbp tsp heaped level generous scant spare preferably ideally ripened unpeeled undyed scored middle centre`;
 
 /** Made into something else, but by a step that the cook can take: the plain food is near. */
-export const DONE_AT_HOME = `cooked boiled steamed poached baked roast roasted grilled mashed
+export const DONE_AT_HOME = `cooked boiled steamed poached baked roast roasted mashed
   whipped ground cracked powdered flaked seasoned prepared rolled instant fried chargrilled
-  caramelised`;
+  caramelised marinated crispy braised sauteed grilled griddled charred minted buttered herby`;
 
 /** Plain on a label, but worth having when a term asks for it. */
 export const PREFERENCES = `organic freerange cornfed unwaxed fairtrade halal kosher lean mature mild
@@ -120,7 +123,7 @@ export const OPPOSITES = {
   skinless: 'skinon',
   skinon: 'skinless',
   fullfat: 'lowfat light',
-  quality: '<value>',
+  quality: '<value> value saver budget basic economy',
   fillet: 'whole',
   whole: 'fillet half piece',
   frozen: 'tinned <cupboard> <fresh>',
@@ -138,6 +141,7 @@ export const COMES_WITH = {
   ground: '<cupboard> jar powder',
   powdered: '<cupboard> jar powder ground',
   pickled: '<cupboard> <liquid> jar tinned sliced',
+  marinated: '<cupboard> <chilled> jar tinned',
   cooked: 'readytoeat <chilled> roast sliced slice piece',
   smoked: 'readytoeat sliced slice',
   fresh: '<fresh>',
@@ -161,6 +165,9 @@ export const BORNE_OUT_BY = {
   vegan: 'plant',
   vegetarian: 'vegan plant',
   boneless: 'fillet',
+  readyrolled: 'sheet',
+  extravirgin: 'coldpressed',
+  coldpressed: 'extravirgin',
 };
 
 /** Words that make a food fit a diet, which a term never gives up. */
@@ -169,7 +176,8 @@ export const DIETS = 'vegan vegetarian glutenfree lactosefree halal kosher alcoh
 /** Which piece of an ingredient a recipe counts: "garlic cloves", "thyme sprigs". */
 export const PIECES = `clove stick stalk stem sprig rasher slice fillet spear pod sheet ball nest
   bulb head bunch zest rind peel wedge half floret strand thread piece chunk kernel ribbon frond
-  shaving flesh tip top round blade portion trimming segment meat lump`;
+  shaving flesh tip top round blade portion trimming segment meat lump tentacle nib sliver baton
+  matchstick shard needle medallion`;
 
 /** What a label may add to the name of a food that no list has: "Reblochon Cheese". */
 export const KINDS_OF_FOOD = 'cheese pasta seasoning spice blend liqueur wine mushroom fillet';
@@ -177,7 +185,7 @@ export const KINDS_OF_FOOD = 'cheese pasta seasoning spice blend liqueur wine mu
 /** What a tin or jar may be filled up with. */
 export const PACKING = `water brine spring salted salt juice syrup light oil olive sunflower vegetable
   extravirgin tomato rich natural own fruit grape apple pineapple pear vinegar wine spirit malt its a
-  little lowsalt lowsugar sweetened unsweetened`;
+  little lowsalt lowsugar sweetened unsweetened sugar refined rapeseed`;
 
 /** Flavours that are only praise when paired with a plain word: "Sweet & Crunchy Carrots". */
 export const PRAISE =

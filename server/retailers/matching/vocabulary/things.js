@@ -27,7 +27,7 @@ const DISHES = `soup broth stew casserole hotpot pie pasty pastie quiche tart ta
   dripping noodle hoop shape letter smile grill margherita carne mac patty
   cheeseburger minestrone paratha dahl tarka doner goreng yakisoba ramyun banger toast batter dough
   crust base crumb sizzler segment pulp sweetener butty chowder bisque gazpacho consomme
-  rarebit kedgeree spiral courgetti`;
+  cappelletti piadina rollmop rarebit kedgeree spiral courgetti`;
 
 const SWEET_THINGS = `cake cupcake cheesecake shortcake teacake pancake crepe muffin brownie
   blondie flapjack traybake sponge gateau torte loaf scone crumpet doughnut donut eclair croissant
@@ -40,24 +40,25 @@ const SWEET_THINGS = `cake cupcake cheesecake shortcake teacake pancake crepe mu
   fondant icing frosting buttercream sprinkle decoration colouring colour gel creme delight surprise
   treat bakewell battenberg banoffee stollen panettone baklava halva mochi mincemeat biscoff ripple
   cup bunny coin shell star kvarg counter minstrel gingerbread millionaire churro madeleine rusk
-  straw lace snap square assortment allsort`;
+  straw lace snap square assortment allsort plait whip`;
 
 export const DRINKS = `drink juice smoothie shake milkshake lassi kefir kombucha squash cordial presse crush nectar
   lemonade limeade cola coke soda tonic mixer water pop energy shot tea infusion chai matcha coffee latte
   cappuccino espresso mocha americano barista beer lager ale stout ipa bitter porter pilsner shandy cider
   perry wine rose rosado rosato blush prosecco champagne cava fizz spritz spritzer sangria punch cocktail
   mojito daiquiri colada martini margarita negroni seltzer spirit liqueur schnapps gin vodka whisky
-  bourbon tequila malt fanta sprite tango pepsi lucozade ribena vimto robinson j2o`;
+  bourbon tequila malt fanta sprite tango pepsi lucozade ribena vimto robinson j2o aperitif
+  cherryade orangeade`;
 
 const FOODS = `fruit berry citrus tropical vegetable herb spice nut grain wheat rye spelt barley
-  corn maize soya soy bean pea fish seafood poultry game goat sheep ewe buffalo goose pheasant
+  corn maize soya soy bean pea fish seafood poultry game goat sheep ewe buffalo goose pheasant ostrich
   rabbit veal ox elderflower blackcurrant redcurrant gooseberry acai guava lychee yuzu tangerine
   mandarin bergamot lavender hibiscus jasmine camomile peppermint spearmint menthol eucalyptus
   aloe blossom flower maple vanilla cacao cocoa chocolate mustard balsamic chipotle habanero ancho
   naga sriracha wasabi kimchi pimento harissa pesto seaweed hickory applewood mesquite whey
   collagen vitamin omega starch pepperoni salami pastrami nduja bratwurst frankfurter hotdog dog
   kabanos spam yolk sourdough tiger wood smoke spring sea rock cherry plum cress chia hemp flax
-  millet tapioca cassava gram amaranth sorghum teff sunflower rapeseed palm nib fat`;
+  millet tapioca cassava gram amaranth sorghum teff sunflower rapeseed palm nib fat brine`;
 
 export const NOT_FOOD = `shampoo conditioner shower bath soap wash lotion moisturiser balm scrub
   mask serum body hair face lip cleansing cleaner detergent bleach laundry fabric dishwasher wipe
