@@ -52,7 +52,7 @@ export const PIECES = {
   egg: 58, 'egg yolk': 18, yolk: 18, 'egg white': 33, 'quail egg': 10, anchovy: 3.5, sardine: 30,
   'fresh sardine': 80, prawn: 8, 'king prawn': 9, 'jumbo king prawn': 14, 'tiger prawn': 14, shrimp: 5, langoustine: 40,
   crayfish: 10, scallop: 18, 'king scallop': 30, mussel: 20, clam: 12, 'razor clam': 60, cockle: 8, oyster: 80,
-  'fish finger': 28, meatball: 28, 'chicken liver': 35, 'duck liver': 45, 'cocktail sausage': 12,
+  frankfurter: 35, 'fish finger': 28, meatball: 28, liver: 100, 'chicken liver': 35, 'duck liver': 45, 'cocktail sausage': 12,
   'mini mozzarella': 12, 'baby mozzarella': 12, bocconcini: 12,
   // The cupboard
   lasagne: 18, 'fresh lasagne': 40, cannelloni: 10, filo: 38, 'filo pastry': 38, wrapper: 6,
@@ -88,7 +88,7 @@ export const PORTIONS = {
   fillet: 130, salmon: 125, cod: 130, haddock: 130, hake: 130, pollock: 130, halibut: 150, fish: 130,
   bass: 90, seabass: 90, bream: 90, trout: 120, mackerel: 90, herring: 90, kipper: 100, plaice: 120,
   sole: 120, mullet: 100, 'tuna steak': 120, 'fresh tuna': 120, 'skate wing': 250, squid: 100,
-  'salmon side': 900, lobster: 450, crab: 600, fishcake: 110,
+  'salmon side': 900, lobster: 450, crab: 600, 'dressed crab': 120, fishcake: 110,
   // Dairy and bakery
   mozzarella: 125, burrata: 150, feta: 200, halloumi: 225, camembert: 250, 'goat cheese': 110,
   tofu: 300, pastry: 320, vanilla: 2, tortilla: 55, wrap: 60, pitta: 58, 'pitta bread': 58, naan: 130,

@@ -41,8 +41,9 @@ const WORDINGS = new Map([
   ['<liquid>', 'liquid'],
   ['<solid>', 'not liquid'],
 ]);
-// A whole turbot is further from a fillet than a fillet of cod is.
-const DISTANCES = new Map(Object.entries({ frozen: 2.5, whole: 3.5 }));
+// A whole turbot is further from a fillet than a fillet of cod is, and gluten-free macaroni
+// further from macaroni than penne is.
+const DISTANCES = new Map(Object.entries({ frozen: 2.5, whole: 3.5, glutenfree: 3.5 }));
 const FOR_HEALTH = new Set(['lowsalt', 'lowsugar']);
 const KEEPS_LONGER = new Set(['dried', 'tinned', 'jar', '<cupboard>']);
 

@@ -14,6 +14,7 @@ const MOST_LETTERS = 200;
 const MOST_WORDS = 20;
 // A term's key has lost its % sign.
 const LEAN = /\b(?:[1-9]|10) ?%? fat\b/gi;
+const NO_FAT = /\b0 ?%? fat\b/gi;
 const PERCENTAGE = /\b[1-9]\d? ?%? (?:fat|cocoa(?: solids?)?)\b/gi;
 const OPENS_A_REMARK = new Set(wordsOf('to in with from not without like'));
 const MADE_FROM_ONE_FOOD = new Set(wordsOf('puree pulp coulis compote mash crumb'));
@@ -23,10 +24,10 @@ const DIET_WITHOUT = { meat: 'vegetarian', dairyOrEgg: 'vegan' };
 // "Pepper" has two meanings. A recipe's amount settles which (see core/needTerm.js).
 const PEPPERS = [wordsOf('black pepper'), wordsOf('bell pepper')];
 
-/** "Leg of lamb" is sold as "lamb leg". */
+/** "Leg of lamb" is sold as "lamb leg", but "cream of mushroom soup" as it is said. */
 function thingFirst(words) {
   const of = words.indexOf('of');
-  if (of < 1 || of === words.length - 1) return words;
+  if (of < 1 || of === words.length - 1 || words.at(-1) === 'soup') return words;
   return [...words.slice(of + 1), ...words.slice(0, of)].filter((w) => classOf(w) !== 'number');
 }
 
@@ -85,7 +86,9 @@ function wantsOfChoice(words) {
 }
 
 function read(term) {
-  const text = plainTerm(term.replace(LEAN, ' lean ').replace(PERCENTAGE, ' '));
+  const text = plainTerm(
+    term.replace(NO_FAT, ' low fat ').replace(LEAN, ' lean ').replace(PERCENTAGE, ' '),
+  );
   const typed = tokenise(text).slice(0, MOST_WORDS);
   const opensWithQuantity = typed.length > 1 && /^[1-9]\d*$/.test(typed[0]);
   const words = respell(typed).slice(opensWithQuantity && typed[1] !== 'spice' ? 1 : 0);

@@ -116,6 +116,11 @@ const SHELVES = [
   ['fresh or frozen peas', 'Zorba Garden Peas 900g @ Frozen', 'Zorba Mushy Peas 300g'],
   ['zest and juice of 1 lime', 'Zorba Limes x5', 'Zorba Lime Juice 250ml'],
   ['thumb-sized piece of ginger', 'Zorba Root Ginger 100g', 'Zorba Ginger Beer 2L'],
+  ['gammon joint', 'Zorba Unsmoked Gammon Joint 750g', 'Zorba Gammon Steaks 300g'],
+  ['0% fat Greek yoghurt', 'Zorba 0% Natural Fat Free Greek Style Yogurt 500g', 'Zorba Fat Free Cherry Greek Yogurt 500g'],
+  ['cream of mushroom soup', 'Zorba Cream of Mushroom Soup 400g', 'Zorba Cream of Tomato Soup 400g'],
+  ['green sauce', 'Zorba Green Sauce 200g', 'Zorba Brown Sauce 450g | Zorba Tartare Sauce 200g'],
+  ['chocolate ice cream', 'Zorba Chocolate Ice Cream 900ml @ Frozen', 'Zorba Chocolate Cream 200g'],
   // Bare names, in whatever aisle
   ['cheese', 'Cheese 200g @ grocery', 'Cheese 200g @ pets'],
   ['rice', 'Rice 250g | Rice 1kg @ misc', 'Rice Pudding 400g'],

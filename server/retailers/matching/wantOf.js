@@ -20,6 +20,7 @@ const CUISINE = new Set(wordsOf(CUISINES));
 const DIET = new Set(wordsOf(DIETS));
 const HOME_MADE = new Set(wordsOf(DONE_AT_HOME));
 const PREFERRED = new Set(wordsOf(PREFERENCES));
+const OF_ANYTHING = new Set(wordsOf('sauce paste spread soup powder mix juice seasoning'));
 const DRINK = new Set(wordsOf(DRINKS));
 const HOUSEHOLD = new Set(wordsOf(NOT_FOOD));
 const BRINGS = wordTable(COMES_WITH);
@@ -57,6 +58,9 @@ function fateOf(word, { food, name, others, words }) {
   if (word === 'mince' && !animalIn(name)) return 'dropped';
   // A word known only from other foods' names says which thing this is: "pickling juice".
   if (!food && wordClass === 'variant' && !VARIETY.has(word)) return 'needed';
+  // Without its colour, "green sauce" would be any sauce.
+  if (!food && wordClass === 'variant' && OF_ANYTHING.has(name[0]) && !others.some(isThing))
+    return 'needed';
   if (wordClass === 'variant' || (food && HOME_MADE.has(word))) return 'wished';
   if (wordClass === 'thing' && (rule === 'allow' || food?.anyKind)) return 'wished';
   if (wordClass === 'changed' && rule === 'allow' && word !== 'smoked') return 'wished';
@@ -67,7 +71,11 @@ function fateOf(word, { food, name, others, words }) {
 
 /** What is known of the thing: its own row, its kind's ("pear cider", "beef shin"), or nothing. */
 function knowledgeOf({ food, name }, needed) {
-  const isAnother = needed.some((word) => isThing(word) || classOf(word) === 'unknown');
+  // A gammon joint is still gammon.
+  const isItsCut = (word) => classOf(word) === 'cut' && food?.rules.get(word) === 'allow';
+  const isAnother = needed.some(
+    (word) => (isThing(word) && !isItsCut(word)) || classOf(word) === 'unknown',
+  );
   if (food) return isAnother ? food.kind : food;
   const words = [...needed, ...name];
   const isFood = words.some(isThing) && !words.some((word) => HOUSEHOLD.has(word));

@@ -12,6 +12,7 @@ const MAX_TEXT = 300;
 const AGE_OF_A_BABY =
   /\d ?\+ ?m(?:onths?|ths?)?\b|\d ?m(?:onths?|ths?)? ?\+|\d-\d+ ?months|from \d+ months|\bstage \d/;
 const PERCENTAGE = /(?:less than |<)?(\d+(?:\.\d+)?) ?%( ?fat\b| vol\b| abv\b)?/g;
+const FAT_IS_MEANT = /\b(?:fat|yogh?urt)/i;
 const DOSE = /\d ?(?:mg|mcg|μg|iu)\b|\bspf ?\d/;
 // "(Size may vary)", "(Great for roasting)": advice to the shopper, not part of the name.
 const ADVICE = /\([^()]*\b(?:may vary|(?:great|ideal|perfect|suitable) for)\b[^()]*\)/g;
@@ -38,7 +39,7 @@ export function tokenise(text) {
     .replace(COCOA_SOLIDS, ' ')
     .replace(PERCENTAGE, (_, share, of) => {
       if (of?.endsWith('fat')) return fatWord(Number(share));
-      return Number(share) <= 0.5 ? ' alcoholfree ' : ' ';
+      return Number(share) <= 0.5 && !FAT_IS_MEANT.test(text) ? ' alcoholfree ' : ' ';
     })
     .replace(/\bcrisp (?=[a-z&])/, 'crunchy ') // Not to be confused with crisps.
     .replace(INITIALS, (initials) => initials.replaceAll('.', ''))

@@ -29,7 +29,8 @@ export const MISLEADING_BRANDS = `blue dragon, silver spoon, green giant, green 
   salt of the earth, nut about nature, creative nature, the garlic farm,
   isle of wight, the tomato stall, fish said fred, big fish, ocean spray, trade aid, cocoa loco,
   little soap, red star, the collective, fish4ever, mighty fine, fine food, smoked food, cook italian,
-  cocktail collection, maple crest, st ivel, date me, james white, cawston press`;
+  cocktail collection, maple crest, st ivel, date me, james white, cawston press,
+  seafood and eat it, koh i noor`;
 
 /** Ranges whose name says what kind of product it is. */
 export const TELLING_BRANDS = {

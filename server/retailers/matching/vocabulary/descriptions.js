@@ -145,6 +145,8 @@ export const COMES_WITH = {
   cooked: 'readytoeat <chilled> roast sliced slice piece',
   smoked: 'readytoeat sliced slice',
   fresh: '<fresh>',
+  icecream: 'frozen',
+  sorbet: 'frozen',
   light: 'lowfat',
   lowfat: 'light',
   vegan: 'plant vegetarian alternative style imitation frozen',
@@ -158,7 +160,7 @@ export const BORNE_OUT_BY = {
   fresh: '<fresh>',
   ground: 'powder',
   powdered: 'powder ground',
-  cooked: 'roast readytoeat',
+  cooked: 'roast readytoeat coldwater',
   mature: 'vintage',
   lowfat: 'light',
   light: 'lowfat',
@@ -180,7 +182,8 @@ export const PIECES = `clove stick stalk stem sprig rasher slice fillet spear po
   matchstick shard needle medallion`;
 
 /** What a label may add to the name of a food that no list has: "Reblochon Cheese". */
-export const KINDS_OF_FOOD = 'cheese pasta seasoning spice blend liqueur wine mushroom fillet';
+export const KINDS_OF_FOOD = `cheese pasta seasoning spice blend liqueur wine red white mushroom fillet
+  cereal syrup vermouth`;
 
 /** What a tin or jar may be filled up with. */
 export const PACKING = `water brine spring salted salt juice syrup light oil olive sunflower vegetable
