@@ -17,11 +17,16 @@ const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = 70;
 
 const TABS = [
-  { title: 'Home', icon: 'home', stack: HomeStack },
-  { title: 'Week', icon: 'calendar-month', stack: WeekStack },
-  { title: 'Basket', icon: 'basket', stack: BasketStack },
-  { title: 'Favourites', icon: 'heart', stack: FavouritesStack },
-  { title: 'Settings', icon: 'cog', stack: SettingsStack },
+  { title: 'Home', icon: 'home-outline', focusedIcon: 'home', stack: HomeStack },
+  {
+    title: 'Week',
+    icon: 'calendar-month-outline',
+    focusedIcon: 'calendar-month',
+    stack: WeekStack,
+  },
+  { title: 'Basket', icon: 'basket-outline', focusedIcon: 'basket', stack: BasketStack },
+  { title: 'Favourites', icon: 'heart-outline', focusedIcon: 'heart', stack: FavouritesStack },
+  { title: 'Settings', icon: 'cog-outline', focusedIcon: 'cog', stack: SettingsStack },
 ];
 
 // The navigator's own button would take the second half of a double tap that uncovered it.
@@ -46,7 +51,7 @@ export default function Tabs() {
         tabBarStyle: { height: BAR_HEIGHT + bottom },
       }}
     >
-      {TABS.map(({ title, icon, stack }) => (
+      {TABS.map(({ title, icon, focusedIcon, stack }) => (
         <Tab.Screen
           key={title}
           name={`${title}Tab`}
@@ -54,7 +59,7 @@ export default function Tabs() {
           options={{
             title,
             tabBarIcon: ({ focused, color }) => (
-              <Icon name={focused ? icon : `${icon}-outline`} size={26} color={color} />
+              <Icon name={focused ? focusedIcon : icon} size={26} color={color} />
             ),
           }}
         />
