@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { dismissNotice, screenChanged } from '../components/feedback/notices';
 import { onResume } from '../components/hooks/useRefresh';
+import { prefetchFirstRecipes } from '../components/recipe/useRecipePages';
 import { useResumedLinking } from '../components/supermarket/useLinking';
 import SignIn from '../screens/SignIn';
 import { syncAccount } from '../store/account';
@@ -72,8 +73,25 @@ function SignedIn() {
   );
 }
 
+/** Holds the screens back a tick, so that Home's first request leaves and travels while they load. */
+function RecipesFirst({ children }) {
+  const dispatch = useDispatch();
+  const [asked, setAsked] = useState(false);
+  useEffect(() => {
+    dispatch(prefetchFirstRecipes());
+    const timer = setTimeout(() => setAsked(true));
+    return () => clearTimeout(timer);
+  }, [dispatch]);
+  return asked && children;
+}
+
 export default function Navigation() {
   const { status } = useSelector(selectSession);
   if (status === 'starting') return null;
-  return status === 'signedIn' ? <SignedIn /> : <SignIn />;
+  if (status !== 'signedIn') return <SignIn />;
+  return (
+    <RecipesFirst>
+      <SignedIn />
+    </RecipesFirst>
+  );
 }

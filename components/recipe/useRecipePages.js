@@ -3,13 +3,25 @@ import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { matchesChip } from '../../core/recipes.js';
 import { selectWeekStart } from '../../store/basket/selectors';
-import { selectDefaultServings } from '../../store/me';
+import { selectDefaultServings, selectUser } from '../../store/me';
 import { selectPricesVersion } from '../../store/mealPrices';
 import { serverApi, useRecipePagesInfiniteQuery } from '../../store/serverApi';
 import { useFocusedSelector } from '../hooks/useFocusedSelector';
 import { useRefresh } from '../hooks/useRefresh';
 
 const ALWAYS_FRESH = { refetchOnMountOrArgChange: true };
+
+const filtersFor = (search, chips) => ({
+  status: 'published',
+  q: search || undefined,
+  tag: chips.join() || undefined,
+});
+
+/** Asks for the page that Home opens with. */
+export const prefetchFirstRecipes = () => (dispatch, getState) => {
+  const filters = filtersFor('', selectUser(getState())?.dietDefaults ?? []);
+  dispatch(serverApi.endpoints.recipePages.initiate(filters, { subscribe: false }));
+};
 
 /** The list in order of cost, which is fetched again, as far as it was read, when the week changes. */
 function useByCost(filters, wanted) {
@@ -33,7 +45,7 @@ function useByCost(filters, wanted) {
  * it flash. If sorting by cost fails, the list is the plain one, with a `sortError`.
  */
 export function useRecipePages({ search, chips, byCost }) {
-  const filters = { status: 'published', q: search || undefined, tag: chips.join() || undefined };
+  const filters = filtersFor(search, chips);
   const plain = useRecipePagesInfiniteQuery(filters, ALWAYS_FRESH);
   const sorted = useByCost(filters, byCost);
   const query = byCost && sorted.currentData ? sorted : plain;
