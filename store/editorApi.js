@@ -19,30 +19,25 @@ const moveRecipe = (move) => ({
 });
 
 /** The editor's calls. Each change reloads the lists that it touches, Home's among them. */
-export const editorApi = serverApi
-  .enhanceEndpoints({
-    addTagTypes: ['Chefs', 'Recipes'],
-    endpoints: { recipePages: { providesTags: ['Recipes'] } },
-  })
-  .injectEndpoints({
-    endpoints: (build) => ({
-      chefs: build.query({
-        query: () => ({ url: '/chefs' }),
-        transformResponse: ({ items }) => items,
-        providesTags: ['Chefs'],
-      }),
-      chefToEdit: build.query(freshCopyFrom('/chefs')),
-      saveChef: build.mutation({ query: saveTo('/chefs'), invalidatesTags: ['Chefs', 'Recipes'] }),
-      deleteChef: build.mutation({
-        query: (id) => ({ method: 'DELETE', url: `/chefs/${id}` }),
-        invalidatesTags: ['Chefs'],
-      }),
-      recipeToEdit: build.query(freshCopyFrom('/recipes')),
-      saveRecipe: build.mutation({ query: saveTo('/recipes'), invalidatesTags: ['Recipes'] }),
-      publishRecipe: build.mutation(moveRecipe('publish')),
-      withdrawRecipe: build.mutation(moveRecipe('withdraw')),
+export const editorApi = serverApi.enhanceEndpoints({ addTagTypes: ['Chefs'] }).injectEndpoints({
+  endpoints: (build) => ({
+    chefs: build.query({
+      query: () => ({ url: '/chefs' }),
+      transformResponse: ({ items }) => items,
+      providesTags: ['Chefs'],
     }),
-  });
+    chefToEdit: build.query(freshCopyFrom('/chefs')),
+    saveChef: build.mutation({ query: saveTo('/chefs'), invalidatesTags: ['Chefs', 'Recipes'] }),
+    deleteChef: build.mutation({
+      query: (id) => ({ method: 'DELETE', url: `/chefs/${id}` }),
+      invalidatesTags: ['Chefs'],
+    }),
+    recipeToEdit: build.query(freshCopyFrom('/recipes')),
+    saveRecipe: build.mutation({ query: saveTo('/recipes'), invalidatesTags: ['Recipes'] }),
+    publishRecipe: build.mutation(moveRecipe('publish')),
+    withdrawRecipe: build.mutation(moveRecipe('withdraw')),
+  }),
+});
 
 export const {
   useChefsQuery,

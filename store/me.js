@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 import { client, refreshTokens } from '../api/client';
 import { createQueue } from '../api/queue';
 import { currentTokens } from '../api/tokens';
-import { DEFAULT_SERVINGS } from '../core/validation/account.js';
+import { DEFAULT_SERVINGS } from '../core/servings.js';
 
 export const meSlice = createSlice({
   name: 'me',

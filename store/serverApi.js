@@ -9,7 +9,7 @@ export const serverApi = createApi({
       ({ data }) => ({ data }),
       (error) => ({ error }),
     ),
-  tagTypes: ['Prices'],
+  tagTypes: ['Prices', 'Recipes'],
   endpoints: (build) => ({
     /** Takes the query string of `GET /recipes`, less the cursor. */
     recipePages: build.infiniteQuery({
@@ -21,6 +21,7 @@ export const serverApi = createApi({
         url: '/recipes',
         params: { limit: 20, ...queryArg, cursor: pageParam || undefined },
       }),
+      providesTags: ['Recipes'],
     }),
     retailers: build.query({
       query: (postcode) => ({ url: '/retailers', params: { postcode } }),

@@ -2,7 +2,7 @@ import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, Text, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { parseLimit } from '../../core/money.js';
-import { MAX_SERVINGS } from '../../core/validation/plan.js';
+import { MAX_SERVINGS } from '../../core/servings.js';
 import { questionsClosed, selectDefaultServings, updateMe } from '../../store/me';
 import { colors, radius, space, type } from '../../styles/theme';
 import IconButton from '../controls/IconButton';

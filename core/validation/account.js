@@ -8,7 +8,6 @@ import { servingsSchema } from './plan.js';
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 200;
 export const CODE_LENGTH = 6;
-export const DEFAULT_SERVINGS = 2;
 
 const withoutSpaces = (text) => text.replace(/[\s\u200b-\u200d\u2060]/g, '');
 

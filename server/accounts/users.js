@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DEFAULT_SERVINGS } from '../../core/validation/account.js';
+import { DEFAULT_SERVINGS } from '../../core/servings.js';
 import { now } from '../time.js';
 
 /** The User record of a row, without its secrets. */
