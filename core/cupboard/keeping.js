@@ -10,14 +10,15 @@ const KEEPS_FOR = {
     sumac, zaatar, ras el hanout, cayenne, cayenne pepper, black pepper, white pepper, peppercorn,
     chilli flake, salt flake, bay leaf, mixed herb, herbe de provence, juniper berry, extract, essence,
     bicarbonate of soda, cream of tartar, cornflour, gelatine, cocoa, stock, stock cube, stock pot,
-    bouillon, gravy granule`,
+    bouillon, gravy granule, baking soda, fenugreek, vanilla pod, caraway, asafoetida`,
   180: `oil, flour, semolina, polenta, couscous, bulgur wheat, quinoa, pearl barley, oat, lentil,
     split pea, pasta, spaghetti, linguine, tagliatelle, penne, fusilli, rigatoni, macaroni, orzo,
+    farfalle, conchiglie, pappardelle, bucatini, orecchiette, vermicelli, molass, marmite, suet,
     lasagne, lasagne sheet, noodle, seed, soy sauce, fish sauce, worcestershire sauce, tabasco, tamari,
     mirin, rice wine, brandy, rum, chocolate, coffee, tea, desiccated coconut, ghee`,
   90: `mustard, miso, miso paste, tahini, peanut butter, almond, walnut, pecan, cashew, hazelnut,
     pistachio, peanut, nut, raisin, sultana, currant, prune, breadcrumb, panko, yeast, sriracha,
-    chilli sauce, hot sauce, oyster sauce, gochujang, sherry`,
+    chilli sauce, hot sauce, oyster sauce, teriyaki sauce, date, gochujang, sherry`,
   42: `parmesan, pecorino, grana padano, ketchup, brown sauce, hoisin sauce, barbecue sauce,
     mayonnaise, chutney, jam, marmalade, caper, gherkin, cornichon`,
   28: `cheddar, gruyere, emmental, red leicester, manchego, tomato puree, curry paste, harissa,
@@ -40,8 +41,11 @@ const DAYS = new Map(
 const SEALED_NAMES = new Set(namesIn(SEALED));
 
 const FROZEN = /\bfrozen\b/;
-const FRESH = /\b(?:fresh|cooked|microwav\w+|wok|grated|pomegranate)\b/;
-const DRIED = /\b(?:dried|ground)\b(?!.*\b(?:beef|lamb|pork|turkey|tomato)\b)/;
+// A word that marks a fresh food, or a dish whose name ends like something that keeps.
+const FRESH =
+  /\b(?:fresh|cooked|microwav\w+|wok|pomegranate seed|cauliflower|macaroni cheese|red currant|cob|each|feta|mozzarella)\b/;
+const GRATED_CHEESE = /\bgrated\b(?!.*\bnutmeg\b)/;
+const DRIED = /\b(?:dried|ground)\b(?!.*\b(?:beef|lamb|pork|turkey|chicken|veal|meat|tomato)\b)/;
 const TINNED = /\b(?:tinned|canned|in water|in brine)\b/;
 const LEAST_LIQUID_STOCK_ML = 250;
 
@@ -55,10 +59,10 @@ const endingsOf = (term) =>
  * `{days, onlySealed}` for a product bought for a term, or null if it is fresh. Of something that
  * keeps `onlySealed`, an opened tin doesn't carry over.
  */
-export function keepingOf(term, { productName = '', packSize = '' } = {}) {
+export function keepingOf(term, { productName = '', packSize = '', frozen } = {}) {
   const words = `${term} ${termKey(productName)}`;
-  if (FROZEN.test(words)) return { days: FROZEN_DAYS, onlySealed: false };
-  if (FRESH.test(words)) return null;
+  if (frozen || FROZEN.test(words)) return { days: FROZEN_DAYS, onlySealed: false };
+  if (FRESH.test(words) || GRATED_CHEESE.test(words)) return null;
   const endings = endingsOf(term);
   if (TINNED.test(words) || endings.some((ending) => SEALED_NAMES.has(ending))) {
     return { days: SEALED_DAYS, onlySealed: true };
@@ -66,7 +70,9 @@ export function keepingOf(term, { productName = '', packSize = '' } = {}) {
   const isLiquidStock =
     /\bstock$/.test(term) && parsePackSize(packSize)?.millilitres >= LEAST_LIQUID_STOCK_ML;
   if (isLiquidStock) return null;
+  // The spice, and not a clove of garlic.
+  if (term === 'clove') return { days: DRIED_DAYS, onlySealed: false };
   const days =
-    endings.map((ending) => DAYS.get(ending)).find(Boolean) ?? (DRIED.test(term) && DRIED_DAYS);
+    endings.map((ending) => DAYS.get(ending)).find(Boolean) ?? (DRIED.test(words) && DRIED_DAYS);
   return days ? { days, onlySealed: false } : null;
 }

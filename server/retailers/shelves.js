@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 import { suitsDiet } from '../../core/basket/diet.js';
 import { termKey } from '../../core/terms.js';
 import { unitPriceOf } from '../../core/unitPrice.js';
+import { aisleFacts } from './matching/factsOf.js';
 import { verdictsOn } from './matching/verdicts.js';
 
 const SHELF_SIZE = 12;
@@ -102,6 +103,8 @@ export function asProduct(product) {
   return {
     ...{ productId, productName, unitPricePence, packSize, range, animal },
     ...(priceVaries && { priceVaries }),
+    // Many frozen foods don't say so in their names, and the cupboard needs to know.
+    ...(aisleFacts(product.category).includes('frozen') && { frozen: true }),
   };
 }
 
