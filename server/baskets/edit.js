@@ -12,7 +12,7 @@ import { assertEditable, findBasket, retrying, saveBasket } from './store.js';
 const KEYS_REMEMBERED = 50;
 
 // Callers name products; the prices always come from the partner.
-async function withProducts(partner, edits) {
+export async function withProducts(partner, edits) {
   const products =
     partner && (await productsFor(partner, edits.map((edit) => edit.productId).filter(Boolean)));
   return edits.map(({ productId, ...edit }) => {
@@ -24,7 +24,7 @@ async function withProducts(partner, edits) {
 }
 
 /** A draft's contents after edits that have their products. */
-export async function applied(before, edits) {
+async function applied(before, edits) {
   let contents = before;
   try {
     for (const edit of edits) {
@@ -38,13 +38,18 @@ export async function applied(before, edits) {
   }
 }
 
+/** As `applied`, for edits that may bring in products of `partner`. */
+export async function appliedAt(partner, before, edits) {
+  const contents = await applied(before, edits);
+  return { ...contents, extras: await withRightFor(partner, contents) };
+}
+
 async function edited(app, user, record, edits) {
   if (!edits.some((edit) => edit.productId))
     return applied(record.contents, await withProducts(null, edits));
   const { partner } = await linkedPartner(app, user);
   assertPricedBy(partner, record);
-  const contents = await applied(record.contents, await withProducts(partner, edits));
-  return { ...contents, extras: await withRightFor(partner, contents) };
+  return appliedAt(partner, record.contents, await withProducts(partner, edits));
 }
 
 /**

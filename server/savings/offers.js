@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { openBasketOf, orderedPenceOf } from '../../core/basket/week.js';
 import { londonDate } from '../../core/london.js';
 import { boughtExtras } from '../../core/savings/offers.js';
@@ -6,6 +5,7 @@ import { wayBack } from '../../core/savings/wayBack.js';
 import { costOf } from '../../core/spend/bill.js';
 import { penceToSave } from '../../core/spend/standing.js';
 import { estimateWeek, summarise } from '../../core/spend/summary.js';
+import { giveWay } from '../http/turns.js';
 import { publishedRecipes, weekPricedWith } from '../recipes/pricing.js';
 import { equivalentsOf } from '../retailers/equivalents.js';
 import { ignoreOutage } from '../retailers/gateway.js';
@@ -13,26 +13,15 @@ import { asShopper, linkedPartner } from '../retailers/links.js';
 import { assertPricedBy } from '../slots/reserve.js';
 import { assertNoUnfinishedCheckout } from './take.js';
 
-const TURN_MS = 5;
 const MOST_EXTRAS_COMPARED = 30;
 
-/** Gives `pause()`, which lets other requests in once this one has had its turn. */
-function turnTaker() {
-  let since = performance.now();
-  return async () => {
-    if (performance.now() - since < TURN_MS) return;
-    await nextTurn();
-    since = performance.now();
-  };
-}
-
-async function equivalentsFor(partner, figures, pause) {
+async function equivalentsFor(partner, figures) {
   const dearest = boughtExtras(figures)
     .sort((a, b) => costOf(b) - costOf(a))
     .slice(0, MOST_EXTRAS_COMPARED);
   const found = new Map();
   for (const { id, productId } of dearest) {
-    await pause();
+    await giveWay();
     const { product } = figures.extras.find((extra) => extra.id === id);
     found.set(productId, await equivalentsOf(partner, product));
   }
@@ -71,14 +60,13 @@ export async function offersFor(app, user, { weekStart, keepStale }) {
   };
   if (standing.toSavePence === 0) return { ...standing, offers: [], fix: null };
 
-  const pause = turnTaker();
   const slots = figures.slot ? await slotsFor(app, user, shop) : [];
   const found = await wayBack(figures, {
-    ...{ week, keepMeals, recipes, limitPence, pause },
+    ...{ week, keepMeals, recipes, limitPence, pause: giveWay },
     diets: user.dietDefaults,
     today: londonDate(Date.now()),
     slots: slots ?? [],
-    equivalents: await equivalentsFor(shop.partner, figures, pause),
+    equivalents: await equivalentsFor(shop.partner, figures),
   });
   return { ...standing, ...found, slotsUnchecked: slots === null };
 }

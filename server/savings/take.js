@@ -5,6 +5,7 @@ import { undoFor } from '../../core/basket/undo.js';
 import { openBasketOf } from '../../core/basket/week.js';
 import { billOf } from '../../core/spend/bill.js';
 import { draftFrom } from '../baskets/build.js';
+import { appliedAt, withProducts } from '../baskets/edit.js';
 import { readWeek } from '../baskets/readWeek.js';
 import { newBasket, retrying } from '../baskets/store.js';
 import { owned } from '../database/owned.js';
@@ -15,7 +16,6 @@ import { linkedPartner } from '../retailers/links.js';
 import { assertPricedBy } from '../slots/reserve.js';
 import { now } from '../time.js';
 import { commitDraft } from './commit.js';
-import { edited, withProducts } from './edits.js';
 import { addReceipt, receiptWithKey } from './receipts.js';
 
 const totalOf = ({ contents, slot }) =>
@@ -73,7 +73,7 @@ async function takeOnce(app, user, saving, key) {
   const kept = meals.filter((meal) => !removed.includes(meal));
   const rebuilt = removed.length > 0 ? await builtFor([...kept, ...added]) : before;
   const edits = await withProducts(shop.partner, saving.edits);
-  const draft = { ...rebuilt, contents: await edited(shop.partner, rebuilt.contents, edits) };
+  const draft = { ...rebuilt, contents: await appliedAt(shop.partner, rebuilt.contents, edits) };
 
   await commitDraft(app, user, shop, { stored, draft, slotId }, async (trx, saved) => {
     await changePlan(trx, user.id, { removed, added });

@@ -1,6 +1,7 @@
 import { daysOfWeek } from '../../core/calendar.js';
 import { unique } from '../../core/lists.js';
 import { draftFrom } from '../baskets/build.js';
+import { appliedAt } from '../baskets/edit.js';
 import { repriced } from '../baskets/prices.js';
 import { assertEditable, findBasket, findWeekBaskets, retrying } from '../baskets/store.js';
 import { ApiError } from '../errors.js';
@@ -10,7 +11,6 @@ import { selectWhole, toRecipe } from '../recipes/rows.js';
 import { linkedPartner } from '../retailers/links.js';
 import { assertPricedBy } from '../slots/reserve.js';
 import { commitDraft } from './commit.js';
-import { edited } from './edits.js';
 import { findReceipt, markUndone } from './receipts.js';
 
 /** A decision outlives its need, so it is taken back also where a later saving has dropped the meal. */
@@ -19,7 +19,7 @@ async function withEditsUndone(partner, contents, edits) {
   const absent = unique(edits.flatMap((edit) => edit.itemIds))
     .filter((id) => !present.has(id))
     .map((id) => ({ id, term: '', uses: [], amounts: [] }));
-  const undone = await edited(
+  const undone = await appliedAt(
     partner,
     { ...contents, needs: [...contents.needs, ...absent] },
     edits,
