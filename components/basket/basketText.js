@@ -27,6 +27,8 @@ export function changeText({ kind, productName = 'Delivery', fromPence, toPence,
   if (kind === 'stock') return `${productName} is out of stock and won't be ordered`;
   if (kind === 'cupboard')
     return `${capitalise(productName)} is back in the basket, as the cupboard may not have enough`;
+  if (kind === 'uncovered')
+    return `${capitalise(productName)} is back in the basket, as your order no longer covers it`;
   if (kind === 'slotMoved') return `Your delivery slot is now ${slotText(slot)}`;
   if (toPence === null) return 'Your delivery slot is no longer held';
   return `${productName}: was ${formatPence(fromPence)}, now ${formatPence(toPence)}`;

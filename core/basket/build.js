@@ -7,7 +7,7 @@ import { subtractSupplies } from './supplies.js';
 
 /**
  * What a household brings to a week from its orders: its `supplies`, the ids of the needs that it lately
- * `had`, the `decisions` that a new draft starts with, and its `choices` of product by need id.
+ * `had`, the `decisions` that a need new to a draft starts with, and its `choices` of product by need id.
  */
 export const NEW_HOUSEHOLD = Object.freeze({ supplies: [], had: [], decisions: {}, choices: {} });
 
@@ -28,15 +28,19 @@ function lackingFrom(wanted, planned, { supplies, had }, shelves) {
   return withSuggestions(lacking.needs, lacking.supplies, had, context);
 }
 
-/** A draft's contents with the cupboard as it is now, which other weeks may have drawn on since. */
-export function withCupboard(contents, household, shelves) {
+/** A draft's needs against the household as it is now, which other weeks may have drawn on since. */
+export function needsRechecked(contents, household, shelves) {
   const whole = contents.needs.map(({ shortfall, ...need }) => ({
     ...need,
     uses: need.uses.map(({ entryId, amounts }) => ({ entryId, amounts })),
   }));
-  const now = lackingFrom(whole, contents.meals, household, shelves);
+  return lackingFrom(whole, contents.meals, household, shelves);
+}
+
+/** A draft's contents with the suggestions of its `rechecked` needs. */
+export function withCupboard(contents, rechecked) {
   const needs = contents.needs.map(({ probablyHave, ...need }, index) =>
-    now[index].probablyHave ? { ...need, probablyHave: true } : need,
+    rechecked[index].probablyHave ? { ...need, probablyHave: true } : need,
   );
   return { ...contents, needs, decisions: withoutLapsedSuggestions(contents.decisions, needs) };
 }
@@ -56,7 +60,7 @@ export function buildContents({ meals, draft, household, prices: { shelves, deli
     meals: planned,
     leftOut: withdrawnTitles(meals),
     needs: withFirstAmounts(needs, previous.needs),
-    decisions: withoutLapsedSuggestions(decisionsFor(needs, previous), needs),
+    decisions: withoutLapsedSuggestions(decisionsFor(needs, previous, household.decisions), needs),
     extras: previous.extras,
     deliveryTerms,
   };

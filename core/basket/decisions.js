@@ -88,8 +88,8 @@ function inherited(need, { renamed, sharing }, decisions) {
   return { haveAlready, fromCupboard, removed, asideFor: { amounts: [], recipeIds: [] } };
 }
 
-/** The decisions that hold for newly built `needs`, given the `previous` needs and decisions. */
-export function decisionsFor(needs, previous) {
+/** The decisions that hold for newly built `needs`, given the `previous` draft's and those `asOrdered`. */
+export function decisionsFor(needs, previous, asOrdered) {
   const [ids, earlierIds] = [needs, previous.needs].map(
     (list) => new Set(list.map(({ id }) => id)),
   );
@@ -102,7 +102,7 @@ export function decisionsFor(needs, previous) {
   };
   const decisions = { ...previous.decisions };
   for (const need of needs.filter(({ id }) => !earlierIds.has(id))) {
-    decisions[need.id] ??= inherited(need, kin, previous.decisions) ?? NO_DECISION;
+    decisions[need.id] ??= inherited(need, kin, previous.decisions) ?? decisionOn(need, asOrdered);
   }
   return mapDecisions(decisions, (decision) =>
     decision.byHand && isOutgrown(decision.byHand, needs)

@@ -33,6 +33,23 @@ export function addExtra(extras, { extraId, product, qty }) {
   ];
 }
 
+/** The extras of two baskets that become one: a line for each product, and no id twice. */
+export function joinExtras(kept, others) {
+  const extras = [...kept];
+  for (const other of others) {
+    const isBought = other.product && !other.removed && !other.haveAlready;
+    const held = isBought && extraHolding(extras, other.product);
+    if (held && held.qty + other.qty <= MAX_HAND_QTY) {
+      extras[extras.indexOf(held)] = changeExtra(held, { qty: held.qty + other.qty });
+      continue;
+    }
+    let { id } = other;
+    for (let count = 1; extras.some((one) => one.id === id); count += 1) id = `joined-${count}`;
+    extras.push({ ...other, id });
+  }
+  return extras;
+}
+
 export function changeExtra(extra, { product, qty, fewer, haveAlready, removed }) {
   const next = { ...extra };
   if (product !== undefined) {

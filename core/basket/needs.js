@@ -38,6 +38,8 @@ export const weekTerms = (meals) => termsOf(meals.filter(isAvailable).map(({ rec
 
 export const needIdOf = (term) => `need-${term.replace(/ /g, '-')}`;
 
+export const termOfNeed = (id) => id.replace(/^need-/, '').replace(/-/g, ' ');
+
 function useOf(meal, parts) {
   const amounts = parts.map((part) =>
     scaleIngredient(part, meal.servings, meal.recipe.baseServings),

@@ -1,4 +1,4 @@
-import { needIdOf, needsOf } from '../basket/needs.js';
+import { needIdOf, needsOf, termOfNeed } from '../basket/needs.js';
 import { mealFactsOf, mealsById } from '../basket/plannedMeals.js';
 import { subtractSupplies, supplyFrom } from '../basket/supplies.js';
 import { addDays } from '../calendar.js';
@@ -24,7 +24,10 @@ export function cupboardNotesOf({ needs, decisions }) {
     // Accepting a suggestion tells nothing new, or it would renew itself for ever.
     had: termsWhere(({ haveAlready, fromCupboard }) => haveAlready && !fromCupboard),
     taken: termsWhere(({ fromCupboard }) => fromCupboard),
-    ranOut: termsWhere(({ haveAlready }) => haveAlready === false),
+    // It has run out also when its meal has since left the week.
+    ranOut: Object.keys(decisions)
+      .filter((id) => decisions[id].haveAlready === false)
+      .map(termOfNeed),
   };
 }
 

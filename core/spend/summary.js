@@ -1,6 +1,6 @@
 import { buildContents } from '../basket/build.js';
 import { linesOf } from '../basket/lines.js';
-import { isAvailable, weekTerms } from '../basket/needs.js';
+import { isAvailable, isCovered, weekTerms } from '../basket/needs.js';
 import { planChangeOf } from '../basket/plannedMeals.js';
 import { openBasketOf, orderedPenceOf } from '../basket/week.js';
 import { billOf, boughtLines, cheapestBillOf, NO_DELIVERY_TERMS, unpricedLines } from './bill.js';
@@ -61,8 +61,10 @@ const isBuiltFor = (draft, meals) =>
   !planChangeOf(draft.meals, meals) &&
   draft.meals.every(({ entryId }) => meals.some(({ id }) => id === entryId));
 
-/** A rebuild keeps the slot, unless the week is ordered and there is nothing more to bring. */
-export function slotKeptBy(contents, slot, hasOrder) {
-  if (!slot) return null;
-  return hasOrder && boughtLines(linesOf(contents).lines).length === 0 ? null : slot;
-}
+/** Whether orders cover the week, this week's own or a neighbour's, and a draft has nothing more to bring. */
+export const isAllOrdered = (contents, hasOrder) =>
+  (hasOrder || contents.needs.some(isCovered)) && boughtLines(linesOf(contents).lines).length === 0;
+
+/** A rebuild keeps the slot, unless there is nothing left to deliver. */
+export const slotKeptBy = (contents, slot, hasOrder) =>
+  slot && !isAllOrdered(contents, hasOrder) ? slot : null;

@@ -14,6 +14,7 @@ export async function removeEarlierHolder(trx, userId) {
   const theirs = (table) => owned(trx, table, userId);
   await updateUserRow(trx, userId, { passwordHash: null, postcode: null });
   await endSessions(trx, userId, 'addressProven');
+  await theirs('savings').delete().execute();
   await theirs('linkStates').delete().execute();
   const link = await theirs('retailerLinks').delete().returningAll().executeTakeFirst();
 

@@ -9,6 +9,7 @@ import { giveWay } from '../http/turns.js';
 import { assertShoppable } from '../plans/weekLimits.js';
 import { loadWeekMeals } from '../plans/weekMeals.js';
 import { assertWeekStart } from '../plans/weeks.js';
+import { retireReceipts } from '../savings/receipts.js';
 import { releaseHold } from '../slots/holds.js';
 import { moveExtras } from './moveExtras.js';
 import { pricesFrom, repriced, withNote } from './prices.js';
@@ -37,25 +38,30 @@ async function broughtTo(app, partner, draft) {
   return withContents(here, { extras: await moveExtras(app, here, partner) });
 }
 
+/** A draft that is already at `partner`, worked out again for the week's `meals` and `household`. */
+export async function rebuilt(partner, draft, { meals, household }) {
+  const prices = await pricesFrom(partner, weekTerms(meals));
+  await giveWay();
+  const built = buildContents({ meals, draft: draft.contents, household, prices });
+  await giveWay();
+  const extras = await withRightFor(partner, built);
+  return {
+    ...draft,
+    firstDay: draft.weekStart,
+    contents: { ...NO_NOTES, ...draft.contents, ...built, extras },
+  };
+}
+
 /** The week's draft, rebuilt at a partner from `records`, the week's baskets. Nothing is saved. */
 export async function draftFrom(app, partner, draft, records, meals) {
   const base = draft.contents ? await broughtTo(app, partner, draft) : draft;
   const household = await loadHousehold(app, { ...draft, records, meals }, partner);
-  const prices = await pricesFrom(partner, weekTerms(meals));
-  await giveWay();
-  const built = buildContents({ meals, draft: base.contents, household, prices });
-  await giveWay();
+  const built = await rebuilt(partner, base, { meals, household });
   return {
-    ...base,
+    ...built,
     retailerId: partner.id,
     status: 'draft',
-    slot: slotKeptBy(built, base.slot, records.some(isOrdered)),
-    contents: {
-      ...NO_NOTES,
-      ...base.contents,
-      ...built,
-      extras: await withRightFor(partner, built),
-    },
+    slot: slotKeptBy(built.contents, base.slot, records.some(isOrdered)),
   };
 }
 
@@ -79,6 +85,7 @@ export function buildBasket(app, user, partner, weekStart) {
     assertShoppable(mealsToShopFor(meals));
     const before = openBasketOf(records) ?? newBasket(user.id, weekStart);
     const record = await saveDraft(app.db, await draftFrom(app, partner, before, records, meals));
+    if (record.retailerId !== before.retailerId) await retireReceipts(app.db, user.id, [record.id]);
     if (!record.slot) await releaseHold(app, before);
     await giveWay();
     return { record, meals };

@@ -4,8 +4,8 @@ import { loadWeekMeals } from '../plans/weekMeals.js';
 import { giveWay } from '../http/turns.js';
 import { ignoreOutage } from '../retailers/gateway.js';
 import { currentLink } from '../retailers/links.js';
-import { withCurrentCupboard } from './cupboard.js';
 import { repriced, withNote } from './prices.js';
+import { withCurrentHousehold, withGapsFilled } from './recheck.js';
 import { findWeekBaskets, retrying, saveBasket } from './store.js';
 
 async function upToDate(app, week, partner) {
@@ -16,14 +16,16 @@ async function upToDate(app, week, partner) {
 
   await giveWay();
   const priced = withNote(await repriced(partner, draft));
-  const current = withNote(await withCurrentCupboard(partner, priced, household));
+  const known = { meals: week.meals, household };
+  const checked = withNote(await withCurrentHousehold(partner, priced, known));
+  const current = await withGapsFilled(partner, checked, known);
   const saved = current === draft ? draft : await saveBasket(app.db, current);
   return { ...week, household, records: week.records.map((one) => (one === draft ? saved : one)) };
 }
 
 /**
  * A week's `records`, `meals` and `household`. Its draft takes the shop's current prices, so that every
- * screen has one total, and the cupboard as it now is. A partner that doesn't answer leaves it as it was.
+ * screen has one total, and the household as it now is. A partner that doesn't answer leaves it as it was.
  */
 export async function readWeek(app, user, weekStart) {
   const link = await currentLink(app, user);

@@ -1,25 +1,40 @@
-import { mapDecisions, withoutProducts } from '../../core/basket/decisions.js';
-import { mealsById } from '../../core/basket/plannedMeals.js';
+import { withoutProducts } from '../../core/basket/decisions.js';
+import { joinExtras } from '../../core/basket/extras.js';
 import { freeze } from '../../core/basket/sent.js';
+import { joinDecisions, splitDecisions } from '../../core/basket/splitDecisions.js';
 import { addDays, weekStartOf } from '../../core/calendar.js';
 import { groupBy } from '../../core/lists.js';
 import { londonDate } from '../../core/london.js';
 import { remembering } from '../../core/remember.js';
 import { owned } from '../database/owned.js';
+import { retireReceipts } from '../savings/receipts.js';
 import { findOpenBaskets, newBasket, saveBasket, withContents } from './store.js';
 
 // What becomes of a user's baskets when their weeks start on another day. `weekOf(date)` is the new week.
 
-const withMostDays = (firstDay, weekOf) => weekOf(addDays(firstDay, 3));
+const weeksAcross = (firstDay, weekOf) => [weekOf(firstDay), weekOf(addDays(firstDay, 6))];
+
+/** Of the two weeks that share the seven days from `firstDay`, the one with most `meals`, or else most days. */
+function withMostMeals(firstDay, meals, weekOf) {
+  const weeks = weeksAcross(firstDay, weekOf);
+  const [early, late] = weeks.map((week) => meals.filter(({ date }) => weekOf(date) === week));
+  if (early.length === late.length) return weekOf(addDays(firstDay, 3));
+  return weeks[Number(late.length > early.length)];
+}
 
 async function moveOrders(trx, userId, weekOf) {
   const baskets = owned(trx, 'baskets', userId);
-  for (const { id, firstDay } of await baskets
+  const orders = await baskets.select().select(['id', 'firstDay']).where('open', '=', 0).execute();
+  // The plan stands in for each order's own list of meals, which would mean reading years of baskets.
+  const planned = await owned(trx, 'planEntries', userId)
     .select()
-    .select(['id', 'firstDay'])
-    .where('open', '=', 0)
-    .execute()) {
-    const weekStart = withMostDays(firstDay, weekOf);
+    .select('date')
+    .where('removedAt', 'is', null)
+    .execute();
+  const mealsOn = groupBy(planned, ({ date }) => date);
+  for (const { id, firstDay } of orders) {
+    const meals = [0, 1, 2, 3, 4, 5, 6].flatMap((day) => mealsOn.get(addDays(firstDay, day)) ?? []);
+    const weekStart = withMostMeals(firstDay, meals, weekOf);
     await baskets
       .update((eb) => ({ weekStart, version: eb('version', '+', 1) }))
       .where('id', '=', id)
@@ -30,34 +45,18 @@ async function moveOrders(trx, userId, weekOf) {
 
 /** A draft goes with its slot, or else to the week with most of its meals, or of its days. */
 function homeOf({ weekStart, slot, contents }, weekOf) {
-  const weeks = [weekOf(weekStart), weekOf(addDays(weekStart, 6))];
   const ofSlot = slot && weekOf(londonDate(slot.start));
-  if (weeks.includes(ofSlot)) return ofSlot;
-  const [early, late] = weeks.map(
-    (week) => contents.meals.filter(({ date }) => weekOf(date) === week).length,
-  );
-  return early === late ? withMostDays(weekStart, weekOf) : weeks[Number(late > early)];
+  return weeksAcross(weekStart, weekOf).includes(ofSlot)
+    ? ofSlot
+    : withMostMeals(weekStart, contents.meals, weekOf);
 }
 
 /** A draft in its new week, and the decisions about any of its meals that now fall in the other. */
 function partsOf(draft, weekOf) {
   const home = homeOf(draft, weekOf);
-  const meals = mealsById(draft.contents.meals);
-  const weeksOf = new Map(
-    draft.contents.needs.map(({ id, uses }) => [
-      id,
-      uses.map(({ entryId }) => weekOf(meals.get(entryId).date)),
-    ]),
-  );
-  const other = [...weeksOf.values()].flat().find((week) => week !== home);
-  const decisions = mapDecisions(draft.contents.decisions, (decision, id) => {
-    if (!weeksOf.get(id)?.includes(other)) return {};
-    // A quantity set by hand is bought once.
-    return weeksOf.get(id).includes(home)
-      ? { ...decision, byHand: null, countedProduct: null }
-      : decision;
-  });
-  const moved = { ...draft, weekStart: home };
+  const other = draft.contents.meals.map(({ date }) => weekOf(date)).find((week) => week !== home);
+  const [staying, decisions] = splitDecisions(draft.contents, ({ date }) => weekOf(date) === home);
+  const moved = { ...withContents(draft, { decisions: staying }), weekStart: home };
   if (Object.keys(decisions).length === 0) return [moved];
   const spare = {
     ...newBasket(draft.userId, other),
@@ -81,11 +80,11 @@ function joined(kept, other) {
     ...extra
   }) => ({ ...extra, qty, product: null, original });
   return withContents(kept, {
-    decisions: {
-      ...(isSameShop ? decisions : withoutProducts(decisions)),
-      ...kept.contents.decisions,
-    },
-    extras: [...kept.contents.extras, ...(isSameShop ? extras : extras.map(awaited))],
+    decisions: joinDecisions(
+      kept.contents.decisions,
+      isSameShop ? decisions : withoutProducts(decisions),
+    ),
+    extras: joinExtras(kept.contents.extras, isSameShop ? extras : extras.map(awaited)),
   });
 }
 
@@ -98,6 +97,12 @@ export async function regroupWeeks(trx, userId, weekStartsOn) {
   await moveOrders(trx, userId, weekOf);
 
   const parts = (await findOpenBaskets(trx, userId)).flatMap((draft) => partsOf(draft, weekOf));
+  if (parts.length > 0)
+    await retireReceipts(
+      trx,
+      userId,
+      parts.map(({ id }) => id),
+    );
   const givenUp = [];
   for (const meeting of groupBy(parts, (part) => part.weekStart).values()) {
     const [kept, ...others] = meeting.toSorted(

@@ -6,11 +6,13 @@ import {
   addExtra,
   lineFor,
   packsIn,
+  refusalOf,
+  reload,
   rowsOf,
   startCornerShop,
   WEEK,
 } from '../testing/cornerShop.js';
-import { checkOut, signUpShopper, withSlot } from '../testing/shopper.js';
+import { checkOut, decide, signUpShopper, submit, withSlot } from '../testing/shopper.js';
 import { buildWeek, byWeight, planMeal } from '../testing/week.js';
 
 const [MONDAY, FRIDAY] = [1, 5];
@@ -76,7 +78,7 @@ test('a draft that is split leaves its decisions with each meal, and its extras 
   assert.deepEqual((await weekFrom(cook, 4)).map(packsIn), [{ 'Basmati Rice 1kg': 2 }]);
 });
 
-test('an order counts in the week with most of its days, and still covers its meals in both', async () => {
+test('an order with as many meals in each week counts in the one with most of its days, and still covers its meals in both', async () => {
   const cook = await cookWith({ 0: { onion: 500 }, 5: { onion: 500 }, 8: { onion: 400 } });
   const { basketId } = await checkOut(cook, await buildWeek(cook, day(0)));
   const ordersIn = async (count) =>
@@ -89,4 +91,66 @@ test('an order counts in the week with most of its days, and still covers its me
 
   for (const weekStartsOn of [3, 7, MONDAY]) await startOn(cook, weekStartsOn);
   assert.deepEqual(await ordersIn(0), [basketId]);
+});
+
+test('an order counts in the week with most of its meals, and no slot is held for nothing beside it', async () => {
+  const cook = await cookWith({ 0: { onion: 200 }, 4: { onion: 200 }, 5: { onion: 200 } });
+  const { basketId, slot } = await checkOut(cook, await buildWeek(cook, day(0)));
+  await startOn(cook, FRIDAY);
+  assert.deepEqual(
+    (await weekFrom(cook, 4)).map(({ id }) => id),
+    [basketId],
+  );
+  const saving = await cook.post('/savings', { weekStart: day(-3), slotId: slot.id });
+  assert.deepEqual(refusalOf(saving), [422, 'nothing_to_buy']);
+});
+
+test('what was put aside in an order stays aside for its meals in the other week', async () => {
+  const cook = await cookWith({ 0: { onion: 400 }, 5: { 'basmati rice': 400 } });
+  const draft = await buildWeek(cook, day(0));
+  await cook.patch(`/baskets/${draft.id}/lines/need-basmati-rice`, { haveAlready: true });
+  await checkOut(cook, await reload(cook, draft));
+  await startOn(cook, FRIDAY);
+  assert.equal((await buildWeek(cook, day(4))).totalPence, 0);
+});
+
+test("a draft buys what the other week's order covered, once that order fails", async () => {
+  const cook = await cookWith({ 0: { onion: 400 }, 5: { 'basmati rice': 400 }, 8: { milk: 100 } });
+  const sent = bodyOf(await submit(cook, await withSlot(cook, await buildWeek(cook, day(0)))));
+  await startOn(cook, FRIDAY);
+  const later = await withSlot(cook, await buildWeek(cook, day(4)));
+  assert.deepEqual(packsIn(later), { 'Whole Milk 1l': 1 });
+
+  await decide(sent.checkoutUrl, 'cancel');
+  const { status, body } = await submit(cook, later);
+  assert.deepEqual(
+    [status, body.changes, packsIn(body.basket)],
+    [
+      409,
+      [{ kind: 'uncovered', productName: 'basmati rice' }],
+      { 'Basmati Rice 1kg': 1, 'Whole Milk 1l': 1 },
+    ],
+  );
+});
+
+test('"Have it" points out the food that it takes over from another week, also on the way back', async () => {
+  const rice = { 'basmati rice': 400 };
+  const cook = await cookWith({ 0: rice, 5: rice, 8: rice });
+  const { id } = await buildWeek(cook, day(0));
+  await cook.patch(`/baskets/${id}/lines/need-basmati-rice`, { haveAlready: true });
+  await buildWeek(cook, day(7));
+  const riceIn = async (count) => lineFor((await weekFrom(cook, count))[0], 'Rice');
+
+  await startOn(cook, FRIDAY);
+  assert.deepEqual([(await riceIn(-3)).needGrew, (await riceIn(4)).needGrew], [false, true]);
+  await startOn(cook, MONDAY);
+  assert.equal((await riceIn(7)).needGrew, true);
+});
+
+test('a saving is no longer offered for undoing once its basket has other days', async () => {
+  const cook = await cookWith({ 0: { onion: 400 }, 1: { 'basmati rice': 400 } });
+  const edits = [{ itemIds: ['need-onion'], removed: true }];
+  assert.equal(bodyOf(await cook.post('/savings', { weekStart: day(0), edits })).taken.length, 1);
+  await startOn(cook, FRIDAY);
+  assert.deepEqual(bodyOf(await cook.get(`/savings?weekStart=${day(-3)}`)).items, []);
 });

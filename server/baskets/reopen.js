@@ -1,19 +1,31 @@
-import { withoutProducts } from '../../core/basket/decisions.js';
+import { mapDecisions, withoutProducts } from '../../core/basket/decisions.js';
+import { joinExtras } from '../../core/basket/extras.js';
+import { MAX_HAND_QTY } from '../../core/basket/handQuantity.js';
 import { openBasketOf } from '../../core/basket/week.js';
 import { loadWeekMeals } from '../plans/weekMeals.js';
 import { draftFrom } from './build.js';
 import { moveExtras } from './moveExtras.js';
 import { findWeekBaskets, saveBasket, withContents } from './store.js';
 
-/** What the user decided about a shortfall says nothing of the whole need, which comes back as sent. */
+/** Of what the user decided about a shortfall, what still holds once the whole need is back. */
+function forWholeNeed({ product, countedProduct, byHand }, sentLine) {
+  if (!byHand?.raised) return { product };
+  const sentQty = sentLine?.productName === byHand.pack.productName ? sentLine.qty : 0;
+  const qty = Math.min(MAX_HAND_QTY, byHand.qty + sentQty);
+  return { product, countedProduct, byHand: { ...byHand, qty } };
+}
+
 function mergedDecisions(failed, draft) {
   const { decisions } = failed.contents;
   const asSent = failed.retailerId === draft.retailerId ? decisions : withoutProducts(decisions);
   const partlyOrdered = new Set(
     draft.contents.needs.filter((need) => need.shortfall).map(({ id }) => id),
   );
-  const own = Object.entries(draft.contents.decisions).filter(([id]) => !partlyOrdered.has(id));
-  return { ...asSent, ...Object.fromEntries(own) };
+  const sentLineOf = (id) => failed.sent.lines.find(({ itemIds }) => itemIds.includes(id));
+  const own = mapDecisions(draft.contents.decisions, (decision, id) =>
+    partlyOrdered.has(id) ? forWholeNeed(decision, sentLineOf(id)) : decision,
+  );
+  return { ...asSent, ...own };
 }
 
 /** The week's newer draft, with a failed basket's needs and extras in it. */
@@ -23,7 +35,7 @@ async function mergedInto(app, draft, failed, { reason }, others) {
   const extras = await moveExtras(app, failed, partner ?? { id: failed.retailerId });
   const merged = withContents(draft, {
     decisions: mergedDecisions(failed, draft),
-    extras: [...draft.contents.extras, ...extras],
+    extras: joinExtras(draft.contents.extras, extras),
     orderNotice: `${reason} That order's shopping is back in this basket.`,
   });
   if (!partner) return merged;
@@ -45,7 +57,6 @@ export async function reopenFailed(app, user, record, ending, alsoInTransaction)
     ...withContents(record, { orderNotice: isDraftAgain ? null : ending.reason }),
     status: isDraftAgain ? 'draft' : 'failed',
     open: !merged,
-    firstDay: record.weekStart,
   };
   await app.db.transaction().execute(async (trx) => {
     await saveBasket(trx, reopened);

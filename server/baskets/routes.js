@@ -37,7 +37,7 @@ export default async function basketRoutes(app) {
     { schema: { summary: "Build or rebuild a week's draft", body: weekSchema } },
     async ({ user, body: { weekStart } }) => {
       assertWeekStart(user, weekStart);
-      await settleOrders(app, user, weekStart);
+      await settleOrders(app, user);
       const { partner } = await linkedPartner(app, user);
       const { record, meals } = await buildBasket(app, user, partner, weekStart);
       return basketJson(record, meals);
@@ -49,7 +49,7 @@ export default async function basketRoutes(app) {
     { schema: { summary: "A week's orders and draft, oldest first", querystring: weekSchema } },
     async ({ user, query: { weekStart } }) => {
       assertWeekStart(user, weekStart);
-      await settleOrders(app, user, weekStart);
+      await settleOrders(app, user);
       const { records, meals, household } = await readWeek(app, user, weekStart);
       return { ...wholeList(records.map((record) => basketJson(record, meals))), household };
     },
@@ -76,14 +76,15 @@ export default async function basketRoutes(app) {
     },
   );
 
-  app.get('/usuals', { schema: { summary: 'The extras of recent orders' } }, async ({ user }) =>
-    wholeList(await usualsOf(app, user, (await linkedPartner(app, user)).partner)),
-  );
+  app.get('/usuals', { schema: { summary: 'The extras of recent orders' } }, async ({ user }) => {
+    await settleOrders(app, user);
+    return wholeList(await usualsOf(app, user, (await linkedPartner(app, user)).partner));
+  });
 
   basketRoute('GET', '/baskets/:id', { summary: 'A basket' }, async ({ user, params }) => {
     const record = await findBasket(app.db, user.id, params.id);
     if (record.status !== 'submitted') return record;
-    await settleOrders(app, user, record.weekStart);
+    await settleOrders(app, user);
     return findBasket(app.db, user.id, params.id);
   });
 

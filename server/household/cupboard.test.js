@@ -4,7 +4,14 @@ import { addDays } from '../../core/calendar.js';
 import { bodyOf } from '../testing/client.js';
 import { packsIn, refusalOf, rowsOf } from '../testing/cornerShop.js';
 import { startTestServer } from '../testing/server.js';
-import { checkOut, linkRetailer, signUpShopper, submit, withSlot } from '../testing/shopper.js';
+import {
+  checkOut,
+  decide,
+  linkRetailer,
+  signUpShopper,
+  submit,
+  withSlot,
+} from '../testing/shopper.js';
 import { buildWeek, byWeight, findProduct, NEXT_WEEK, planMeal, stocked } from '../testing/week.js';
 
 const shelves = (shop) => [
@@ -16,6 +23,7 @@ const shelves = (shop) => [
   stocked(`${shop} Pesto`, '190g', 120),
   stocked(`${shop} Best Pesto`, '190g', 250, 'premium'),
   stocked(`${shop} Vegan Pesto`, '190g', 200),
+  { ...stocked(`${shop} Garden Peas`, '1kg', 150), category: 'Frozen' },
 ];
 
 let server;
@@ -183,4 +191,34 @@ test('the stocktakes go with the account', async () => {
   assert.equal((await rowsOf(server, 'stocktakes', cook)).length, 1);
   await cook.delete('/account');
   assert.deepEqual(await rowsOf(server, 'stocktakes', cook), []);
+});
+
+test('food from the freezer aisle keeps, also when its order was confirmed unseen', async () => {
+  const { cook, shop } = await household();
+  const sent = bodyOf(await submit(cook, await withSlot(cook, await shop(0, { peas: 200 }))));
+  await decide(sent.checkoutUrl, 'confirm');
+  assert.deepEqual(suggested(await shop(1, { peas: 200 })), ['peas']);
+});
+
+test('what has run out stays so when its meal moves to a later week', async () => {
+  const { cook, plan, build, shop, change } = await household();
+  await checkOut(cook, await shop(0, { 'basmati rice': 100 }));
+  const meal = await plan(1, { 'basmati rice': 100 });
+  await change(await build(1), 'basmati rice', { haveAlready: false });
+  await cook.patch(`/plan-entries/${meal.id}`, { date: weekOf(2) });
+  await build(1);
+  assert.deepEqual(suggested(await build(2)), []);
+});
+
+test('the cupboard is counted again when an earlier recipe turns out to use more', async () => {
+  const { cook, plan, build, shop } = await household();
+  const { recipeId } = await plan(0, { 'basmati rice': 100 });
+  await checkOut(cook, await build(0));
+  assert.deepEqual(suggested(await shop(1, { 'basmati rice': 400 })), ['basmati rice']);
+
+  const editor = await server.signUpEditor();
+  const recipe = bodyOf(await editor.get(`/recipes/${recipeId}`));
+  recipe.ingredients[0].quantity = 900;
+  bodyOf(await editor.put(`/recipes/${recipeId}`, recipe));
+  assert.deepEqual(suggested(await build(1)), []);
 });

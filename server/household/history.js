@@ -67,7 +67,7 @@ export async function loadMealsCooked(db, userId, days) {
   return inCalendarOrder([...planned, ...(await loadEatenMeals(db, userId, days, planned))]);
 }
 
-/** Changes whenever a meal or a basket from before `date` does. Null if there is no such basket. */
+/** Changes whenever a meal, its recipe or a basket from before `date` does. Null if there is no such basket. */
 export async function historyKeyOf(db, userId, date) {
   const baskets = await owned(db, 'baskets', userId)
     .select()
@@ -77,8 +77,13 @@ export async function historyKeyOf(db, userId, date) {
   if (Number(baskets.count) === 0) return null;
   const meals = await owned(db, 'planEntries', userId)
     .select()
-    .select((eb) => [eb.fn.countAll().as('count'), eb.fn.max('changedAt').as('changedAt')])
+    .innerJoin('recipes', 'recipes.id', 'planEntries.recipeId')
+    .select((eb) => [
+      eb.fn.countAll().as('count'),
+      eb.fn.max('changedAt').as('changedAt'),
+      eb.fn.max('recipes.updatedAt').as('editedAt'),
+    ])
     .where('date', '<', date)
     .executeTakeFirst();
-  return [baskets.count, baskets.versions, meals.count, meals.changedAt].join();
+  return [baskets.count, baskets.versions, meals.count, meals.changedAt, meals.editedAt].join();
 }

@@ -1,10 +1,12 @@
+import { isAvailable } from '../../core/basket/needs.js';
 import { isOrdered } from '../../core/basket/week.js';
-import { addDays, daysOfWeek } from '../../core/calendar.js';
+import { addDays, daysOfWeek, today } from '../../core/calendar.js';
 import { afterBasket, afterChoices, afterRunningOut } from '../../core/cupboard/stock.js';
 import { loadMealsIn } from '../plans/entries.js';
 import { currentProducts } from '../retailers/currentProducts.js';
 import { inCalendarOrder, loadBasketHistory, loadEatenMeals } from './history.js';
 import { afterCooking } from './mealsUsing.js';
+import { putAsideInOtherWeeks } from './putAside.js';
 import { stockOn } from './stocktakes.js';
 
 // Further ahead than this, a draft's word on the cupboard is checked again when its own week is read.
@@ -33,7 +35,7 @@ async function otherMeals(db, userId, { supplies }, weekStart, meals) {
     .at(-1);
   return inCalendarOrder([
     ...(await loadEatenMeals(db, userId, week, meals)),
-    ...meals.filter((meal) => meal.leftOut),
+    ...meals.filter((meal) => meal.leftOut || (!isAvailable(meal) && meal.date < today())),
     ...(lastDay > week.to
       ? await loadMealsIn(db, userId, { from: addDays(week.to, 1), to: lastDay })
       : []),
@@ -78,7 +80,10 @@ export async function loadHousehold(app, { userId, weekStart, records, meals }, 
   return {
     supplies: stock.supplies,
     had: Object.keys(stock.had),
-    decisions: records.filter(isOrdered).at(-1)?.sent.putAside ?? {},
+    decisions: {
+      ...(await putAsideInOtherWeeks(db, userId, weekStart)),
+      ...records.filter(isOrdered).at(-1)?.sent.putAside,
+    },
     choices: await currentChoices(stock, partner),
   };
 }

@@ -1,8 +1,9 @@
+import { planChangeOf } from '../../core/basket/plannedMeals.js';
 import { boughtLines, unpricedLines } from '../../core/spend/bill.js';
-import { withCurrentCupboard } from '../baskets/cupboard.js';
 import { basketJson } from '../baskets/present.js';
 import { repriced } from '../baskets/prices.js';
 import { loadWeek } from '../baskets/readWeek.js';
+import { withCurrentHousehold } from '../baskets/recheck.js';
 import { saveBasket, withoutSlot } from '../baskets/store.js';
 import { ApiError } from '../errors.js';
 import { loadHousehold } from '../household/household.js';
@@ -19,18 +20,16 @@ export async function checkForHandoff(app, { partner, link }, record, agreed) {
   assertNotExpired(link);
   assertPricedBy(partner, record);
   const week = await loadWeek(app.db, record.userId, record.weekStart);
-  assertReady(basketJson(record, week.meals), agreed.keepStale);
-  const cupboard = await withCurrentCupboard(
-    partner,
-    record,
-    await loadHousehold(app, week, partner),
-  );
+  if (!agreed.keepStale) assertBuiltFor(record, week.meals);
+  assertReady(basketJson(record, week.meals));
+  const household = await loadHousehold(app, week, partner);
+  const rechecked = await withCurrentHousehold(partner, record, { ...week, household });
 
   const [slot, { record: current, changes }] = await Promise.all([
     asShopper(app, link, (token) => partner.checkHold({ token, holdRef: record.slot.holdRef })),
-    repriced(partner, cupboard.record),
+    repriced(partner, rechecked.record),
   ]);
-  changes.push(...cupboard.changes);
+  changes.push(...rechecked.changes);
   if (slot?.pricePence !== record.slot.pricePence) {
     const toPence = slot?.pricePence ?? null;
     changes.push({ kind: 'slot', fromPence: record.slot.pricePence, toPence });
@@ -49,12 +48,21 @@ export async function checkForHandoff(app, { partner, link }, record, agreed) {
   throw new ApiError(409, 'total_changed', message, { changes, basket });
 }
 
-function assertReady(basket, keepStale) {
+function assertBuiltFor({ contents }, meals) {
+  const change = planChangeOf(contents.meals, meals);
+  if (!change) return;
+  const titles = change.titles.join(', ');
+  const cause = {
+    plan: 'Your plan has changed',
+    edited: `We have changed the ingredients of ${titles}`,
+    withdrawn: `We have withdrawn ${titles}`,
+  }[change.kind];
+  const message = `${cause} since this basket was built. Rebuild it or keep it.`;
+  throw new ApiError(409, 'basket_stale', message);
+}
+
+function assertReady(basket) {
   const { lines } = basket;
-  if (basket.stale && !keepStale) {
-    const message = 'Your plan has changed since this basket was built. Rebuild it or keep it.';
-    throw new ApiError(409, 'basket_stale', message);
-  }
   if (boughtLines(lines).length === 0) {
     throw new ApiError(422, 'nothing_to_buy', `There's nothing to buy: ${whyEmpty(lines)}.`);
   }

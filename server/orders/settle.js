@@ -9,11 +9,11 @@ import { findOrder, isUnsettled, unsettledOrders } from './store.js';
 const partnerOf = (app, order, timeouts) => app.partners.get(order.retailerId)?.within(timeouts);
 
 /**
- * Brings a week's pending and unknown orders up to date, so that a lapsed checkout is noticed
- * without the Order screen. The questions share one time-out, and silence is no error.
+ * Brings pending and unknown orders up to date, so that a checkout's end is noticed without the
+ * Order screen, in any week that counts on it. The questions share one time-out, and silence is no error.
  */
-export async function settleOrders(app, user, weekStart) {
-  const orders = await unsettledOrders(app.db, user.id, weekStart);
+export async function settleOrders(app, user) {
+  const orders = await unsettledOrders(app.db, user.id);
   const partners = orders.map((order) => partnerOf(app, order, 1));
   for (const [index, order] of orders.entries()) {
     await refreshOrder(app, user, order, partners[index]);

@@ -39,11 +39,10 @@ export async function ordersInSlot(db, userId, slotId) {
     .map(({ slot, ...order }) => order);
 }
 
-export async function unsettledOrders(db, userId, weekStart) {
+export async function unsettledOrders(db, userId) {
   const rows = await owned(db, 'orders', userId)
     .select()
     .selectAll()
-    .where('weekStart', '=', weekStart)
     .where('status', 'in', UNSETTLED)
     .orderBy('createdAt')
     .execute();

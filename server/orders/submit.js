@@ -30,9 +30,9 @@ async function standingOrder(app, user, basket, partner) {
   return refreshOrder(app, user, await findOrder(app.db, user.id, basket.orderId), partner);
 }
 
-async function firstOrder(app, user, { id, weekStart }, agreed) {
+async function firstOrder(app, user, { id }, agreed) {
   // A top-up counts on the week's earlier orders, and takes their needs back if one has failed.
-  await settleOrders(app, user, weekStart);
+  await settleOrders(app, user);
   const linked = await linkedPartner(app, user);
 
   return retrying(async () => {

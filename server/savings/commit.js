@@ -4,6 +4,7 @@ import { ApiError, notFound } from '../errors.js';
 import { assertWeekStart } from '../plans/weeks.js';
 import { asShopper } from '../retailers/links.js';
 import { releaseHold } from '../slots/holds.js';
+import { assertWorthDelivering } from '../slots/reserve.js';
 
 /** Gives back each of some slots that none of the week's baskets has ended up with. */
 async function releaseUnused(app, { userId, weekStart }, held) {
@@ -20,6 +21,7 @@ async function releaseUnused(app, { userId, weekStart }, held) {
  */
 export async function commitDraft(app, user, { partner, link }, change, alsoWrite) {
   const { stored, draft, slotId } = change;
+  if (slotId) await assertWorthDelivering(app, draft);
   const newSlot =
     slotId &&
     (await asShopper(app, link, (token) =>

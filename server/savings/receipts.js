@@ -46,3 +46,7 @@ export async function addReceipt(trx, userId, receipt) {
 
 export const markUndone = (trx, userId, id) =>
   receiptsOf(trx, userId).update({ undoneAt: now() }).where('id', '=', id).execute();
+
+/** A saving can't be undone once its basket has gone to another shop or other days. */
+export const retireReceipts = (db, userId, basketIds) =>
+  receiptsOf(db, userId).update({ undoneAt: now() }).where('basketId', 'in', basketIds).execute();

@@ -70,7 +70,7 @@ export default async function savingRoutes(app) {
     },
     async ({ user, body, headers }) => {
       assertWeekStart(user, body.weekStart);
-      await settleOrders(app, user, body.weekStart);
+      await settleOrders(app, user);
       await takeSaving(app, user, body, headers['idempotency-key']);
       return presentWeek(user, body.weekStart);
     },

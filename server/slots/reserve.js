@@ -1,6 +1,5 @@
-import { linesOf } from '../../core/basket/lines.js';
 import { isOrdered } from '../../core/basket/week.js';
-import { boughtLines } from '../../core/spend/bill.js';
+import { isAllOrdered } from '../../core/spend/summary.js';
 import {
   assertEditable,
   findBasket,
@@ -53,9 +52,9 @@ async function postcodeOf(db, id) {
   return user?.postcode;
 }
 
-async function assertWorthDelivering(app, { userId, weekStart, contents }) {
-  if (boughtLines(linesOf(contents).lines).length > 0) return;
-  if (!(await findWeekBaskets(app.db, userId, weekStart)).some(isOrdered)) return;
+export async function assertWorthDelivering(app, { userId, weekStart, contents }) {
+  const hasOrder = (await findWeekBaskets(app.db, userId, weekStart)).some(isOrdered);
+  if (!isAllOrdered(contents, hasOrder)) return;
   throw new ApiError(422, 'nothing_to_buy', 'Nothing more to buy: your order covers this week.');
 }
 
