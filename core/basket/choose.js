@@ -1,8 +1,20 @@
 import { compareText, groupBy } from '../lists.js';
 import { costOf } from '../spend/bill.js';
-import { countPacks } from './count.js';
+import { countPacks, packsUsed } from './count.js';
 import { suitsDiet } from './diet.js';
 import { amountsToBuy, isCovered } from './needs.js';
+
+const isWeighed = ({ unit }) => unit === 'g' || unit === 'ml';
+
+/**
+ * For a count that needs checking, the share of the weight asked for that `qty` packs are likely to
+ * hold. Pieces and spoons are left out, so that a pinch or a handful never buys the biggest pack.
+ */
+function likelyShare(needs, product, qty) {
+  const weighed = needs.map((need) => ({ ...need, amounts: need.amounts.filter(isWeighed) }));
+  const { packs } = packsUsed(weighed, product);
+  return packs > 0 ? Math.min(1, qty / packs) : 0;
+}
 
 /** Products that suit the needs' diets, each with its count and cost for the needs, best buy first. */
 export function optionsFor(needs, products) {
@@ -12,11 +24,13 @@ export function optionsFor(needs, products) {
     .map((product) => {
       const { qty, checkAmount, packs } = countPacks(amounts, product);
       const costPence = costOf({ unitPricePence: product.unitPricePence, qty });
-      return { product, qty, checkAmount, packs, costPence };
+      const share = checkAmount ? likelyShare(amounts, product, qty) : 1;
+      return { product, qty, checkAmount, packs, costPence, share };
     })
     .sort(
       (a, b) =>
         a.checkAmount - b.checkAmount ||
+        b.share - a.share ||
         a.costPence - b.costPence ||
         a.packs - b.packs ||
         compareText(a.product.productId, b.product.productId),
