@@ -84,6 +84,14 @@ it('says how a brand or variety differs, and leaves out other things', async () 
   ]);
 });
 
+it('takes a variety that opens a name for no brand', async () => {
+  const apples = ['Gala Apples x6', 'Wexcombe Royal Gala Apples x6'];
+  assert.deepEqual(await among('Cox Apples x6', apples), [
+    [apples[0], 'gala, not cox'],
+    [apples[1], 'gala, not cox'],
+  ]);
+});
+
 it('never gives up a diet', async () => {
   const pasta = ['Wexcombe Fusilli 500g', 'Wexcombe Gluten Free Fusilli 500g'];
   assert.deepEqual(await among('Ourshop Free From Fusilli 500g', pasta), [[pasta[1], undefined]]);

@@ -7,7 +7,7 @@ import { identify } from './identify.js';
 import { readingOf } from './readName.js';
 import { DIETS, PACKING, PREFERENCES } from './vocabulary/descriptions.js';
 import { wordsOf } from './vocabulary/lists.js';
-import { classOf } from './words.js';
+import { classOf, isOutOfItsName } from './words.js';
 
 // Plain words that a shopper who chose the product would miss.
 const CHOSEN_FOR = new Set(
@@ -22,6 +22,16 @@ const MOST_DIFFERENCES = 3;
 
 const isEssential = (word) =>
   ['thing', 'cut', 'changed'].includes(classOf(word)) && !FORMS.has(word);
+
+/** The words that name a variety, though they may stand where a maker's would: "Royal Gala". */
+function varietiesIn({ words, parts }) {
+  const named = words.filter((word, at) => parts[at] === 'main' && !isOutOfItsName(word, words));
+  const food = named.length > 0 ? identify(named).food : undefined;
+  return words.filter(
+    (word, at) =>
+      food?.rules.get(word) === 'allow' && (parts[at] === 'maker' || isOutOfItsName(word, words)),
+  );
+}
 
 /** The brand as it is printed: the opening words of the name that make it up. */
 function brandIn({ productName }, brandWords) {
@@ -39,7 +49,9 @@ function brandIn({ productName }, brandWords) {
 export function describe(product, shopName) {
   const reading = readingOf(product);
   const shopWords = termKey(shopName).split(' ');
-  const isLabel = (at) => ['brand', 'maker'].includes(reading.parts[at]);
+  const varieties = varietiesIn(reading);
+  const isLabel = (at) =>
+    ['brand', 'maker'].includes(reading.parts[at]) && !varieties.includes(reading.words[at]);
   const labelWords = reading.words.filter((_, at) => isLabel(at));
   const isOwn =
     reading.facts.includes('<ownlabel>') ||
@@ -53,7 +65,9 @@ export function describe(product, shopName) {
   const implied = reading.facts.filter((fact) => isEssential(fact) && !fact.startsWith('<'));
   const isPacking = (word) =>
     reading.parts[reading.words.indexOf(word)] === 'packing' && PACKED_IN.has(word);
-  const things = told.filter((word) => isEssential(word) && !isPacking(word));
+  const things = told.filter(
+    (word) => isEssential(word) && !isPacking(word) && !varieties.includes(word),
+  );
   // "Zorba Smooth Orange" is juice if Zorba makes juice, and is no orange if it comes by the litre.
   const isAFlavour = things.length > 0 && identify(things).food?.flavour;
   const isLiquid = parsePackSize(product.packSize)?.millilitres;
