@@ -1,10 +1,13 @@
 import { groupBy } from '../../../core/lists.js';
+import { FOODS } from './foods.js';
 import { classOf, knownWords } from './words.js';
 
 // Among shorter words, too many real ones are a letter apart.
 const SHORTEST = 5;
 
 const BY_FIRST_LETTER = groupBy(knownWords(), (word) => word[0]);
+// A word that some food has a rule for is spelled as meant: "crumbly" is no slip for "crumble".
+const RULED_ON = new Set(FOODS.flatMap(({ rules }) => [...rules.keys()]));
 
 /** True when one letter is added, lost, changed, or swapped with the next. */
 function isOneSlip(a, b) {
@@ -19,7 +22,7 @@ function isOneSlip(a, b) {
 
 /** The known word that an unknown one is a slip away from, if any. */
 export function correctionOf(word) {
-  if (word.length < SHORTEST || classOf(word) !== 'unknown') return undefined;
+  if (word.length < SHORTEST || classOf(word) !== 'unknown' || RULED_ON.has(word)) return undefined;
   const known = (BY_FIRST_LETTER.get(word[0]) ?? []).filter((other) => isOneSlip(word, other));
   // A rare food with a short name, taken for a plain word, would be dropped without trace.
   const isSafe = (other) => classOf(other) !== 'plain' || word.length > SHORTEST + 1;

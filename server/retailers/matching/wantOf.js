@@ -100,7 +100,9 @@ function rulesOf(words, known, isChanged) {
       OPPOSED.get(word)?.filter((other) => !isRefused(other)),
     );
   }
-  if (words.includes('fresh') && known.rules.get('dried') === 'allow') set('near', ['<cupboard>']);
+  // In the cupboard aisle, a dried herb or a tin of sweetcorn needn't say that it is one.
+  const keeps = ['dried', '<cupboard>'].some((form) => known.rules.get(form) === 'allow');
+  if (words.includes('fresh') && keeps) set('near', ['<cupboard>']);
   for (const word of words) set('allow', [word, ...(BRINGS.get(word) ?? [])]);
   return rules;
 }

@@ -72,7 +72,11 @@ const LINES = {
   'a pack or an aisle tells the form': {
     '100 g fresh cranberries': '1 × Cranberries 100g (dried, not fresh)',
     '200 g frozen cherries': '1 × Frozen Sweet Cherries 300g',
-    '2 piece dried chillies': 'not found',
+    '2 piece dried chillies': '1 × Kashmiri Chilli Flakes 27g (chilli flake, not dried chilli; kashmiri)',
+    '275 g fresh or frozen sweetcorn': '1 × Supersweet Sweetcorn 900g',
+    '200 g sweetcorn': '1 × Naturally Sweet Sweetcorn 325G',
+    '50 g pickled green jalapeno chillies': '1 × Sliced Green Jalapenos 200g',
+    '100 g pickled onions': '1 × Silverskin Onions in Vinegar 440g',
     '150 g king prawns': '1 × Raw King Prawns 165g',
   },
   'a product named after the thing is not the thing': {
@@ -119,6 +123,29 @@ const LINES = {
     '100 g chedder': '1 × Mild Cheddar 400g',
     '50 g Japenese panko breadcrumbs': '1 × Panko Breadcrumbs 150g',
   },
+  'a real word is no slip, and a space makes no other food': {
+    "25 g crumbly goats' cheese": '1 × Somerset Goats Cheese 100g',
+    '2 tsp peanut oil': '1 × Ground Nut Oil 500ml',
+    '100 g red currants': 'not found',
+    '100 g currants': '1 × Seedless Raisins 500g (raisin, not currant)',
+  },
+  'the piece asked for rules out a form without it': {
+    '30 g pecorino': '1 × Grated Pecorino 60g',
+    '1 piece pecorino rind': '1 × Pecorino Romano 170g',
+  },
+  'what a careful shopper takes for the thing is right': {
+    '100 ml rapeseed oil': '1 × Vegetable Oil 1L',
+    '100 ml extra virgin rapeseed oil': '1 × Cold Pressed Rapeseed Oil 500ml',
+    '200 g yoghurt': '1 × Greek Style Natural Yogurt 500g',
+    '100 ml mineral water': '1 × Still Water 2L',
+    '80 ml amaretto': '1 × Amaretto Classic Almond Flavour 50cl',
+    '200 ml gravy': '1 × Chicken Gravy Granules 170g',
+  },
+  'a weight that cannot be counted leans to the pack likeliest to be enough': {
+    '2.7 kg leg of lamb': '1 × Lamb Whole Leg Joint',
+    '500 g leg of lamb': '1 × Lamb Half Leg Joint',
+    '1 piece handful of lamb leg': '1 × Lamb Half Leg Joint',
+  },
   'a plain name keeps to the plain thing': {
     '200 g natural yoghurt': '1 × Natural Yogurt 500g',
     '200 g Greek yoghurt': '1 × Greek Style Natural Yogurt 500g',
@@ -129,6 +156,8 @@ const LINES = {
     '1 tbsp fresh tarragon': '1 × Dried Tarragon 7g (dried, not fresh)',
     '50 g parmesan': '1 × Grana Padano 175g (grana padano, not parmesan)',
     '200 g pollock fillets': '1 × Skinless Cod Fillets 250g (white fish, not pollock)',
+    '10 g pasilla chillies': '1 × Kashmiri Chilli Flakes 27g (chilli flake, not pasilla chilli; kashmiri)',
+    '70 g fourme d’Ambert': '1 × Danish Blue Cheese 150g (blue cheese, not fourme dambert)',
     '100 g damson jam': '1 × Strawberry Jam 454g (not damson jam)',
   },
 };

@@ -103,7 +103,8 @@ export const PREPARATION = `${PREPARED} cold warm lukewarm tepid boiling ice roo
   butterflied bottled homegrown normal ordinary approx additional thickish roasting leftover
   simmering warmed cooled style type quality micro heavily thoroughly well ladle part portion
   rough tall marbled fully rubbed meaty deeply foraged woodfire dipping quantity tablespoon teaspoon
-  tbsp tbp tsp heaped level generous scant spare preferably ideally ripened unpeeled undyed scored middle centre`;
+  tbsp tbp tsp heaped level generous scant spare preferably ideally ripened unpeeled undyed scored middle centre
+  blanched`;
 
 /** Made into something else, but by a step that the cook can take: the plain food is near. */
 export const DONE_AT_HOME = `cooked boiled steamed poached baked roast roasted mashed
@@ -131,6 +132,8 @@ export const OPPOSITES = {
   unsmoked: 'smoked',
   unsweetened: 'sweetened',
   fine: 'coarse flake rock',
+  rind: 'grated shaved shaving rindless',
+  shaving: 'grated',
 };
 
 /** Words that bring others with them: dried fruit may well be in the snack aisle. */
@@ -161,6 +164,7 @@ export const BORNE_OUT_BY = {
   ground: 'powder',
   powdered: 'powder ground',
   cooked: 'roast readytoeat coldwater',
+  pickled: 'vinegar',
   mature: 'vintage',
   lowfat: 'light',
   light: 'lowfat',

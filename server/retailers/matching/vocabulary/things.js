@@ -58,7 +58,7 @@ const FOODS = `fruit berry citrus tropical vegetable herb spice nut grain wheat 
   naga sriracha wasabi kimchi pimento harissa pesto seaweed hickory applewood mesquite whey
   collagen vitamin omega starch pepperoni salami pastrami nduja bratwurst frankfurter hotdog dog
   kabanos spam yolk sourdough tiger wood smoke spring sea rock cherry plum cress chia hemp flax
-  millet tapioca cassava gram amaranth sorghum teff sunflower rapeseed palm nib fat brine`;
+  millet tapioca cassava gram amaranth sorghum teff sunflower rapeseed palm nib fat brine clover`;
 
 export const NOT_FOOD = `shampoo conditioner shower bath soap wash lotion moisturiser balm scrub
   mask serum body hair face lip cleansing cleaner detergent bleach laundry fabric dishwasher wipe
