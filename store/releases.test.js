@@ -4,6 +4,7 @@ import { pictureUri } from '../api/pictures';
 import { launchStore } from '../testing/app';
 import { device } from '../testing/device';
 import firstRelease from '../testing/releases/0.1.0.json';
+import secondRelease from '../testing/releases/0.2.0.json';
 import {
   selectDraft,
   selectIsStale,
@@ -24,8 +25,11 @@ async function openRelease({ savedAt, keychain, files, storage }) {
   return (await launchStore()).getState();
 }
 
-test('the device data of 0.1.0 opens whole', async () => {
-  const state = await openRelease(firstRelease);
+test.each([
+  ['0.1.0', firstRelease],
+  ['0.2.0', secondRelease],
+])('the device data of %s opens whole', async (_, release) => {
+  const state = await openRelease(release);
 
   expect(state.session).toMatchObject({ status: 'signedIn', role: 'cook' });
   expect(selectUser(state)).toMatchObject({ email: 'cook@example.com', postcode: 'M1 1AE' });

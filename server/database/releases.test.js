@@ -25,8 +25,8 @@ async function serveRelease(t, version) {
   return server;
 }
 
-test('the database of 0.1.0 opens whole', async (t) => {
-  const server = await serveRelease(t, '0.1.0');
+async function opensWhole(t, version) {
+  const server = await serveRelease(t, version);
   const cook = await server.signIn('cook@example.com');
   const read = async (address) => bodyOf(await cook.get(address));
   const listed = async (address) => (await read(address)).items;
@@ -90,7 +90,11 @@ test('the database of 0.1.0 opens whole', async (t) => {
     await linkRetailer(cook, 'corner');
     assert.equal((await checkOut(cook, rebuilt)).status, 'confirmed');
   });
-});
+}
+
+for (const version of ['0.1.0', '0.2.0']) {
+  test(`the database of ${version} opens whole`, (t) => opensWhole(t, version));
+}
 
 test('a database from a later release is refused, with the cause', async (t) => {
   const { open } = await installation(t);
