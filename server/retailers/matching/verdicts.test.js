@@ -195,6 +195,12 @@ describe('verdictsOn', () => {
     assert.deepEqual(accepted('mango', [...shelf, 'Zorba Mango @ Chilled & Fresh']), shelf);
   });
 
+  test('"free range" after a food does not mean free of it', () => {
+    assert.equal(verdictOn('eggs', 'Zorba Eggs Free Range x6'), 'right');
+    assert.equal(verdictOn('whole chicken', 'Zorba Whole Chicken Free Range 1.5kg'), 'right');
+    assert.equal(animalOf('Zorba Whole Chicken Free Range 1.5kg'), 'meat');
+  });
+
   test('a search offers both meanings of "pepper"', () => {
     const shelf = split('Ground Black Pepper 25g | Red Peppers Each');
     assert.deepEqual(accepted('pepper', [...shelf, 'Pepper Sauce 200g']), shelf);
