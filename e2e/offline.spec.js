@@ -49,6 +49,7 @@ test('a recipe saved on another device opens after a cold start with no API and 
   await expect.poll(() => pictureWidth(page)).toBeGreaterThan(0);
   await button(page, 'Cook').click();
   await expectEveryStep(page, pilau);
+  await button(page, 'Finish').click();
 
   await reconnect();
   await page.reload();

@@ -119,7 +119,7 @@ test('a slot that another device moved is shown before anything is sent', async 
   await reserve(
     cook,
     basket,
-    slots.find(({ pricePence }) => pricePence === basket.slot.pricePence),
+    slots.find(({ available, pricePence }) => available && pricePence === basket.slot.pricePence),
   );
   await button(page, 'Send basket').click();
   await expect(text(page, /^Your delivery slot is now/)).toBeVisible();

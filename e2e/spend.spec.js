@@ -97,7 +97,10 @@ test('after an order the bar, Week and Where it goes follow the whole week', asy
   await expect(page.getByTestId('meal').filter({ hasText: 'Stew' })).toContainText('£34.50');
   await expectTotal(page, formatPence(totalPence + 150));
   await expect(spendBar(page)).toContainText(`${formatPence(totalPence)} already ordered + £1.50`);
-  await expect(spendBar(page).getByText('£0.50 over your limit')).toHaveCSS('color', AMBER);
+  await expect(spendBar(page).getByText('£0.50 over your limit', { exact: true })).toHaveCSS(
+    'color',
+    AMBER,
+  );
   await openSpend(page);
   await expect(page.getByTestId('breakdown')).toContainText(
     new RegExp(`Stew.*£34.50.*Total${formatPence(totalPence + 150)}`),
