@@ -5,7 +5,7 @@ import { giveWay } from '../http/turns.js';
 import { ignoreOutage } from '../retailers/gateway.js';
 import { currentLink } from '../retailers/links.js';
 import { repriced, withNote } from './prices.js';
-import { withCurrentHousehold, withGapsFilled } from './recheck.js';
+import { withCurrentHousehold } from './recheck.js';
 import { findWeekBaskets, retrying, saveBasket } from './store.js';
 
 async function upToDate(app, week, partner) {
@@ -16,9 +16,7 @@ async function upToDate(app, week, partner) {
 
   await giveWay();
   const priced = withNote(await repriced(partner, draft));
-  const known = { meals: week.meals, household };
-  const checked = withNote(await withCurrentHousehold(partner, priced, known));
-  const current = await withGapsFilled(partner, checked, known);
+  const current = withNote(await withCurrentHousehold(partner, priced, { ...week, household }));
   const saved = current === draft ? draft : await saveBasket(app.db, current);
   return { ...week, household, records: week.records.map((one) => (one === draft ? saved : one)) };
 }
