@@ -36,6 +36,7 @@ async function withAnotherDinner(last, { week, dinners, pause, ...terms }) {
     await pause();
     const figures = estimateWeek(weekAfter(week, [...last.dinners, dinner]));
     const changePence = figures.totalPence - last.figures.totalPence;
+    await pause();
     const attempt = attemptOn(figures, [...last.dinners, { ...dinner, changePence }], terms);
     if (attempt.endPence < best.endPence) best = attempt;
     if (best.shortPence === 0) break;
@@ -44,10 +45,11 @@ async function withAnotherDinner(last, { week, dinners, pause, ...terms }) {
 }
 
 /** An attempt's steps, each with the change that it makes after those before it, so that they add up. */
-function stepsOf({ figures, dinners, swaps, slot }) {
+async function stepsOf({ figures, dinners, swaps, slot }, pause) {
   const steps = dinners.map(mealStep);
   let now = figures;
   for (const swap of swaps) {
+    await pause();
     const lines = linesAfter(now, [swap.edit]);
     const changePence = changeTo(now, { lines });
     const { qty } = lines.find((line) => line.itemIds.includes(swap.line.id));
@@ -69,7 +71,7 @@ export async function fixFor(figures, context) {
     if (nearer === attempt) break;
     attempt = nearer;
   }
-  const steps = stepsOf(attempt);
+  const steps = await stepsOf(attempt, context.pause);
   return {
     steps,
     changePence: sumOf(steps, (step) => step.changePence),

@@ -112,6 +112,7 @@ export async function mealSavings(figures, { week, recipes, diets, today, pause 
 
     const fitting = open.filter((recipe) => couldReplace(recipe, meal.recipe));
     if (fitting.length === 0 || dropPence === 0) continue;
+    await pause();
     const price = mealPricer(rest, without);
     const best = await cheapestOf(
       await shortlist(fitting, meal.servings),

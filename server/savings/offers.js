@@ -49,6 +49,7 @@ export async function offersFor(app, user, { weekStart, keepStale }) {
   const draft = openBasketOf(week.baskets);
   if (draft) assertPricedBy(shop.partner, draft);
 
+  await giveWay();
   const keepMeals = Boolean(keepStale && draft);
   const figures = keepMeals
     ? summarise(draft, draft.slot, orderedPenceOf(week.baskets))
