@@ -17,7 +17,7 @@ import { formatDay, weekdayName } from '../core/calendar.js';
 import { formatPence } from '../core/money.js';
 import { costOfAdding } from '../core/spend/meals.js';
 import { effectOf, omissionsOf, standingOf, weekPenceOf } from '../core/spend/standing.js';
-import { MAX_SERVINGS } from '../core/validation/plan.js';
+import { MAX_SERVINGS } from '../core/servings.js';
 import { viewWeek } from '../store/basket/actions';
 import {
   selectLimit,

@@ -15,7 +15,7 @@ import { formatMinutes, NO_LONGER_AVAILABLE } from '../components/recipe/recipeT
 import RecipeUnavailable from '../components/recipe/RecipeUnavailable';
 import StepList from '../components/recipe/StepList';
 import { hasTimes, totalMinutes } from '../core/recipes.js';
-import { MAX_SERVINGS, MIN_SERVINGS } from '../core/validation/plan.js';
+import { MAX_SERVINGS, MIN_SERVINGS } from '../core/servings.js';
 import { selectDefaultServings } from '../store/me';
 import { colors, space, type } from '../styles/theme';
 

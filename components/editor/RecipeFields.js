@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, Text, View } from 'react-native';
 import { DIETS, RECIPE_SOURCES } from '../../core/recipes.js';
-import { MAX_SERVINGS, MIN_SERVINGS } from '../../core/validation/plan.js';
+import { MAX_SERVINGS, MIN_SERVINGS } from '../../core/servings.js';
 import Stepper from '../controls/Stepper';
 import TextField from '../controls/TextField';
 import ChefField from './ChefField';

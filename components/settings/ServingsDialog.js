@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { MAX_SERVINGS, MIN_SERVINGS } from '../../core/validation/plan.js';
+import { MAX_SERVINGS, MIN_SERVINGS } from '../../core/servings.js';
 import { updateMe } from '../../store/me';
 import Stepper from '../controls/Stepper';
 import TaskDialog from './TaskDialog';

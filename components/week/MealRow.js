@@ -4,7 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { isAvailable } from '../../core/basket/needs.js';
 import { formatPence } from '../../core/money.js';
-import { MAX_SERVINGS } from '../../core/validation/plan.js';
+import { MAX_SERVINGS } from '../../core/servings.js';
 import { selectMeals, selectMealShares } from '../../store/basket/selectors';
 import { colors, radius, shadows, space, TOUCH, type } from '../../styles/theme';
 import { servingsText } from '../basket/basketText';

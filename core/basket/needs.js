@@ -32,6 +32,9 @@ export const partsOf = (recipe) =>
     })),
   );
 
+/** The most terms, or products, that one request may ask the prices of. */
+export const MAX_PRICE_LOOKUPS = 200;
+
 export const termsOf = (recipes) => unique(recipes.flatMap(partsOf).map((part) => part.term));
 
 export const weekTerms = (meals) => termsOf(meals.filter(isAvailable).map(({ recipe }) => recipe));

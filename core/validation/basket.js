@@ -1,11 +1,10 @@
 import { z } from 'zod';
 import { MAX_HAND_QTY } from '../basket/handQuantity.js';
-import { MAX_TERM_LENGTH } from '../basket/needs.js';
+import { MAX_PRICE_LOOKUPS, MAX_TERM_LENGTH } from '../basket/needs.js';
 import { wholeNumber } from './fields.js';
 import { dateSchema } from './plan.js';
 
 export const MAX_EDITS = 500;
-export const MAX_PRICE_LOOKUPS = 200;
 
 export const weekSchema = z.object({ weekStart: dateSchema });
 

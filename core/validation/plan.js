@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { isCalendarDate } from '../calendar.js';
+import { MAX_SERVINGS, MIN_SERVINGS } from '../servings.js';
 import { idSchema, wholeNumber } from './fields.js';
 
-export const MIN_SERVINGS = 1;
-export const MAX_SERVINGS = 12;
 export const MAX_ENTRIES_PER_WEEK = 200;
 /** Over all of a week's meals, and then with each thing counted once. */
 export const MAX_INGREDIENTS_PER_WEEK = 3000;

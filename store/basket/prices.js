@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { MAX_PRICE_LOOKUPS } from '../../core/validation/basket.js';
+import { MAX_PRICE_LOOKUPS } from '../../core/basket/needs.js';
 import { serverApi } from '../serverApi';
 
 const KEPT_SECONDS = 300;
