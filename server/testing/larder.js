@@ -4,7 +4,7 @@ import { partsOf } from '../../core/basket/needs.js';
 import { addDays } from '../../core/calendar.js';
 
 // A larder kept as a cook would keep it, by its own list of what lasts. It shares with the product
-// only the conversion of an amount into packs.
+// only the conversion of an amount into packs, and the shop's word on what it sells frozen.
 
 const LASTS = [
   [/cheddar|parmesan|puree|mayonnaise/, 56],
@@ -20,8 +20,8 @@ const TINNED =
 const FRESH_DAYS = 6;
 const ENOUGH = 1e-6;
 
-function lotOf(line, terms, arrived) {
-  const name = `${terms.join(' ')} ${line.productName.toLowerCase()}`;
+function lotOf(line, terms, arrived, isFrozen) {
+  const name = `${terms.join(' ')} ${isFrozen ? 'frozen' : line.productName.toLowerCase()}`;
   const days = LASTS.find(([pattern]) => pattern.test(/frozen/.test(name) ? name : terms[0]))?.[1];
   const isTinned = TINNED.test(terms[0]);
   const tins = Number(/(\d+) ?x/i.exec(line.packSize)?.[1] ?? 1);
@@ -53,12 +53,14 @@ function take(lots, term, amount, date) {
  */
 export function shortagesOf(orders, meals, shelves) {
   const termsOf = (line) => line.itemIds.map((id) => id.replace('need-', '').replaceAll('-', ' '));
+  const freezer = Object.values(shelves).flatMap((shelf) => shelf.filter(({ frozen }) => frozen));
+  const isFrozen = (line) => freezer.some(({ productId }) => productId === line.productId);
   const lots = orders
     .toSorted((a, b) => a.weekStart.localeCompare(b.weekStart))
     .flatMap(({ lines, weekStart }) =>
       lines
         .filter((line) => line.productId && !line.haveAlready)
-        .map((line) => lotOf(line, termsOf(line), weekStart)),
+        .map((line) => lotOf(line, termsOf(line), weekStart, isFrozen(line))),
     );
   const isRight = (lot, term) =>
     lot.terms.includes(term) ||
