@@ -75,15 +75,14 @@ export async function historyKeyOf(db, userId, date) {
     .where('firstDay', '<', date)
     .executeTakeFirst();
   if (Number(baskets.count) === 0) return null;
-  const meals = await owned(db, 'planEntries', userId)
-    .select()
-    .innerJoin('recipes', 'recipes.id', 'planEntries.recipeId')
-    .select((eb) => [
-      eb.fn.countAll().as('count'),
-      eb.fn.max('changedAt').as('changedAt'),
-      eb.fn.max('recipes.updatedAt').as('editedAt'),
-    ])
-    .where('date', '<', date)
+  const entries = owned(db, 'planEntries', userId).select().where('date', '<', date);
+  const editedAt = db
+    .selectFrom('recipes')
+    .select((eb) => eb.fn.max('updatedAt').as('latest'))
+    .where('id', 'in', entries.select('recipeId'));
+  const meals = await entries
+    .select((eb) => [eb.fn.countAll().as('count'), eb.fn.max('changedAt').as('changedAt')])
+    .select(editedAt.as('editedAt'))
     .executeTakeFirst();
   return [baskets.count, baskets.versions, meals.count, meals.changedAt, meals.editedAt].join();
 }
