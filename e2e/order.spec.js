@@ -6,9 +6,20 @@ import { addMilk, AMBER, checkoutFrom, expect, expectTotal, test } from './suppo
 
 const slotRow = (page, slot) => page.getByTestId(`slot-${slot.id}`);
 
+/** Ends once the screen has read the week, so that only sending can discover a later change. */
 async function openHandoff(page, shop) {
+  const underWay = new Set();
+  page.on('request', (request) => request.url().includes('/baskets?') && underWay.add(request));
+  for (const end of ['requestfinished', 'requestfailed']) {
+    page.on(end, (request) => underWay.delete(request));
+  }
   await shop.open('Basket');
   await button(page, 'Check out').click();
+  await text(page, /^For the week of/).waitFor();
+  await expect(async () => {
+    await page.waitForTimeout(300);
+    expect(underWay.size).toBe(0);
+  }).toPass();
 }
 
 test('Check 9: Slot taken', async ({ page, shop, cook }) => {
@@ -114,7 +125,6 @@ test('a slot that another device moved is shown before anything is sent', async 
 }) => {
   const basket = await withSlot(cook, await shop.stewBasket());
   await openHandoff(page, shop);
-  await page.waitForLoadState('networkidle');
   const slots = await slotsOf(cook);
   await reserve(
     cook,
