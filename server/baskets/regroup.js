@@ -1,5 +1,5 @@
 import { withoutProducts } from '../../core/basket/decisions.js';
-import { joinExtras } from '../../core/basket/extras.js';
+import { joinExtras, originalOf } from '../../core/basket/extras.js';
 import { freeze } from '../../core/basket/sent.js';
 import { joinDecisions, splitDecisions } from '../../core/basket/splitDecisions.js';
 import { addDays, weekStartOf } from '../../core/calendar.js';
@@ -73,12 +73,11 @@ function joined(kept, other) {
   const isSameShop = other.retailerId === kept.retailerId;
   const { decisions, extras } = other.contents;
   // An extra from another shop is sought again at the next build.
-  const awaited = ({
-    product,
-    qty,
-    original = product && { retailerId: other.retailerId, product, qty },
-    ...extra
-  }) => ({ ...extra, qty, product: null, original });
+  const awaited = (extra) => ({
+    ...extra,
+    product: null,
+    original: originalOf(extra, other.retailerId),
+  });
   return withContents(kept, {
     decisions: joinDecisions(
       kept.contents.decisions,
