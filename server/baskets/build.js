@@ -85,7 +85,8 @@ export function buildBasket(app, user, partner, weekStart) {
     assertShoppable(mealsToShopFor(meals));
     const before = openBasketOf(records) ?? newBasket(user.id, weekStart);
     const record = await saveDraft(app.db, await draftFrom(app, partner, before, records, meals));
-    if (record.retailerId !== before.retailerId) await retireReceipts(app.db, user.id, [record.id]);
+    const hasChangedShop = before.contents && record.retailerId !== before.retailerId;
+    if (hasChangedShop) await retireReceipts(app.db, user.id, [record.id]);
     if (!record.slot) await releaseHold(app, before);
     await giveWay();
     return { record, meals };
