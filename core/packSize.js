@@ -76,10 +76,11 @@ function measuresIn(text) {
     if (/\d$/.test(before) || NOT_A_SIZE_AFTER.test(after)) continue;
     const unit = UNIT_SIZES.find(({ pattern }) => pattern.test(unitName.toLowerCase()));
     const times = Number(timesBefore ?? timesAfter ?? 1);
-    // A weight range promises only its lower end. "No 5 - 500g" is not a range.
+    // A weight range counts as its middle, like a printed typical weight. "No 5 - 500g" is not a range.
     const isRange =
       from && toNumber(from) < toNumber(number) && toNumber(from) * 3 > toNumber(number);
-    const total = tidy(toNumber(isRange ? from : number) * unit.size * times);
+    const each = isRange ? (toNumber(from) + toNumber(number)) / 2 : toNumber(number);
+    const total = tidy(each * unit.size * times);
     if (total === 0) continue;
     measures.push({
       printed: from && !isRange ? printed.slice(printed.lastIndexOf(number)) : printed,

@@ -26,6 +26,18 @@ const CASES = {
     ['leg of lamb', '1800 g', 'Each', 1, 'Lamb Whole Leg Joint', 1570], ['leg of lamb', '1800 g', 'Each', null, 'Lamb Half Leg Joint', 800],
     ['rings pineapple from a can', '2 piece', '227g', 1, 'Pineapple Slices in Juice'],
   ],
+  'reads a cut-short weight beside a count, and a weight range as its middle': [
+    ['fresh tuna', '450 g', 'x2', 3, 'Tuna Steaks x2 220...', 500], ['fresh tuna', '4 piece', 'x2', 2, 'Tuna Steaks x2 220...', 500],
+    ['chicken', '1500 g', '1kg-2.3kg', 1, 'Whole Chicken'], ['chicken', '2300 g', '1kg-2.3kg', 2, 'Whole Chicken'],
+  ],
+  'counts a heavy bird or ball as one': [
+    ['chickens', '4 piece', '2.4kg', 4, 'Extra Large Whole Chicken'], ['mozzarella', '2 piece', '210g', 2, 'Mozzarella'],
+    ['dover sole', '4 piece', '250g', 4, 'Dover Sole'],
+  ],
+  'finds half of a mixed pack to be of one colour': [
+    ['green chilli', '2 piece', '65g', 1, 'Mixed Chillies'], ['green chillies', '60 g', '65g', 2, 'Mixed Chillies'],
+    ['chillies', '60 g', '65g', 1, 'Mixed Chillies'],
+  ],
   'never lets floating-point noise buy a pack': [
     ['yeast', `${4.03 * 1000} g`, '10g', 403], ['rice', Array(3).fill(`${(250 * 4) / 6} g`).join(' + '), '500g', 1],
     ['rice', '500.1 g', '500g', 2], ['salt', '0.001 pinch', '25kg', 1],

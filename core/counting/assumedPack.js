@@ -16,7 +16,7 @@ const LEAST_DEAR_BOTTLE = 500;
 const DEAR_BOTTLE_PENCE = 700;
 
 // "Steak 22...", "Cans 4x33...", "Wine 75c...": the shop's own list has cut the size short.
-const CUT_SHORT = /[a-z,.)] (?:(\d{1,2})x)?([1-9]\d{0,2})(\.\d?)?([mc])?(?:\.{3}|…)$/i;
+const CUT_SHORT = /(?:[a-z,.)]|x\d+) (?:(\d{1,2})x)?([1-9]\d{0,2})(\.\d?)?([mc])?(?:\.{3}|…)$/i;
 
 /** Whether a name's word for the thing, `noun`, is written as the singular. */
 const namesOne = (productName, noun) =>
@@ -24,9 +24,9 @@ const namesOne = (productName, noun) =>
     .split(/[^a-z]+/)
     .includes(noun);
 
-/** Whether a name says 'one' steak, fillet or joint, or 'several'. Null for any other product. */
+/** Whether a name says 'one' cut, bird or mozzarella, or 'several'. Null for any other product. */
 export function cutsNamed(productName, { key }) {
-  const cut = /\b(?:steak|fillet|joint|chop)$/.exec(key)?.[0];
+  const cut = /\b(?:steak|fillet|joint|chop|chicken|duck|turkey|goose|mozzarella)$/.exec(key)?.[0];
   if (!cut) return null;
   return namesOne(productName, cut) ? 'one' : 'several';
 }
@@ -72,10 +72,11 @@ function leastGrams({ productName, unitPricePence }, { key, weight }, density) {
  */
 export function assumedPack(product, { sold, density }) {
   const printed = packOf(product);
-  if (printed) return mayBeByTheKilo(product, sold) ? { ...printed, isLeast: true } : printed;
-  const cutShort = cutShortPack(product.productName);
+  const cutShort = !printed?.grams && !printed?.millilitres && cutShortPack(product.productName);
   // "Extract 38..." may be 38 ml, but no steak or fillet is sold in tens of grams.
-  if (cutShort) return { ...cutShort, isGuess: !cutsNamed(product.productName, sold) };
+  if (cutShort && cutsNamed(product.productName, sold)) return { ...printed, ...cutShort };
+  if (printed) return mayBeByTheKilo(product, sold) ? { ...printed, isLeast: true } : printed;
+  if (cutShort) return { ...cutShort, isGuess: true };
   if (isSoldSingly(product, sold)) return { count: 1 };
   return { grams: leastGrams(product, sold, density), isLeast: true };
 }

@@ -10,7 +10,7 @@ export const PIECES = {
   // Vegetables
   onion: 150, 'baby onion': 20, 'button onion': 20, 'pearl onion': 10, 'pickling onion': 20,
   'pickled onion': 12, shallot: 30, 'banana shallot': 45, 'echalion shallot': 45, 'thai shallot': 10,
-  leek: 165, 'baby leek': 25, carrot: 80, 'baby carrot': 15, 'chantenay carrot': 25, parsnip: 120,
+  leek: 165, 'baby leek': 35, carrot: 100, 'baby carrot': 15, 'chantenay carrot': 25, parsnip: 120,
   potato: 175, 'baking potato': 200, 'large baking potato': 300, 'jacket potato': 200,
   'waxy potato': 100, 'new potato': 40, 'baby potato': 35,
   'salad potato': 40, 'charlotte potato': 50, 'jersey royal': 35, 'jersey royal potato': 35,
@@ -33,7 +33,8 @@ export const PIECES = {
   'snap pea': 4, 'asparagus tip': 10, lemongrass: 12, 'lemon grass': 12, 'water chestnut': 8,
   olive: 4, caper: 0.3, caperberry: 5, 'caper berry': 5, gherkin: 25, pickle: 30, cornichon: 6,
   // Fruit and nuts
-  apple: 150, 'cooking apple': 250, 'bramley apple': 250, pear: 160, quince: 250, banana: 120,
+  apple: 150, 'cooking apple': 250, 'bramley apple': 250, pear: 135,
+  'mini apple': 90, quince: 250, banana: 120,
   orange: 180, lemon: 100, 'preserved lemon': 30, lime: 65, grapefruit: 300, clementine: 75,
   satsuma: 75, tangerine: 75, mandarin: 75, 'easy peeler': 75, kumquat: 12, peach: 130, nectarine: 130,
   plum: 65, greengage: 30, damson: 12, apricot: 45, 'dried apricot': 8, fig: 45, 'dried fig': 20,
@@ -87,7 +88,7 @@ export const PORTIONS = {
   // Fish, as fillets unless the name says otherwise
   fillet: 130, salmon: 125, cod: 130, haddock: 130, hake: 130, pollock: 130, halibut: 150, fish: 130,
   bass: 90, seabass: 90, bream: 90, trout: 120, mackerel: 90, herring: 90, kipper: 100, plaice: 120,
-  sole: 120, mullet: 100, 'tuna steak': 120, 'fresh tuna': 120, 'skate wing': 250, squid: 100,
+  sole: 120, 'dover sole': 300, mullet: 100, 'tuna steak': 120, 'fresh tuna': 120, 'skate wing': 250, squid: 100,
   'salmon side': 900, lobster: 450, crab: 600, 'dressed crab': 120, fishcake: 110,
   // Dairy and bakery
   mozzarella: 125, burrata: 150, feta: 200, halloumi: 225, camembert: 250, 'goat cheese': 110,

@@ -31,6 +31,8 @@ const HEAVIEST_JAR_OF_HERB = 18;
 const FRESH_PER_DRIED_HERB = 3;
 const TINNED_PER_DRIED_PULSE = 2.3;
 const DRAINED_SHARE = 0.6;
+const CHILLI_OF_ONE_COLOUR = /\b(?:red|green) chilli$/;
+const SHARE_OF_A_MIXED_PACK = 0.5;
 
 /** Cubes, pots and powder, as the cubes they stand for and the stock they make. */
 function stock(pack, { key, name, unit }) {
@@ -87,8 +89,9 @@ export const madeFrom = (pack, facts) =>
   separatedEggs(pack, facts) ??
   madeWithWater(pack, facts);
 
-/** Grams of the recipe's thing that a gram of the product stands for: dried for fresh, or the reverse. */
+/** Grams of the recipe's thing that a gram of the product stands for, such as dried for fresh. */
 export function strengthOf(pack, { key, name, weight }) {
+  if (CHILLI_OF_ONE_COLOUR.test(key) && name.includes('mixed')) return SHARE_OF_A_MIXED_PACK;
   const wantsDried = /\b(?:dried|ground)\b/.test(key);
   if (weight?.herb && !wantsDried) {
     const isSmallJar = pack.grams <= HEAVIEST_JAR_OF_HERB && !name.includes('fresh');
@@ -107,6 +110,7 @@ export function mayDifferFromPack(term, weight) {
   return (
     Boolean(weight?.herb || weight?.container) ||
     /\b(?:or|stock)\b/.test(term) ||
+    CHILLI_OF_ONE_COLOUR.test(key) ||
     made.some((pattern) => pattern.test(key))
   );
 }
