@@ -14,10 +14,11 @@ const RUN_TOGETHER =
   );
 
 // Words that lose their last letter as if they were plurals.
-const END_IN_S = 'maris calvados pois frais madras cassis pastis haggis physalis molasses brussels';
+const END_IN_S = `maris calvados pois frais madras cassis pastis haggis physalis molasses brussels
+  charentais paris christmas`;
 
 const WORDINGS = new Map([
-  ...END_IN_S.split(' ').map((word) => [singular(word), word]),
+  ...END_IN_S.split(/\s+/).map((word) => [singular(word), word]),
   ...RUN_TOGETHER.map((phrase) => [phrase.replace(/\W/g, ''), phrase]),
   ['raselhanout', 'ras el hanout'],
   ['lambslettuce', "lamb's lettuce"],
@@ -29,6 +30,8 @@ const WORDINGS = new Map([
   ['birdeye', "bird's-eye"],
   ['concentrate', 'from concentrate'],
   ['jar', 'from a jar'],
+  ['flavour', 'flavoured'],
+  ['coldwater', 'cold-water'],
   ['<value>', 'value range'],
   ['<snacks>', 'sold as a snack'],
   ['<bakery>', 'from the bakery'],
@@ -91,7 +94,8 @@ export const smallPack = (want) =>
     : { text: 'unusually small pack', distance: 3 };
 
 export const imitation = (diet) => ({ text: `${diet} alternative`, distance: 5 });
-export const otherPacking = (word) => ({ text: `not in ${word}`, distance: 1 });
+export const otherPacking = (words) => ({ text: `not in ${inPlainWords(words)}`, distance: 1 });
+export const withCompanion = (word) => ({ text: `with ${inPlainWords([word])}`, distance: 4 });
 export const MIXED = { text: 'in a mix', distance: 3 };
 export const CUT_SHORT = { text: 'name cut short by the shop', distance: 4 };
 export const LARGE_PACK = { text: 'unusually large pack', distance: 3 };

@@ -58,7 +58,8 @@ function hasSameHead(phrase, positions, want, { words, parts }) {
 function otherDifferences(want, shown) {
   const { pack, says, parts } = shown;
   const lacking = want.wished.filter((word) => !says(word) && !isBorneOut(word, shown));
-  const isPackedOtherwise = want.packedIn && parts.includes('packing') && !says(want.packedIn);
+  const isPackedOtherwise =
+    (parts.includes('packing') || says('<fresh>')) && !want.packedIn.every(says);
   return [
     want.imitation && differs.imitation(want.imitation),
     lacking.length > 0 && differs.lacks(lacking, want),

@@ -24,13 +24,21 @@ const ruleFor = (word, wordClass, want) =>
 const classAt = (at, want, { words, classes }) =>
   want.known.openNames ? classOf(words[at]) : classes[at];
 
+/** True of a food paired with the flavour asked for: "Duck & Orange Pâté" is nearly duck pâté. */
+function isACompanion(at, want, { words }) {
+  const isPaired = (step) =>
+    words[at + step] === 'and' && want.flavours.includes(words[at + 2 * step]);
+  return (isPaired(1) || isPaired(-1)) && words.includes(want.name.at(-1), at + 1);
+}
+
 /** A word that shows at once that the product is something else, as most candidates are. */
 export function anotherThingIn(reading, want) {
   for (let at = reading.words.length - 1; at >= 0; at -= 1) {
     const word = reading.words[at];
     if (reading.parts[at] !== 'main' || reading.classes[at] === 'plain') continue;
-    if (!want.allWords.has(word) && ruleFor(word, classAt(at, want, reading), want) === 'refuse')
-      return word;
+    if (want.allWords.has(word) || ruleFor(word, classAt(at, want, reading), want) !== 'refuse')
+      continue;
+    if (!isACompanion(at, want, reading)) return word;
   }
   return undefined;
 }
@@ -63,7 +71,8 @@ export function weighLeftovers(phrase, end, want, shown) {
   for (let at = 0; at < words.length; at += 1) {
     if (phrase.includes(words[at]) && parts[at] !== 'with') continue;
     const rule = ruleForLeftover(at, at > end, want, shown);
-    if (rule === 'refuse') return { refused: words[at] };
+    if (rule === 'refuse' && !isACompanion(at, want, shown)) return { refused: words[at] };
+    if (rule === 'refuse') differences.push(differs.withCompanion(words[at]));
     if (rule === 'near') differences.push(differs.alsoSays(words[at], want));
     if (rule === 'doubt') unknown.push(at);
   }

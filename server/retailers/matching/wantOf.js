@@ -29,7 +29,13 @@ const OPPOSED = wordTable(OPPOSITES);
 const changesIt = (word) => classOf(word) === 'changed';
 const unlisted = (rules) => ({ usually: [], rules: new Map(Object.entries(rules)) });
 // Nothing is known of an unlisted food's aisle or packaging, and still less of any other thing's.
-const UNLISTED_FOOD = unlisted({ tinned: 'allow', dried: 'near', '<snacks>': 'allow' });
+const UNLISTED_FOOD = unlisted({
+  tinned: 'allow',
+  dried: 'near',
+  '<snacks>': 'allow',
+  style: 'allow',
+  flavour: 'near',
+});
 const UNLISTED_THING = unlisted({
   ...Object.fromEntries(UNLISTED_FOOD.rules),
   '<nonfood>': 'allow',
@@ -160,7 +166,8 @@ export function wantOf(meaning, remark, standsFor) {
     known,
     standsFor,
     sizes: sizesOf(known, isChanged, others),
-    packedIn: remark[0] === 'in' ? remark.findLast(isThing) : undefined,
+    packedIn: packing.filter(isThing),
+    flavours: known.names ? [] : needed.filter(isThing),
     isVegan: words.includes('vegan'),
     // A label may give two of the food's names: "Triple Sec Orange Liqueur".
     ruleFor: (word) =>

@@ -50,7 +50,7 @@ export const TELLING_BRANDS = {
     'original source, radox, nivea, palmolive, garnier, carex, air wick, febreze, fairy, cif, flash, dri pak, harpic, finish, ogx, lacura, colgate, aquafresh, loreal, rimmel, maybelline, e45, sudocrem, george home, habitat, play doh, lego',
   gardening: 'mr fothergill, sutton, unwin, thompson and morgan',
   imitation: 'elmlea, flora, stork, clover, i cant believe, utterly butterly, benecol, frylight',
-  jar: 'schwartz, bart, steenberg',
+  jar: 'schwartz, bart, steenberg, saxa',
   '<value>': 'ms molly',
   preserved: 'very lazy',
   tinned: 'bold bean',

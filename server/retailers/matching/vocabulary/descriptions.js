@@ -74,7 +74,7 @@ export const CHANGED = `dried sundried sunblush semi freeze dehydrated ground cr
   roasted roasting toasted baked bake grilled chargrilled flamegrilled flame charred griddled
   fried stirfry boiled steamed steam microwave microwaveable microwavable poached braised stewed
   sauteed saute seared pulled mashed mushy creamed whipped refried scrambled breaded battered
-  crumbed dusted coated covered crispy crusted glazed glace candied crystallised crystalised
+  crumbed dusted coated covered crispy crusted glazed glace candied crystallised
   caramelised pickled fermented preserved marinated marinaded seasoned spiced spicy peppered herby
   garlicky cheesy buttery buttered minted fruity nutty salty sticky fiery tangy stuffed filled
   topped loaded wrapped layered dressed infused flavour flavouring scented inspired style blend
@@ -104,12 +104,12 @@ export const PREPARATION = `${PREPARED} cold warm lukewarm tepid boiling ice roo
   simmering warmed cooled style type quality micro heavily thoroughly well ladle part portion
   rough tall marbled fully rubbed meaty deeply foraged woodfire dipping quantity tablespoon teaspoon
   tbsp tbp tsp heaped level generous scant spare preferably ideally ripened unpeeled undyed scored middle centre
-  blanched`;
+  blanched pared`;
 
 /** Made into something else, but by a step that the cook can take: the plain food is near. */
 export const DONE_AT_HOME = `cooked boiled steamed poached baked roast roasted mashed
   whipped ground cracked powdered flaked seasoned prepared rolled instant fried chargrilled
-  caramelised marinated crispy braised sauteed grilled griddled charred minted buttered herby`;
+  caramelised marinated crispy braised sauteed grilled griddled charred minted buttered herby spicy`;
 
 /** Plain on a label, but worth having when a term asks for it. */
 export const PREFERENCES = `organic freerange cornfed unwaxed fairtrade halal kosher lean mature mild
@@ -128,7 +128,7 @@ export const OPPOSITES = {
   fillet: 'whole',
   whole: 'fillet half piece',
   frozen: 'tinned <cupboard> <fresh>',
-  fresh: 'dried jar tinned frozen',
+  fresh: 'dried jar tinned frozen longlife',
   unsmoked: 'smoked',
   unsweetened: 'sweetened',
   fine: 'coarse flake rock',
@@ -150,6 +150,8 @@ export const COMES_WITH = {
   fresh: '<fresh>',
   icecream: 'frozen',
   sorbet: 'frozen',
+  bisque: 'soup',
+  chowder: 'soup',
   light: 'lowfat',
   lowfat: 'light',
   vegan: 'plant vegetarian alternative style imitation frozen',
