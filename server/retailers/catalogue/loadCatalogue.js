@@ -1,5 +1,5 @@
 import { searchPhrases } from '../matching/searchPhrases.js';
-import { verdictsOn } from '../matching/verdicts.js';
+import { shelfOf } from '../shelves.js';
 import { learnLoosePrices } from './learnLoosePrices.js';
 import { learnShop } from './learnShop.js';
 import { productSearch } from './productSearch.js';
@@ -13,7 +13,7 @@ const PRODUCTS_PER_TRIAL = 400;
 function warmUp(products, candidates) {
   for (let at = PRODUCTS_PER_TRIAL; at < products.length; at += PRODUCTS_PER_TRIAL) {
     const term = products[at].reading.words.slice(-1).join();
-    verdictsOn(term, candidates(term));
+    shelfOf(term, candidates(term));
   }
 }
 

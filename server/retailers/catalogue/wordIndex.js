@@ -1,25 +1,29 @@
 /** Which products have which words in their names, as printed or in standard spelling. */
 export function indexWords(products) {
+  // Places in `products`, so that lists are intersected without visiting the products.
   const postings = new Map();
-  for (const product of products) {
-    const { words, facts, respelled } = product.reading;
+  products.forEach(({ reading: { words, facts, respelled } }, place) => {
     for (const word of [...words, ...facts, ...respelled]) {
       const listed = postings.get(word);
-      if (!listed) postings.set(word, [product]);
-      else if (listed.at(-1) !== product) listed.push(product);
+      if (!listed) postings.set(word, [place]);
+      else if (listed.at(-1) !== place) listed.push(place);
     }
-  }
+  });
 
-  const withWord = (word) => postings.get(word) ?? [];
-  return {
-    words: () => [...postings.keys()],
-    withWord,
-    withAll(words) {
-      const [rarest, ...others] = words.toSorted((a, b) => withWord(a).length - withWord(b).length);
-      if (others.length === 0) return withWord(rarest);
-      return withWord(rarest).filter(({ reading }) =>
-        others.every((word) => reading.words.includes(word) || reading.facts.includes(word)),
-      );
-    },
-  };
+  const placesOf = (word) => postings.get(word) ?? [];
+  const withAll = (words) =>
+    words
+      .map(placesOf)
+      .reduce(inBoth)
+      .map((place) => products[place]);
+  return { words: () => [...postings.keys()], withWord: (word) => withAll([word]), withAll };
+}
+
+/** The numbers that two ascending lists share. */
+function inBoth(some, others) {
+  let at = 0;
+  return some.filter((number) => {
+    while (at < others.length && others[at] < number) at += 1;
+    return others[at] === number;
+  });
 }
