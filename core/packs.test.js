@@ -32,7 +32,7 @@ const CASES = {
   ],
   'counts a heavy bird or ball as one': [
     ['chickens', '4 piece', '2.4kg', 4, 'Extra Large Whole Chicken'], ['mozzarella', '2 piece', '210g', 2, 'Mozzarella'],
-    ['dover sole', '4 piece', '250g', 4, 'Dover Sole'],
+    ['dover sole', '4 piece', '250g', 4, 'Dover Sole'], ['dover sole fillets', '4 piece', '250g', 2, 'Dover Sole'],
   ],
   'finds half of a mixed pack to be of one colour': [
     ['green chilli', '2 piece', '65g', 1, 'Mixed Chillies'], ['green chillies', '60 g', '65g', 2, 'Mixed Chillies'],

@@ -88,7 +88,8 @@ export const PORTIONS = {
   // Fish, as fillets unless the name says otherwise
   fillet: 130, salmon: 125, cod: 130, haddock: 130, hake: 130, pollock: 130, halibut: 150, fish: 130,
   bass: 90, seabass: 90, bream: 90, trout: 120, mackerel: 90, herring: 90, kipper: 100, plaice: 120,
-  sole: 120, 'dover sole': 300, mullet: 100, 'tuna steak': 120, 'fresh tuna': 120, 'skate wing': 250, squid: 100,
+  'dover sole': 300, 'lemon sole': 280, 'sole fillet': 120,
+  sole: 120, mullet: 100, 'tuna steak': 120, 'fresh tuna': 120, 'skate wing': 250, squid: 100,
   'salmon side': 900, lobster: 450, crab: 600, 'dressed crab': 120, fishcake: 110,
   // Dairy and bakery
   mozzarella: 125, burrata: 150, feta: 200, halloumi: 225, camembert: 250, 'goat cheese': 110,
