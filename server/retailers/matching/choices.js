@@ -41,6 +41,9 @@ function completedByFirst(choice, first) {
   if (isOnlyACut && !foodNamed(choice)) {
     return [...first.filter((word) => classOf(word) !== 'cut' && !describes(word)), ...choice];
   }
+  // "Black-eyed peas or beans" asks for no other beans.
+  const whole = [...first.slice(0, -1), ...choice];
+  if (!foodNamed(choice) && foodNamed(whole)) return whole;
   const isDried = first[0] === 'dried' && first.length > 1 && choice.length === 1;
   return isDried ? ['dried', ...choice] : choice;
 }

@@ -26,6 +26,7 @@ const FIELDS = {
   imitated: isYes,
   exact: isYes,
   anyOrder: isYes,
+  varietyAfter: isYes,
   openNames: isYes,
 };
 

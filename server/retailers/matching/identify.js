@@ -31,11 +31,13 @@ function wordsAfter({ food, name }, words) {
 
 /** False when what follows a food's name makes another thing of it: "lemon balm", "banana leaf". */
 function isTheThing({ food, name, after, ofIt }) {
+  // A variety, a place or a name in another language may follow: "Brie de Meaux".
+  const mayBeQualified =
+    name.length > 1 ? after.length > 1 || !food.flavour : food.varietyAfter && !food.exact;
   return after.every((word) => {
     if (name.includes(word)) return classOf(word) !== 'thing';
     if (ofIt.includes(word) || isHandling(word)) return true;
-    // A name in another language may follow: "fish sauce nam pla".
-    if (classOf(word) === 'unknown') return name.length > 1 && after.length > 1;
+    if (classOf(word) === 'unknown') return mayBeQualified;
     return classOf(word) !== 'thing' && food.rules.get(word) !== 'refuse';
   });
 }

@@ -6,9 +6,11 @@ import { foodNamed } from './foods.js';
 import { identify, isHandling } from './identify.js';
 import { respell } from './respell.js';
 import { correctionOf } from './slips.js';
+import { splitChoice } from './splitChoice.js';
+import { DIETS } from './vocabulary/descriptions.js';
 import { wordsOf } from './vocabulary/lists.js';
 import { wantOf } from './wantOf.js';
-import { classOf, isBreak, tokenise } from './words.js';
+import { classOf, tokenise } from './words.js';
 
 const MOST_LETTERS = 200;
 const MOST_WORDS = 20;
@@ -16,20 +18,13 @@ const MOST_WORDS = 20;
 const LEAN = /\b(?:[1-9]|10) ?%? fat\b/gi;
 const NO_FAT = /\b0 ?%? fat\b/gi;
 const PERCENTAGE = /\b[1-9]\d? ?%? (?:fat|cocoa(?: solids?)?)\b/gi;
-const OPENS_A_REMARK = new Set(wordsOf('to in with from not without like'));
 const MADE_FROM_ONE_FOOD = new Set(wordsOf('puree pulp coulis compote mash crumb'));
 
+const DIET = new Set(wordsOf(DIETS));
 const DIET_WITHOUT = { meat: 'vegetarian', dairyOrEgg: 'vegan' };
 
 // "Pepper" has two meanings. A recipe's amount settles which (see core/needTerm.js).
 const PEPPERS = [wordsOf('black pepper'), wordsOf('bell pepper')];
-
-/** "Leg of lamb" is sold as "lamb leg", but "cream of mushroom soup" as it is said. */
-function thingFirst(words) {
-  const of = words.indexOf('of');
-  if (of < 1 || of === words.length - 1 || words.at(-1) === 'soup') return words;
-  return [...words.slice(of + 1), ...words.slice(0, of)].filter((w) => classOf(w) !== 'number');
-}
 
 /** A vegan meal that asks for pesto needs vegan pesto on the shelf. */
 function imitationsOf({ food, words }, remark) {
@@ -64,25 +59,27 @@ function withOtherFoods(meaning, remark) {
   ];
 }
 
-/** "Peppers from a jar" are tinned peppers, and "bones from a chicken" are chicken bones. */
-function withOrigin(named, [from, ...origin]) {
-  if (from !== 'from' || origin.length === 0) return named;
-  const { food, name } = identify(origin);
-  if (food) return foodNamed(named) ? named : [...name, ...named];
-  return ['tinned', 'jar'].includes(origin.at(-1)) ? ['tinned', ...named] : named;
-}
-
 function wantsOfChoice(words) {
-  const end = words.findIndex((word, at) => at > 0 && (isBreak(word) || OPENS_A_REMARK.has(word)));
-  const named = thingFirst((end < 0 ? words : words.slice(0, end)).filter((w) => !isBreak(w)));
+  const { named, remark } = splitChoice(words);
   if (named.length === 0) return [];
-  const remark = end < 0 ? [] : words.slice(end);
-  const found = identify(withOrigin(named, remark));
+  const found = identify(named);
   const saysNoMore = (word) => isHandling(word) || classOf(word) === 'plain';
   if (found.name.join() === 'pepper' && found.others.every(saysNoMore)) {
     return PEPPERS.map((pepper) => wantOf(identify(pepper), remark));
   }
   return withOtherFoods(found, remark);
+}
+
+const wantsOf = (words) => choicesOf(words).flatMap(wantsOfChoice);
+
+/**
+ * What some words ask for with their slips put right. Unless that spells a food's name or a diet,
+ * they may have been meant as typed: "marsh samphire" is no mash.
+ */
+function correctedWantsOf(words, slips) {
+  const corrected = wantsOf(respell(words.map((word) => correctionOf(word) ?? word)));
+  const isSure = (word) => DIET.has(word) || corrected.some(({ name }) => name.includes(word));
+  return slips.map(correctionOf).some(isSure) ? corrected : [...corrected, ...wantsOf(words)];
 }
 
 function read(term) {
@@ -92,13 +89,11 @@ function read(term) {
   const typed = tokenise(text).slice(0, MOST_WORDS);
   const opensWithQuantity = typed.length > 1 && /^[1-9]\d*$/.test(typed[0]);
   const words = respell(typed).slice(opensWithQuantity && typed[1] !== 'spice' ? 1 : 0);
-  const wantsOf = (spelled) => choicesOf(spelled).flatMap(wantsOfChoice);
   const slips = words.filter(correctionOf);
-  const corrected = respell(words.map((word) => correctionOf(word) ?? word));
   return {
     wants: wantsOf(words),
     slips,
-    correctedWants: slips.length > 0 ? wantsOf(corrected) : [],
+    correctedWants: slips.length > 0 ? correctedWantsOf(words, slips) : [],
   };
 }
 

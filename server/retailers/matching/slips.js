@@ -1,11 +1,19 @@
 import { groupBy } from '../../../core/lists.js';
 import { FOODS } from './foods.js';
+import { isHandling } from './identify.js';
+import { wordsOf } from './vocabulary/lists.js';
+import { NOT_FOOD } from './vocabulary/things.js';
 import { classOf, knownWords } from './words.js';
 
 // Among shorter words, too many real ones are a letter apart.
 const SHORTEST = 5;
 
-const BY_FIRST_LETTER = groupBy(knownWords(), (word) => word[0]);
+// No recipe means these: "shiro miso" has no shirt in it.
+const HOUSEHOLD = new Set(wordsOf(NOT_FOOD));
+const BY_FIRST_LETTER = groupBy(
+  knownWords().filter((word) => !HOUSEHOLD.has(word)),
+  (word) => word[0],
+);
 // A word that some food has a rule for is spelled as meant: "crumbly" is no slip for "crumble".
 const RULED_ON = new Set(FOODS.flatMap(({ rules }) => [...rules.keys()]));
 
@@ -22,7 +30,8 @@ function isOneSlip(a, b) {
 
 /** The known word that an unknown one is a slip away from, if any. */
 export function correctionOf(word) {
-  if (word.length < SHORTEST || classOf(word) !== 'unknown' || RULED_ON.has(word)) return undefined;
+  const isKnown = classOf(word) !== 'unknown' || RULED_ON.has(word) || isHandling(word);
+  if (word.length < SHORTEST || isKnown) return undefined;
   const known = (BY_FIRST_LETTER.get(word[0]) ?? []).filter((other) => isOneSlip(word, other));
   // A rare food with a short name, taken for a plain word, would be dropped without trace.
   const isSafe = (other) => classOf(other) !== 'plain' || word.length > SHORTEST + 1;

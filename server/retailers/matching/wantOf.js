@@ -9,6 +9,7 @@ import {
   KINDS_OF_FOOD,
   OPPOSITES,
   PREFERENCES,
+  TASTES,
   VARIANT,
 } from './vocabulary/descriptions.js';
 import { wordsOf, wordTable } from './vocabulary/lists.js';
@@ -20,6 +21,7 @@ const CUISINE = new Set(wordsOf(CUISINES));
 const DIET = new Set(wordsOf(DIETS));
 const HOME_MADE = new Set(wordsOf(DONE_AT_HOME));
 const PREFERRED = new Set(wordsOf(PREFERENCES));
+const TASTE = new Set(wordsOf(TASTES));
 const OF_ANYTHING = new Set(wordsOf('sauce paste spread soup powder mix juice seasoning'));
 const DRINK = new Set(wordsOf(DRINKS));
 const HOUSEHOLD = new Set(wordsOf(NOT_FOOD));
@@ -35,6 +37,7 @@ const UNLISTED_FOOD = unlisted({
   '<snacks>': 'allow',
   style: 'allow',
   flavour: 'near',
+  drink: 'near',
 });
 const UNLISTED_THING = unlisted({
   ...Object.fromEntries(UNLISTED_FOOD.rules),
@@ -54,6 +57,7 @@ function fateOf(word, { food, name, others, words }) {
   const rule = food?.rules.get(word);
   if (DIET.has(word)) return 'needed';
   if (food?.usually.includes(word) || isHandling(word)) return 'dropped';
+  if (food && TASTE.has(word)) return 'dropped';
   if (rule === 'refuse' && wordClass === 'variant') return 'needed';
   // A second name for the same food adds nothing: "rolled porridge oats".
   const isSaid = (other) => other.at(-1) === word || other.every((one) => words.includes(one));

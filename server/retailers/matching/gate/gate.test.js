@@ -129,6 +129,26 @@ const LINES = {
     '100 g red currants': 'not found',
     '100 g currants': '1 × Seedless Raisins 500g (raisin, not currant)',
   },
+  'a real word taken for a slip loses nothing': {
+    '1 piece crumbled chicken stock cube': '1 × Chicken Stock Cubes 10 x 10g',
+    '1 pinch good grating of nutmeg': '1 × Ground Nutmeg 50g',
+    '200 g forced leeks': '1 × Zappy Leeks 500g (not forced leek)',
+    '1 tbsp shiro miso': '1 × Miso Paste 100g (not shiro miso)',
+    '100 g peanutt butter': 'not found',
+    '100 g vegitarian bacon': 'not found',
+  },
+  'an instruction needs no comma': {
+    '2 piece red chillies seeds removed': '1 × Red Chillies 65g',
+    '1 tsp cumin seeds pounded well': '1 × Blue Quorble Jeera Seeds 100g',
+    '200 g dried butter beans soaked overnight': '1 × Dried Butter Beans 500g',
+    '50 g raisins steeped in rum': '1 × Seedless Raisins 500g',
+  },
+  'what is cut from a food, or follows its name, is still that food': {
+    '6 piece rings of brown onion': '1 × Zappy Brown Onions 1kg',
+    '200 g darnes of cod': '1 × Skinless Cod Fillets 250g (not darne cod)',
+    '150 g pecorino sardo maturo': '1 × Pecorino Romano 170g (not pecorino sardo maturo)',
+    '10 g lemon verbena': 'not found',
+  },
   'the piece asked for rules out a form without it': {
     '30 g pecorino': '1 × Grated Pecorino 60g',
     '1 piece pecorino rind': '1 × Pecorino Romano 170g',

@@ -35,7 +35,7 @@ export const MISLEADING_BRANDS = `blue dragon, silver spoon, green giant, green 
 /** Ranges whose name says what kind of product it is. */
 export const TELLING_BRANDS = {
   vegan: `plant chef, plant pioneer, plant menu, plant kitchen, plant living, plantliving, omv,
-    plant revolution, wicked kitchen, alpro, oatly, violife, vivera, beyond meat, beyond, this isnt,
+    plant revolution, planted, wicked kitchen, alpro, oatly, violife, vivera, beyond meat, beyond, this isnt,
     naturli, squeaky bean, sheese, vitalite, koko, plenish, califia, coconut collab, cocos, nush,
     nurishh, moving mountain, la vie, vbite, nomo, moo free, oggs, crackd, green cuisine,
     juicy marble, almond breeze, meatless farm, tofoo, rude health, provamel, vegetarian butcher, taste and glory, vfc, oumph`,

@@ -104,12 +104,17 @@ export const PREPARATION = `${PREPARED} cold warm lukewarm tepid boiling ice roo
   simmering warmed cooled style type quality micro heavily thoroughly well ladle part portion
   rough tall marbled fully rubbed meaty deeply foraged woodfire dipping quantity tablespoon teaspoon
   tbsp tbp tsp heaped level generous scant spare preferably ideally ripened unpeeled undyed scored middle centre
-  blanched pared`;
+  blanched pared couple your any fridge overripe nicely softly smallish largish longish thinnish
+  pounded yesterday windfall`;
 
 /** Made into something else, but by a step that the cook can take: the plain food is near. */
 export const DONE_AT_HOME = `cooked boiled steamed poached baked roast roasted mashed
   whipped ground cracked powdered flaked seasoned prepared rolled instant fried chargrilled
-  caramelised marinated crispy braised sauteed grilled griddled charred minted buttered herby spicy`;
+  caramelised marinated crispy braised sauteed grilled griddled charred minted buttered herby spicy spiced
+  garlicky smoky glazed milled pulled soaked smashed stewed scented infused blend blended`;
+
+/** On a label these may mean a flavouring. Before a listed food in a term they only praise it. */
+export const TASTES = 'buttery fruity nutty salty tangy fiery sticky chewy gooey melting lemony';
 
 /** Plain on a label, but worth having when a term asks for it. */
 export const PREFERENCES = `organic freerange cornfed unwaxed fairtrade halal kosher lean mature mild
@@ -151,6 +156,8 @@ export const COMES_WITH = {
   icecream: 'frozen',
   sorbet: 'frozen',
   bisque: 'soup',
+  squirty: 'spray',
+  juice: 'fruit still squeezed',
   chowder: 'soup',
   light: 'lowfat',
   lowfat: 'light',
@@ -185,7 +192,15 @@ export const DIETS = 'vegan vegetarian glutenfree lactosefree halal kosher alcoh
 export const PIECES = `clove stick stalk stem sprig rasher slice fillet spear pod sheet ball nest
   bulb head bunch zest rind peel wedge half floret strand thread piece chunk kernel ribbon frond
   shaving flesh tip top round blade portion trimming segment meat lump tentacle nib sliver baton
-  matchstick shard needle medallion`;
+  matchstick shard needle medallion branch offcut grating squirt squeeze sprinkling scattering
+  dusting glug slug spoonful clump tranche stamen aril`;
+
+/** What a cook cuts or measures from a food, where "of" follows: "cubes of feta". */
+export const SHAPES = 'ring cube finger square nugget drop shake shot cup bar dice disc point';
+
+/** Parts that a recipe may say to take off: "rind removed". */
+export const DISCARDED_PARTS = `skin seed pith pip core bone fat casing membrane husk spine rib crust
+  choke sinew roe stone shell beard syrup juice and`;
 
 /** What a label may add to the name of a food that no list has: "Reblochon Cheese". */
 export const KINDS_OF_FOOD = `cheese pasta seasoning spice blend liqueur wine red white mushroom fillet
