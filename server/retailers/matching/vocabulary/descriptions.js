@@ -193,7 +193,7 @@ export const PIECES = `clove stick stalk stem sprig rasher slice fillet spear po
   bulb head bunch zest rind peel wedge half floret strand thread piece chunk kernel ribbon frond
   shaving flesh tip top round blade portion trimming segment meat lump tentacle nib sliver baton
   matchstick shard needle medallion branch offcut grating squirt squeeze sprinkling scattering
-  dusting glug slug spoonful clump tranche stamen aril`;
+  dusting glug slug spoonful clump tranche stamen aril quenelle`;
 
 /** What a cook cuts or measures from a food, where "of" follows: "cubes of feta". */
 export const SHAPES = 'ring cube finger square nugget drop shake shot cup bar dice disc point';

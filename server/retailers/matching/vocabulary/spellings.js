@@ -200,6 +200,7 @@ export const SPELLINGS = {
 
   // Claims, whose words are not foods
   lowfat: 'low fat, reduced fat, half fat, less fat, lower fat, fat free, no fat, lighter, lite, lightest, extra light',
+  light: 'light in colour',
   fullfat: 'full fat, full cream',
   lowsalt: 'low salt, reduced salt, less salt, zero salt, no added salt, low sodium, reduced sodium, lo salt',
   lowsugar: `no added sugar, no sugar, reduced sugar, less sugar, low sugar, sugar free, zero sugar,
@@ -238,7 +239,7 @@ export const SPELLINGS = {
   drycured: 'dry cured, dry cure, drycure, wiltshire cured, wiltshire cure, old fashioned cure, traditional cure, traditionally cured, sweet cure, sweetcure, sweet cured',
   matured: 'dry aged, cave aged, barrel aged, oak aged',
   smoked: 'oak smoked, beechwood smoked, wood smoked, naturally smoked, lightly smoked, oak and beechwood smoked, dry smoked, applewood smoked, cold smoked',
-  natural: 'room to roam, home baking, no added water, not from concentrate, no drain, pole and line, farm fresh, bio live, not in vinegar, without giblet, butcher style, french style, light in colour, drained weight, vitamin d, fresher for longer, chef selection, bake with, yeast free, ready to make',
+  natural: 'room to roam, home baking, no added water, not from concentrate, no drain, pole and line, farm fresh, bio live, not in vinegar, without giblet, butcher style, french style, drained weight, vitamin d, fresher for longer, chef selection, bake with, yeast free, ready to make',
   concentrate: 'from concentrate, double concentrate, double concentrated, concentrated',
   vary: 'colour may vary, variety may vary, size may vary, may vary',
   mixedsize: 'mixed weight, mixed size, mixed sized',
