@@ -7,10 +7,9 @@ import { identify, isHandling } from './identify.js';
 import { respell } from './respell.js';
 import { correctionOf } from './slips.js';
 import { splitChoice } from './splitChoice.js';
-import { DIETS } from './vocabulary/descriptions.js';
 import { wordsOf } from './vocabulary/lists.js';
 import { wantOf } from './wantOf.js';
-import { classOf, tokenise } from './words.js';
+import { classOf, DIET, tokenise } from './words.js';
 
 const MOST_LETTERS = 200;
 const MOST_WORDS = 20;
@@ -20,7 +19,6 @@ const NO_FAT = /\b0 ?%? fat\b/gi;
 const PERCENTAGE = /\b[1-9]\d? ?%? (?:fat|cocoa(?: solids?)?)\b/gi;
 const MADE_FROM_ONE_FOOD = new Set(wordsOf('puree pulp coulis compote mash crumb'));
 
-const DIET = new Set(wordsOf(DIETS));
 const DIET_WITHOUT = { meat: 'vegetarian', dairyOrEgg: 'vegan' };
 
 // "Pepper" has two meanings. A recipe's amount settles which (see core/needTerm.js).

@@ -1,15 +1,12 @@
 import { groupBy } from '../../../core/lists.js';
 import { FOODS } from './foods.js';
 import { isHandling } from './identify.js';
-import { wordsOf } from './vocabulary/lists.js';
-import { NOT_FOOD } from './vocabulary/things.js';
-import { classOf, knownWords } from './words.js';
+import { classOf, HOUSEHOLD, knownWords } from './words.js';
 
 // Among shorter words, too many real ones are a letter apart.
 const SHORTEST = 5;
 
-// No recipe means these: "shiro miso" has no shirt in it.
-const HOUSEHOLD = new Set(wordsOf(NOT_FOOD));
+// No recipe means household goods: "shiro miso" has no shirt in it.
 const BY_FIRST_LETTER = groupBy(
   knownWords().filter((word) => !HOUSEHOLD.has(word)),
   (word) => word[0],

@@ -4,7 +4,6 @@ import { isHandling } from './identify.js';
 import {
   COMES_WITH,
   CUISINES,
-  DIETS,
   DONE_AT_HOME,
   KINDS_OF_FOOD,
   OPPOSITES,
@@ -13,18 +12,16 @@ import {
   VARIANT,
 } from './vocabulary/descriptions.js';
 import { wordsOf, wordTable } from './vocabulary/lists.js';
-import { DRINKS, NOT_FOOD } from './vocabulary/things.js';
-import { classOf, isThing } from './words.js';
+import { DRINKS } from './vocabulary/things.js';
+import { classOf, DIET, HOUSEHOLD, isThing } from './words.js';
 
 const VARIETY = new Set(wordsOf(VARIANT));
 const CUISINE = new Set(wordsOf(CUISINES));
-const DIET = new Set(wordsOf(DIETS));
 const HOME_MADE = new Set(wordsOf(DONE_AT_HOME));
 const PREFERRED = new Set(wordsOf(PREFERENCES));
 const TASTE = new Set(wordsOf(TASTES));
 const OF_ANYTHING = new Set(wordsOf('sauce paste spread soup powder mix juice seasoning'));
 const DRINK = new Set(wordsOf(DRINKS));
-const HOUSEHOLD = new Set(wordsOf(NOT_FOOD));
 const BRINGS = wordTable(COMES_WITH);
 const OPPOSED = wordTable(OPPOSITES);
 

@@ -4,9 +4,9 @@ import { remembering } from '../../../core/remember.js';
 import { foldText, singular } from '../../../core/terms.js';
 import { FOODS } from './foods.js';
 import { DAIRY_OR_EGG, MEAT_OR_FISH } from './vocabulary/animals.js';
-import { CHANGED, CUTS, PLAIN, VARIANT } from './vocabulary/descriptions.js';
+import { CHANGED, CUTS, DIETS, PLAIN, VARIANT } from './vocabulary/descriptions.js';
 import { wordsOf } from './vocabulary/lists.js';
-import { THINGS } from './vocabulary/things.js';
+import { NOT_FOOD, THINGS } from './vocabulary/things.js';
 
 const MAX_TEXT = 300;
 const AGE_OF_A_BABY =
@@ -85,6 +85,9 @@ export const isOutOfItsName = (word, words) =>
 /** What a word does in a name: thing, cut, changed, variant, plain, number (or lone letter) or unknown. */
 export const classOf = (word) =>
   CLASSES.get(word) ?? (/^(?:\d|[a-z]$)/.test(word) ? 'number' : 'unknown');
+
+export const DIET = new Set(wordsOf(DIETS));
+export const HOUSEHOLD = new Set(wordsOf(NOT_FOOD));
 
 export const knownWords = () => [...CLASSES.keys()];
 

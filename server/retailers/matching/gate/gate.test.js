@@ -43,6 +43,7 @@ const LINES = {
     '25 g butter or olive oil': '1 × Salted Butter 250g',
     '200 g lamb loin or fillet': '1 × Lamb Neck Fillet 300g',
     '200 g plain or sweetmeal digestive biscuits': '1 × Digestives 400g',
+    '400 g black-eyed peas or beans': 'not found',
     '1 kg flatfish bones or fillet': 'not found',
     '500 g fresh or frozen spinach': '1 × Leaf Spinach 900g',
   },
