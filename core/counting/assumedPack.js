@@ -25,16 +25,16 @@ const namesOne = (productName, noun) =>
     .includes(noun);
 
 /** Whether a name says 'one' cut, bird or mozzarella, or 'several'. Null for any other product. */
-export function cutsNamed(productName, { key }) {
-  const cut = /\b(?:steak|fillet|joint|chop|chicken|duck|turkey|goose|mozzarella)$/.exec(key)?.[0];
-  if (!cut) return null;
-  return namesOne(productName, cut) ? 'one' : 'several';
+export function portionsNamed(productName, { key }) {
+  const noun = /\b(?:steak|fillet|joint|chop|chicken|duck|turkey|goose|mozzarella)$/.exec(key)?.[0];
+  if (!noun) return null;
+  return namesOne(productName, noun) ? 'one' : 'several';
 }
 
 function isSoldSingly({ productName, unitPricePence }, sold) {
   const { key, weight } = sold;
   if (!weight || weight.container || weight.sliced) return false;
-  if (unitPricePence <= DEAREST_UNDER_A_PLURAL || cutsNamed(productName, sold) === 'one')
+  if (unitPricePence <= DEAREST_UNDER_A_PLURAL || portionsNamed(productName, sold) === 'one')
     return true;
   const isDear = !weight.herb && unitPricePence > weight.sold * MOST_PENCE_A_GRAM_SINGLY;
   return !isDear && namesOne(productName, key.split(' ').at(-1));
@@ -74,7 +74,7 @@ export function assumedPack(product, { sold, density }) {
   const printed = packOf(product);
   const cutShort = !printed?.grams && !printed?.millilitres && cutShortPack(product.productName);
   // "Extract 38..." may be 38 ml, but no steak or fillet is sold in tens of grams.
-  if (cutShort && cutsNamed(product.productName, sold)) return { ...printed, ...cutShort };
+  if (cutShort && portionsNamed(product.productName, sold)) return { ...printed, ...cutShort };
   if (printed) return mayBeByTheKilo(product, sold) ? { ...printed, isLeast: true } : printed;
   if (cutShort) return { ...cutShort, isGuess: true };
   if (isSoldSingly(product, sold)) return { count: 1 };

@@ -1,4 +1,4 @@
-import { assumedPack, cutsNamed } from './assumedPack.js';
+import { assumedPack, portionsNamed } from './assumedPack.js';
 import { chosenOf, productKey, thingLast } from './namedThing.js';
 import { madeFrom, mayDifferFromPack, strengthOf } from './yields.js';
 import { parsePackSize } from '../packSize.js';
@@ -68,9 +68,9 @@ function piecesIn(pack, facts) {
   if (pack.count && each < piece * 3 && each * 3 > piece) return holding(pack.count);
   const pieces = ((pack.drainedGrams ?? contents) * strengthOf(pack, facts)) / piece;
   if (!weight.whole || pieces < 0.45) return holding(pieces);
-  const cuts = cutsNamed(productName, sold);
-  if (cuts === 'several' && pieces >= 1) return holding(Math.max(2, Math.round(pieces)));
-  const isOne = pieces < 1 || (pieces < 2 && cuts === 'one');
+  const named = portionsNamed(productName, sold);
+  if (named === 'several' && pieces >= 1) return holding(Math.max(2, Math.round(pieces)));
+  const isOne = pieces < 1 || (pieces < 2 && named === 'one');
   return holding(isOne ? sold.share : Math.round(pieces));
 }
 

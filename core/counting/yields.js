@@ -110,7 +110,6 @@ export function mayDifferFromPack(term, weight) {
   return (
     Boolean(weight?.herb || weight?.container) ||
     /\b(?:or|stock)\b/.test(term) ||
-    CHILLI_OF_ONE_COLOUR.test(key) ||
-    made.some((pattern) => pattern.test(key))
+    [...made, CHILLI_OF_ONE_COLOUR].some((pattern) => pattern.test(key))
   );
 }

@@ -50,7 +50,7 @@ function spellingOf(entries) {
       else if (PLAIN_WORD.test(word)) uses.set(word, [entry]);
     }
   }
-  return spellChecker({ words: () => [...uses.keys()], withWord: (word) => uses.get(word) });
+  return spellChecker({ words: () => [...uses.keys()], countOf: (word) => uses.get(word).length });
 }
 
 const spellings = new WeakMap();

@@ -12,7 +12,7 @@ export function spellChecker(index) {
   const dictionary = new MiniSearch({ fields: ['id'], tokenize: (word) => [word] });
   dictionary.addAll(index.words().map((id) => ({ id })));
   const lookUp = (word, options) => dictionary.search(word, options).map(({ id }) => id);
-  const popularity = (word) => index.withWord(word).length * (classOf(word) === 'thing' ? 5 : 1);
+  const popularity = (word) => index.countOf(word) * (classOf(word) === 'thing' ? 5 : 1);
   const likeliestFirst = (words) =>
     [...new Set(words)].sort((a, b) => popularity(b) - popularity(a));
 

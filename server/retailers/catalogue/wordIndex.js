@@ -16,7 +16,12 @@ export function indexWords(products) {
       .map(placesOf)
       .reduce(inBoth)
       .map((place) => products[place]);
-  return { words: () => [...postings.keys()], withWord: (word) => withAll([word]), withAll };
+  return {
+    words: () => [...postings.keys()],
+    countOf: (word) => placesOf(word).length,
+    withWord: (word) => withAll([word]),
+    withAll,
+  };
 }
 
 /** The numbers that two ascending lists share. */

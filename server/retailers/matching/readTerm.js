@@ -74,10 +74,10 @@ const wantsOf = (words) => choicesOf(words).flatMap(wantsOfChoice);
  * What some words ask for with their slips put right. Unless that spells a food's name or a diet,
  * they may have been meant as typed: "marsh samphire" is no mash.
  */
-function correctedWantsOf(words, slips) {
+function correctedWantsOf(words, slips, asTyped) {
   const corrected = wantsOf(respell(words.map((word) => correctionOf(word) ?? word)));
   const isSure = (word) => DIET.has(word) || corrected.some(({ name }) => name.includes(word));
-  return slips.map(correctionOf).some(isSure) ? corrected : [...corrected, ...wantsOf(words)];
+  return slips.map(correctionOf).some(isSure) ? corrected : [...corrected, ...asTyped];
 }
 
 function read(term) {
@@ -88,10 +88,11 @@ function read(term) {
   const opensWithQuantity = typed.length > 1 && /^[1-9]\d*$/.test(typed[0]);
   const words = respell(typed).slice(opensWithQuantity && typed[1] !== 'spice' ? 1 : 0);
   const slips = words.filter(correctionOf);
+  const wants = wantsOf(words);
   return {
-    wants: wantsOf(words),
+    wants,
     slips,
-    correctedWants: slips.length > 0 ? correctedWantsOf(words, slips) : [],
+    correctedWants: slips.length > 0 ? correctedWantsOf(words, slips, wants) : [],
   };
 }
 

@@ -30,19 +30,17 @@ function withoutInstruction(words) {
   return words.slice(0, end);
 }
 
-/**
- * "Leg of lamb" is sold as "lamb leg", and "cream of mushroom soup" as it is said. "Rings of onion"
- * are no onion rings, and an unknown "darne of salmon" is first of all salmon.
- */
+/** "Rings of onion" are no onion rings, and an unknown "darne of salmon" is first of all salmon. */
+function partOf(part, whole) {
+  if (SHAPE.has(part.at(-1)) && identify(whole).food) return [...part.slice(0, -1), ...whole];
+  return classOf(part.at(-1)) === 'unknown' ? [...part, ...whole] : [...whole, ...part];
+}
+
+/** "Leg of lamb" is sold as "lamb leg", but "cream of mushroom soup" as it is said. */
 function thingFirst(words) {
   const of = words.indexOf('of');
   if (of < 1 || of === words.length - 1 || words.at(-1) === 'soup') return words;
-  const [part, whole] = [words.slice(0, of), words.slice(of + 1)];
-  const inOrder = () => {
-    if (SHAPE.has(part.at(-1)) && identify(whole).food) return [...part.slice(0, -1), ...whole];
-    return classOf(part.at(-1)) === 'unknown' ? [...part, ...whole] : [...whole, ...part];
-  };
-  return inOrder().filter((word) => classOf(word) !== 'number');
+  return partOf(words.slice(0, of), words.slice(of + 1)).filter((w) => classOf(w) !== 'number');
 }
 
 /** "Peppers from a jar" are tinned peppers, and "bones from a chicken" are chicken bones. */

@@ -198,7 +198,7 @@ export const PIECES = `clove stick stalk stem sprig rasher slice fillet spear po
 /** What a cook cuts or measures from a food, where "of" follows: "cubes of feta". */
 export const SHAPES = 'ring cube finger square nugget drop shake shot cup bar dice disc point';
 
-/** Parts that a recipe may say to take off: "rind removed". */
+/** Parts that a recipe may say to take off: "skin removed". */
 export const DISCARDED_PARTS = `skin seed pith pip core bone fat casing membrane husk spine rib crust
   choke sinew roe stone shell beard syrup juice and`;
 
