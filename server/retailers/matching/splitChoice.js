@@ -3,13 +3,11 @@ import { foodNamed } from './foods.js';
 import { identify } from './identify.js';
 import { DISCARDED_PARTS, SHAPES } from './vocabulary/descriptions.js';
 import { wordsOf } from './vocabulary/lists.js';
-import { classOf, isBreak, isThing } from './words.js';
+import { classOf, DIET, isBreak, isThing } from './words.js';
 
 const OPENS_A_REMARK = new Set(wordsOf('to in with from not without like if'));
 const INSTRUCTS = new Set(
-  wordsOf(
-    'off out left kept slit torn soaked picked straight scored preferably ideally but intact',
-  ),
+  wordsOf('off out left kept slit torn soaked picked straight scored intact'),
 );
 const DISCARDED = new Set(wordsOf(DISCARDED_PARTS));
 const SHAPE = new Set(wordsOf(SHAPES));
@@ -18,7 +16,7 @@ const SHAPE = new Set(wordsOf(SHAPES));
 const instructs = (word) =>
   INSTRUCTS.has(word) || (classOf(word) === 'unknown' && /[^e]ed$|way$|wise$/.test(word));
 
-/** "Haggis casing removed" and "strawberries hulled", without what is done to them. */
+/** "Haggis casing removed" and "strawberries hulled", without what is done to them. A diet stays. */
 function withoutInstruction(words) {
   const thing = words.findIndex(isThing);
   let end = words.findIndex((word, at) => thing >= 0 && at > thing && instructs(word));
@@ -27,7 +25,7 @@ function withoutInstruction(words) {
   // In "cumin seeds pounded" the seeds are the food.
   const isDiscarded = (at) => DISCARDED.has(words[at]) && !foodNamed(words.slice(at - 1, at + 1));
   while (end > thing + 1 && isDiscarded(end - 1)) end -= 1;
-  return words.slice(0, end);
+  return words.filter((word, at) => at < end || DIET.has(word));
 }
 
 /** "Rings of onion" are no onion rings, and an unknown "darne of salmon" is first of all salmon. */

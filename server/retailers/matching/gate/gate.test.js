@@ -108,6 +108,9 @@ const LINES = {
   'a word that changes the food is kept': {
     '200 g gluten-free flour': '1 × Gluten Free Plain Flour 1kg',
     '100 g gluten-free noodles': 'not found',
+    '200 g flour ideally gluten-free': '1 × Gluten Free Plain Flour 1kg',
+    '200 g sausages preferably vegetarian': '1 × Meat Free Sausages 300g',
+    '200 g sausages pricked vegetarian': '1 × Meat Free Sausages 300g',
     '300 g Quorn mince': '1 × Meat Free Mince 350g (not quorn mince)',
     '2 tbsp pickling juice': 'not found',
     '100 g peanut butter': 'not found',
